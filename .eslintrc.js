@@ -1,0 +1,103 @@
+const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'scripts'];
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+const MOMENT_RESTRICTION = {
+  group: ['moment', 'moment/*'],
+  message: 'Only logic/dates/ imports moment.',
+};
+const FRAMEWORK_RESTRICTION = {
+  group: ['react', 'react-native', '@react-native*/*', 'zustand', 'zustand/*'],
+  message: 'logic/ holds pure functions.',
+};
+
+function restrictImports(directories, packageRestrictions) {
+  const prefixes = ['.', '..', '../..', '../../..'];
+  const directoryRestriction = {
+    group: [...directories, ...TOOLING_DIRECTORIES].flatMap(directory =>
+      prefixes.map(prefix => `${prefix}/${directory}/*`),
+    ),
+    message: 'Imports go one way. See docs/architecture.md.',
+  };
+  return {
+    'no-restricted-imports': [
+      'error',
+      {patterns: [directoryRestriction, ...packageRestrictions]},
+    ],
+  };
+}
+
+function defineLayer(files, directories, packages = [MOMENT_RESTRICTION]) {
+  return {files, rules: restrictImports(directories, packages)};
+}
+
+const ABOVE_PAGES = ['services', 'widgets'];
+const ABOVE_COMPONENTS = [...ABOVE_PAGES, 'pages', 'data'];
+const ABOVE_DATA = [...ABOVE_PAGES, 'pages', 'components', 'styles'];
+const ABOVE_LOGIC = [...ABOVE_DATA, 'data'];
+
+const PHONE_RUNTIME_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder'].map(name => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+    ...['window', 'document', 'localStorage'].map(name => ({
+      name,
+      message: 'App code does not use browser APIs.',
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      {property: 'toSorted'},
+      {object: 'Object', property: 'groupBy'},
+      {object: 'Map', property: 'groupBy'},
+      {object: 'AbortSignal', property: 'timeout'},
+      {object: 'Intl', property: 'PluralRules'},
+      {object: 'Intl', property: 'RelativeTimeFormat'},
+      {object: 'Intl', property: 'ListFormat'},
+      {object: 'Intl', property: 'Segmenter'},
+    ].map(restriction => ({...restriction, message: HERMES_MESSAGE})),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE},
+  ],
+};
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  env: {es2021: true},
+  ignorePatterns: ['build/', 'coverage/', 'vendor/', 'Pods/', '!.*.js'],
+  rules: {
+    'no-empty': 'error',
+    'no-nested-ternary': 'error',
+    'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+    'prefer-const': 'error',
+  },
+  overrides: [
+    {
+      files: ['*.js'],
+      excludedFiles: TOOLING_DIRECTORIES.map(directory => `${directory}/**`),
+      rules: PHONE_RUNTIME_RULES,
+    },
+    defineLayer(['./index.js'], []),
+    defineLayer(['./App*.js', 'pages/**'], ABOVE_PAGES),
+    defineLayer(['services/**', 'widgets/**'], ['pages', 'components']),
+    defineLayer(['components/**'], ABOVE_COMPONENTS),
+    defineLayer(['styles/**'], [...ABOVE_COMPONENTS, 'components']),
+    defineLayer(['data/**'], ABOVE_DATA),
+    defineLayer(['logic/**'], ABOVE_LOGIC, [
+      MOMENT_RESTRICTION,
+      FRAMEWORK_RESTRICTION,
+    ]),
+    defineLayer(['logic/dates/**'], ABOVE_LOGIC, [FRAMEWORK_RESTRICTION]),
+    {
+      files: TOOLING_DIRECTORIES.map(directory => `${directory}/**`),
+      env: {browser: true, node: true},
+    },
+    {files: ['test/**'], env: {jest: true}},
+  ],
+};

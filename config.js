@@ -1,0 +1,4 @@
+export default {
+  // Base URL of the licensed CSB feed. When set, the CSB is the default translation.
+  csbFeedUrl: '',
+};
