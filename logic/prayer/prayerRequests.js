@@ -1,0 +1,41 @@
+// A record map holds one type's records by id, tombstones included.
+
+export function getLiveRecord(recordMap, id) {
+  const record = recordMap.get(id);
+  return record?.deletedAt === null ? record : null;
+}
+
+/** A deleted request stays visible while it has a live answer. */
+export function isRequestVisible(request, answerMap) {
+  return (
+    request.deletedAt === null || getLiveRecord(answerMap, request.id) !== null
+  );
+}
+
+export function getVisibleRequests({requestMap, answerMap}) {
+  return [...requestMap.values()].filter(request =>
+    isRequestVisible(request, answerMap),
+  );
+}
+
+export function getLastPrayedDate(activityMap, requestId) {
+  return getLiveRecord(activityMap, requestId)?.lastPrayedDate ?? null;
+}
+
+/** Joins a prayerRequest record with its prayerAnswer and prayerActivity. */
+export function selectPrayerRequest(request, {answerMap, activityMap}) {
+  const answer = getLiveRecord(answerMap, request.id);
+  return {
+    ...request,
+    status: answer ? 'answered' : 'open',
+    answerText: answer?.answerText ?? null,
+    answeredAt: answer?.answeredAt ?? null,
+    lastPrayedDate: getLastPrayedDate(activityMap, request.id),
+  };
+}
+
+export function selectPrayerRequests({requestMap, answerMap, activityMap}) {
+  return getVisibleRequests({requestMap, answerMap}).map(request =>
+    selectPrayerRequest(request, {answerMap, activityMap}),
+  );
+}
