@@ -1,0 +1,23 @@
+import {normalizeSearchText} from './normalizeSearchText';
+
+/** Matches one word. An inner apostrophe or colon joins: `Lord’s`, `3:16`. */
+export const WORD_PATTERN = /[^\s\p{P}]+(?:['’:][^\s\p{P}]+)*/gu;
+const WORD_CHARACTER = /[a-z0-9]/;
+
+/** Returns the normalized words of `query`, in order. */
+export function getSearchTerms(query) {
+  return normalizeSearchText(query).match(WORD_PATTERN) ?? [];
+}
+
+/** Returns whether a word of `normalizedText` starts with `searchTerm`. */
+export function containsSearchTerm(normalizedText, searchTerm) {
+  let index = normalizedText.indexOf(searchTerm);
+  while (index > 0 && WORD_CHARACTER.test(normalizedText[index - 1])) {
+    index = normalizedText.indexOf(searchTerm, index + 1);
+  }
+  return index !== -1;
+}
+
+export function containsSearchTerms(normalizedText, searchTerms) {
+  return searchTerms.every(term => containsSearchTerm(normalizedText, term));
+}
