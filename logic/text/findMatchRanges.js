@@ -1,11 +1,12 @@
 import {normalizeSearchText} from './normalizeSearchText';
-import {containsSearchTerm, WORD_PATTERN} from './searchTerms';
+import {containsSearchTerm, getSearchTerms, WORD_PATTERN} from './searchTerms';
 
 /**
  * Returns the `{start, end}` offsets in `text` of each word that starts with
- * one of `searchTerms`, in order.
+ * a word of `query`, in order.
  */
-export function findMatchRanges(text, searchTerms) {
+export function findMatchRanges(text, query) {
+  const searchTerms = getSearchTerms(query);
   return [...text.matchAll(WORD_PATTERN)]
     .filter(([word]) => {
       const normalizedWord = normalizeSearchText(word);

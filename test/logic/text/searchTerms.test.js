@@ -10,7 +10,7 @@ function matchesQuery(text, query) {
 }
 
 function getMatchedWords(text, query) {
-  return findMatchRanges(text, getSearchTerms(query)).map(({start, end}) =>
+  return findMatchRanges(text, query).map(({start, end}) =>
     text.slice(start, end),
   );
 }
