@@ -1,0 +1,54 @@
+// The parser's existence check clamps `John 3:16-99` and changes with a typed
+// suffix such as `KJV`, so it is off and parseReferences validates the numbers.
+const PARSER_OPTIONS = {
+  captive_end_digits_strategy: 'include',
+  invalid_passage_strategy: 'include',
+  invalid_sequence_strategy: 'include',
+  osis_compaction_strategy: 'bcv',
+  passage_existence_strategy: 'none',
+};
+
+// With that check off, the parser reports the end of a chapter as this verse.
+const CHAPTER_END_VERSE = 999;
+
+let parser = null;
+
+// Loading the parser takes 100 to 200 ms on Hermes, so it loads on first use.
+function getParser() {
+  if (parser === null) {
+    // The parser calls structuredClone, which Hermes does not implement.
+    globalThis.structuredClone ??= require('@ungap/structured-clone').default;
+    const {
+      bcv_parser: BcvParser,
+    } = require('bible-passage-reference-parser/cjs/en_bcv_parser.js');
+    parser = new BcvParser();
+    parser.set_options(PARSER_OPTIONS);
+  }
+  return parser;
+}
+
+function createMatch({start, end, indices: [startIndex, endIndex]}, text) {
+  const matchedText = text.slice(startIndex, endIndex);
+  const endsAtChapterEnd =
+    end.v === CHAPTER_END_VERSE &&
+    !matchedText.includes(String(CHAPTER_END_VERSE));
+  return {
+    text: matchedText,
+    startIndex,
+    endIndex,
+    start: {book: start.b, chapter: start.c, verse: start.v},
+    end: {book: end.b, chapter: end.c, verse: endsAtChapterEnd ? null : end.v},
+  };
+}
+
+/**
+ * Returns each reference in `text`, not yet validated. `start` and `end` are
+ * `{book, chapter, verse}`; `end.verse` is null for the end of the chapter.
+ */
+export function findReferenceMatches(text) {
+  return getParser()
+    .parse(text)
+    .parsed_entities()
+    .flatMap(sequence => sequence.entities)
+    .map(entity => createMatch(entity, text));
+}

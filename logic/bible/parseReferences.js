@@ -1,0 +1,113 @@
+import {getVerseCount} from './books';
+import {findReferenceMatches} from './findReferenceMatches';
+import {findVerseError} from './findVerseError';
+
+const RANGE_SEPARATOR_PATTERN = /^ ?(-+|to|thru|through) ?$/i;
+const TRAILING_RANGE_PATTERN = /(\d+) ?-+ ?(\d+)$/;
+// A number of four or more digits, which the parser leaves out of its match.
+const UNMATCHED_NUMBER_PATTERN = /^([:.,-]| ?[:-] ?)?\d{4,}/;
+
+// Text copied from other Bible apps holds invisible direction marks and several kinds of dash.
+function normalizeText(text) {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[ \t]+/g, ' ');
+}
+
+// The parser reads `John 3:18-16` as two separate verses.
+function joinSplitRanges(matches, line) {
+  const joinedMatches = [];
+  for (const match of matches) {
+    const previous = joinedMatches[joinedMatches.length - 1];
+    const separator =
+      previous && line.slice(previous.endIndex, match.startIndex);
+    if (previous && RANGE_SEPARATOR_PATTERN.test(separator)) {
+      joinedMatches[joinedMatches.length - 1] = {
+        ...previous,
+        text: line.slice(previous.startIndex, match.endIndex),
+        endIndex: match.endIndex,
+        end: match.end,
+      };
+    } else {
+      joinedMatches.push(match);
+    }
+  }
+  return joinedMatches;
+}
+
+function isReversed({text, start, end}) {
+  if (start.chapter !== end.chapter) {
+    return start.chapter > end.chapter;
+  }
+  if (start.verse === end.verse) {
+    // The parser reads `John 5-3` as John 5:3.
+    const [, first, last] = TRAILING_RANGE_PATTERN.exec(text) ?? [];
+    return Number(first) > Number(last);
+  }
+  return end.verse !== null && start.verse > end.verse;
+}
+
+function findMatchError(match, line) {
+  const {start, end} = match;
+  const verseError =
+    findVerseError(start) ?? findVerseError({...end, verse: end.verse ?? 1});
+  if (verseError) {
+    return verseError;
+  }
+  if (UNMATCHED_NUMBER_PATTERN.test(line.slice(match.endIndex))) {
+    return {code: 'verseOutOfRange', book: end.book, chapter: end.chapter};
+  }
+  if (start.book !== end.book) {
+    return {code: 'spansBooks'};
+  }
+  return isReversed(match) ? {code: 'reversedRange'} : null;
+}
+
+function splitByChapter({start, end}, translationId) {
+  const {book} = start;
+  const verseRanges = [];
+  for (let chapter = start.chapter; chapter <= end.chapter; chapter++) {
+    const verseStart = chapter === start.chapter ? start.verse : 1;
+    const verseEnd =
+      chapter === end.chapter && end.verse !== null
+        ? end.verse
+        : Math.max(verseStart, getVerseCount({book, chapter}, translationId));
+    verseRanges.push({book, chapter, verseStart, verseEnd});
+  }
+  return verseRanges;
+}
+
+function parseLine(line, translationId) {
+  const matches = joinSplitRanges(findReferenceMatches(line), line);
+  const references = [];
+  const errors =
+    matches.length === 0 ? [{code: 'unrecognized', text: line}] : [];
+  for (const match of matches) {
+    const error = findMatchError(match, line);
+    if (error) {
+      errors.push({...error, text: match.text});
+    } else {
+      references.push(...splitByChapter(match, translationId));
+    }
+  }
+  return {references, errors};
+}
+
+/**
+ * Reads references as a user types them. `references` holds one verse range per
+ * chapter, and `errors` holds `{code, text, book?, chapter?}` for each invalid
+ * one. The optional `translationId` decides where a whole chapter ends.
+ */
+export function parseReferences(text, translationId) {
+  const results = normalizeText(text)
+    .split(/[\r\n]+/)
+    .map(line => line.trim())
+    .filter(line => line !== '')
+    .map(line => parseLine(line, translationId));
+  return {
+    references: results.flatMap(result => result.references),
+    errors: results.flatMap(result => result.errors),
+  };
+}
