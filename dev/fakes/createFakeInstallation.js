@@ -1,0 +1,3 @@
+export function createFakeInstallation(installationId = 'this-installation') {
+  return {getInstallationId: async () => installationId};
+}

@@ -1,0 +1,37 @@
+import {
+  getRecordFields,
+  hasSameTypedText,
+  hasTypedText,
+  isLiveRecord,
+} from './recordFields';
+import {getRecordKey} from './recordKeys';
+
+/** Returns true if `loser` holds text that the author of `winner` never saw. */
+export function needsConflictCopy(winner, loser) {
+  return (
+    isLiveRecord(loser) &&
+    (winner.versionVector[loser.updatedBy] ?? '') < loser.updatedAt &&
+    hasTypedText(loser) &&
+    !(isLiveRecord(winner) && hasSameTypedText(winner, loser))
+  );
+}
+
+/**
+ * The copy depends only on `loser`. Every device therefore creates the same
+ * record, and the edit that resolves it is newer than all of them.
+ */
+export function createConflictCopy(loser) {
+  const {updatedAt, updatedBy, deletedAt} = loser;
+  return {
+    type: 'conflictCopy',
+    id: `${getRecordKey(loser)}:${updatedBy}:${updatedAt}`,
+    createdAt: updatedAt,
+    updatedAt,
+    updatedBy,
+    versionVector: {[updatedBy]: updatedAt},
+    deletedAt,
+    recordType: loser.type,
+    recordId: loser.id,
+    recordFields: getRecordFields(loser),
+  };
+}

@@ -1,0 +1,38 @@
+import {METADATA_FIELD_NAMES} from './recordSchemas';
+
+const TYPED_FIELD_NAMES = {
+  blessing: ['text'],
+  collection: ['name'],
+  journalEntry: ['body'],
+  person: ['name'],
+  prayerAnswer: ['answerText'],
+  prayerRequest: ['text', 'notes'],
+};
+
+export function isLiveRecord(record) {
+  return Boolean(record) && record.deletedAt === null;
+}
+
+/** Returns `record` without its metadata. */
+export function getRecordFields(record) {
+  return Object.fromEntries(
+    Object.entries(record).filter(
+      ([name]) => !METADATA_FIELD_NAMES.includes(name),
+    ),
+  );
+}
+
+/** Returns the fields of `type` that hold text that the user types and edits. */
+export function getTypedFieldNames(type) {
+  return TYPED_FIELD_NAMES[type] ?? [];
+}
+
+export function hasTypedText(record) {
+  return getTypedFieldNames(record.type).some(name => record[name]);
+}
+
+export function hasSameTypedText(record, otherFields) {
+  return getTypedFieldNames(record.type).every(
+    name => (record[name] ?? '') === (otherFields[name] ?? ''),
+  );
+}

@@ -1,0 +1,12 @@
+export function getRecordKey({type, id}) {
+  return `${type}:${id}`;
+}
+
+/** Splits at the first colon, because an id may contain colons. */
+export function parseRecordKey(key) {
+  const separatorIndex = key.indexOf(':');
+  return {
+    type: key.slice(0, separatorIndex),
+    id: key.slice(separatorIndex + 1),
+  };
+}

@@ -1,0 +1,151 @@
+import * as v from 'valibot';
+
+import {isLocalDate} from '../dates/localDates';
+import {countCodePoints} from '../text/countCodePoints';
+import {TEXT_LIMITS} from './textLimits';
+
+// Timestamps are compared as strings, so only the toISOString form is valid.
+const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
+
+// The journal limit counts typed text; the stored forms add markup to it.
+const MAX_JOURNAL_FIELD_LENGTH = 4 * TEXT_LIMITS.journalEntry;
+
+function createTextSchema(limit) {
+  return v.pipe(
+    v.string(),
+    v.check(
+      text => text.length <= limit || countCodePoints(text) <= limit,
+      `Invalid length: Expected at most ${limit} code points`,
+    ),
+  );
+}
+
+const identifier = v.pipe(v.string(), v.nonEmpty());
+const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
+const daysOfMonth = v.array(v.pipe(ordinal, v.maxValue(31)));
+const localDate = v.pipe(v.string(), v.check(isLocalDate));
+const timestamp = v.pipe(
+  v.string(),
+  v.check(
+    text => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
+  ),
+);
+
+const METADATA_FIELDS = {
+  type: identifier,
+  id: identifier,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  updatedBy: identifier,
+  versionVector: v.record(identifier, timestamp),
+  deletedAt: v.nullable(timestamp),
+  purgedAt: v.optional(timestamp),
+};
+
+const PASSAGE_FIELDS = {
+  reference: identifier,
+  book: identifier,
+  chapter: ordinal,
+  verseStart: ordinal,
+  verseEnd: ordinal,
+  translation: createTextSchema(TEXT_LIMITS.translationLabel),
+  text: createTextSchema(TEXT_LIMITS.verseText),
+};
+
+const FIELDS_BY_TYPE = {
+  blessing: {text: createTextSchema(TEXT_LIMITS.blessingText), date: localDate},
+  collection: {name: createTextSchema(TEXT_LIMITS.collectionName)},
+  collectionMembership: {collectionId: identifier, verseId: identifier},
+  conflictCopy: {
+    recordType: identifier,
+    recordId: identifier,
+    recordFields: v.looseObject({}),
+  },
+  dailyVerse: {...PASSAGE_FIELDS, id: localDate, date: localDate},
+  journalEntry: {
+    id: localDate,
+    date: localDate,
+    body: createTextSchema(MAX_JOURNAL_FIELD_LENGTH),
+    plainText: createTextSchema(MAX_JOURNAL_FIELD_LENGTH),
+    insertedRefs: v.array(v.string()),
+    isDraft: v.optional(v.boolean()),
+  },
+  memorization: {
+    status: v.picklist(['learning', 'memorized']),
+    memorizedAt: v.nullish(v.string()),
+    dueDate: v.nullish(localDate),
+    reviewState: v.nullish(v.looseObject({})),
+  },
+  memoryVerse: {
+    ...PASSAGE_FIELDS,
+    source: v.string(),
+    isOwnText: v.optional(v.boolean()),
+    verseBoundaries: v.nullish(
+      v.array(v.looseObject({n: ordinal, offset: count})),
+    ),
+  },
+  monthlyActivity: {
+    month: v.pipe(v.string(), v.regex(/^\d{4}-\d{2}$/)),
+    reading: daysOfMonth,
+    prayer: daysOfMonth,
+    journal: daysOfMonth,
+  },
+  person: {
+    name: createTextSchema(TEXT_LIMITS.personName),
+    weekdays: v.nullish(v.array(v.pipe(count, v.maxValue(6)))),
+    isPaused: v.optional(v.boolean()),
+  },
+  practiceStats: {
+    verseId: identifier,
+    correctCount: count,
+    missedCount: count,
+    missedWordCounts: v.optional(v.record(v.string(), count)),
+  },
+  prayerActivity: {
+    lastPrayedDate: v.nullable(localDate),
+    previousPrayedDate: v.nullish(localDate),
+  },
+  prayerAnswer: {
+    answerText: createTextSchema(TEXT_LIMITS.answerText),
+    answeredAt: localDate,
+  },
+  prayerRequest: {
+    personId: identifier,
+    text: createTextSchema(TEXT_LIMITS.requestText),
+    notes: v.nullish(createTextSchema(TEXT_LIMITS.requestNotes)),
+    passage: v.nullish(v.looseObject(PASSAGE_FIELDS)),
+  },
+  setting: {value: v.unknown()},
+};
+
+export const METADATA_FIELD_NAMES = Object.keys(METADATA_FIELDS);
+export const RECORD_TYPES = Object.keys(FIELDS_BY_TYPE);
+
+const METADATA_SCHEMA = v.looseObject(METADATA_FIELDS);
+const PURGED_SCHEMA = v.looseObject({...METADATA_FIELDS, deletedAt: timestamp});
+const SCHEMAS_BY_TYPE = new Map(
+  RECORD_TYPES.map(type => [
+    type,
+    v.looseObject({...METADATA_FIELDS, ...FIELDS_BY_TYPE[type]}),
+  ]),
+);
+
+function getSchema(record) {
+  if (record?.purgedAt) {
+    return PURGED_SCHEMA;
+  }
+  return SCHEMAS_BY_TYPE.get(record?.type) ?? METADATA_SCHEMA;
+}
+
+/** Returns the first violation as `{field, message}`, or null if `record` is valid. */
+export function findRecordIssue(record) {
+  const {issues} = v.safeParse(getSchema(record), record, {abortEarly: true});
+  if (issues) {
+    return {field: v.getDotPath(issues[0]), message: issues[0].message};
+  }
+  if (!SCHEMAS_BY_TYPE.has(record.type)) {
+    return {field: 'type', message: `Unknown record type ${record.type}`};
+  }
+  return null;
+}
