@@ -9,7 +9,7 @@ function normalizeWord(text) {
   return text
     .toLowerCase()
     .replaceAll('æ', 'ae')
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '');
 }
 
