@@ -1,0 +1,53 @@
+// Android selects a bundled font by file name, so each weight is its own family.
+export const FONT_FAMILIES = {
+  serif: 'Literata-Regular',
+  serifItalic: 'Literata-Italic',
+  serifSemiBold: 'Literata-SemiBold',
+};
+
+const serif = {fontFamily: FONT_FAMILIES.serif};
+const serifSemiBold = {fontFamily: FONT_FAMILIES.serifSemiBold};
+const semiBold = {fontWeight: '600'};
+
+export const TEXT_STYLES = {
+  display: {...serifSemiBold, fontSize: 44, lineHeight: 56},
+  title: {...serifSemiBold, fontSize: 30, lineHeight: 38},
+  headline: {...serifSemiBold, fontSize: 22, lineHeight: 29},
+  section: {...serifSemiBold, fontSize: 19, lineHeight: 26},
+  hero: {...serif, fontSize: 26, lineHeight: 36},
+  heroLong: {...serif, fontSize: 20, lineHeight: 30},
+  reading: {...serif, fontSize: 18, lineHeight: 28},
+  excerpt: {...serif, fontSize: 16, lineHeight: 23},
+  body: {fontSize: 16, lineHeight: 23},
+  bodyStrong: {...semiBold, fontSize: 16, lineHeight: 23},
+  barTitle: {...semiBold, fontSize: 17, lineHeight: 23},
+  label: {...semiBold, fontSize: 14, lineHeight: 20},
+  caption: {fontSize: 13, lineHeight: 19},
+  captionStrong: {...semiBold, fontSize: 13, lineHeight: 19},
+  smallLabel: {fontWeight: '500', fontSize: 12, lineHeight: 16},
+  tabLabel: {fontWeight: '500', fontSize: 11, lineHeight: 16},
+  overline: {
+    ...semiBold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
+  // For a cell of a fixed grid: a calendar day, an initial inside a ring.
+  gridLabel: {...semiBold, fontSize: 15, lineHeight: 20},
+};
+
+// As in the system's text styles, large text grows less than body text and
+// meets it at about 50 pt. Bars and fixed grids neither scroll nor grow wider.
+export const MAX_FONT_SCALES = {
+  display: 1.4,
+  title: 1.8,
+  headline: 2.2,
+  section: 2.6,
+  hero: 1.9,
+  heroLong: 2.4,
+  reading: 2.7,
+  barTitle: 1.5,
+  tabLabel: 1.25,
+  gridLabel: 1.5,
+};
