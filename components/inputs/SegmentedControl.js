@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useIsLargeText} from '../../styles/layoutHooks';
+import {RADII, SPACING} from '../../styles/spacing';
+import {useThemedStyles} from '../../styles/ThemeContext';
+import Touchable from '../buttons/Touchable';
+import AppText from '../text/AppText';
+
+/** `options` is `[{value, label}]`. */
+export default function SegmentedControl({options, value, onChange, style}) {
+  const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  return (
+    <View
+      role="radiogroup"
+      style={[styles.track, !isLargeText && styles.row, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, !isLargeText && styles.equalWidth]}>
+            <View style={[styles.thumb, isSelected && styles.selected]}>
+              <AppText
+                variant="label"
+                align="center"
+                color={isSelected ? 'text' : 'textMuted'}>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function createStyles({colors}) {
+  return StyleSheet.create({
+    track: {backgroundColor: colors.accentSoft, borderRadius: RADII.medium},
+    row: {flexDirection: 'row'},
+    segment: {padding: 3},
+    equalWidth: {flex: 1},
+    thumb: {
+      borderRadius: RADII.medium - 3,
+      flexGrow: 1,
+      justifyContent: 'center',
+      padding: SPACING.xs,
+    },
+    selected: {
+      backgroundColor: colors.surface,
+      boxShadow: '0 1px 3px #00000026',
+    },
+  });
+}

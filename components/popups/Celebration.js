@@ -1,0 +1,70 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+import {TIMINGS, useAnimatedNumber, useReduceMotion} from '../../styles/motion';
+import {RADII, SPACING} from '../../styles/spacing';
+import {useThemedStyles} from '../../styles/ThemeContext';
+import AppText from '../text/AppText';
+import Icon from '../text/Icon';
+import {useAnnouncement} from '../text/useAnnouncement';
+import Confetti from './Confetti';
+import {useTimeout} from './useTimeout';
+
+const DURATION_MS = 2400;
+
+export default function Celebration({message, isSmall = false, onClose}) {
+  const styles = useThemedStyles(createStyles);
+  const isMotionReduced = useReduceMotion();
+  const scale = useAnimatedNumber(1, {
+    initialValue: 0.6,
+    timing: TIMINGS.overshoot,
+  });
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{scale: scale.get()}],
+  }));
+  useAnnouncement(message);
+  useTimeout(onClose, DURATION_MS);
+
+  return (
+    <View testID="celebration" style={styles.overlay}>
+      {!isMotionReduced && <Confetti isSmall={isSmall} />}
+      <Animated.View style={[styles.badge, scaleStyle]}>
+        <View testID="celebration.checkmark" style={styles.checkmark}>
+          <Icon name="check" size={36} color="onAccent" />
+        </View>
+        <AppText variant="section" align="center">
+          {message}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+function createStyles({colors}) {
+  return StyleSheet.create({
+    overlay: {
+      alignItems: 'center',
+      inset: 0,
+      justifyContent: 'center',
+      overflow: 'hidden',
+      pointerEvents: 'none',
+      position: 'absolute',
+    },
+    badge: {
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderRadius: RADII.sheet,
+      borderWidth: 1,
+      boxShadow: `0 12px 48px ${colors.backdrop}`,
+      gap: SPACING.md,
+      maxWidth: 300,
+      padding: SPACING.xxl,
+    },
+    checkmark: {
+      alignSelf: 'center',
+      backgroundColor: colors.accent,
+      borderRadius: RADII.pill,
+      padding: SPACING.md,
+    },
+  });
+}
