@@ -1,0 +1,14 @@
+import {getLineText} from './lines';
+import {parseMarkdown} from './parseMarkdown';
+import {findQuotedReferences} from './quotes';
+
+/** Returns the fields of a `journalEntry` record that derive from its text. */
+export function createJournalEntryFields(localDate, markdown) {
+  const lines = parseMarkdown(markdown);
+  return {
+    date: localDate,
+    body: markdown,
+    insertedRefs: findQuotedReferences(lines),
+    plainText: lines.map(getLineText).join('\n'),
+  };
+}

@@ -1,0 +1,61 @@
+import {parseFormattedReference} from '../bible/parseFormattedReference';
+import {createLine, getLineText, isEmptyParagraph} from './lines';
+
+const PASSAGE_CAPTION = /^(.{1,40}?) \(.+\)\s*$/;
+
+export function createPassageQuote({reference, translation, text}) {
+  return {text, caption: `${reference} (${translation})`};
+}
+
+/** Returns the distinct references in the captions of the quote blocks. */
+export function findQuotedReferences(lines) {
+  const references = lines
+    .filter(isQuoteLine)
+    .map(line => PASSAGE_CAPTION.exec(getLineText(line))?.[1])
+    .filter(reference => reference && parseFormattedReference(reference));
+  return [...new Set(references)];
+}
+
+/**
+ * Inserts a quote block and an empty paragraph after the line at `lineIndex`,
+ * or after the quote block that contains it. An empty paragraph is replaced.
+ * `caretLineIndex` is the index of the new empty paragraph.
+ */
+export function insertQuote(lines, {text, caption}, lineIndex) {
+  const endIndex = findBlockEndIndex(lines, lineIndex);
+  const isReplaced = lineIndex in lines && isEmptyParagraph(lines[lineIndex]);
+  const precedingLines = lines.slice(0, isReplaced ? lineIndex : endIndex);
+  const linesThroughQuote = [
+    ...precedingLines,
+    ...createSeparator(precedingLines),
+    ...text.split('\n').map(lineText => createLine('blockquote', lineText)),
+    createLine('blockquote', caption.replace(/\s+/g, ' '), ['b']),
+  ];
+  return {
+    lines: [...linesThroughQuote, createLine('p'), ...lines.slice(endIndex)],
+    caretLineIndex: linesThroughQuote.length,
+  };
+}
+
+/** Appends an empty paragraph to write in if `lines` ends with a quote block. */
+export function closeFinalQuote(lines) {
+  return [...lines, ...createSeparator(lines)];
+}
+
+function isQuoteLine(line) {
+  return line?.blockTag === 'blockquote';
+}
+
+function findBlockEndIndex(lines, lineIndex) {
+  let endIndex = lineIndex + 1;
+  while (isQuoteLine(lines[lineIndex]) && isQuoteLine(lines[endIndex])) {
+    endIndex += 1;
+  }
+  return endIndex;
+}
+
+// The editor merges adjacent quote blocks, and continues a final one.
+function createSeparator(precedingLines) {
+  const lastLine = precedingLines[precedingLines.length - 1];
+  return isQuoteLine(lastLine) ? [createLine('p')] : [];
+}
