@@ -73,8 +73,12 @@ export function createFeedBibleSource({
 }) {
   const feedUrl = baseUrl.replace(/\/+$/, '');
 
+  function getPassageUrl(book, chapter, verseStart, verseEnd) {
+    return `${feedUrl}/${book}/${chapter}?start=${verseStart}&end=${verseEnd}`;
+  }
+
   async function getPassage(book, chapter, verseStart, verseEnd) {
-    const url = `${feedUrl}/${book}/${chapter}?start=${verseStart}&end=${verseEnd}`;
+    const url = getPassageUrl(book, chapter, verseStart, verseEnd);
     const {status, body} = await fetchResponse(url, timeoutMs);
     if (status !== 200) {
       throw new BibleSourceError(
@@ -96,5 +100,6 @@ export function createFeedBibleSource({
       cacheLifetimeDays: 30,
     },
     getPassage,
+    getPassageUrl,
   };
 }
