@@ -1,0 +1,17 @@
+/** `result` is `shared` or `cancelled`. The arrays collect what the sheet was opened with. */
+export function createFakeSharing({result = 'shared'} = {}) {
+  const sharedFiles = [];
+  const sharedTexts = [];
+  return {
+    sharedFiles,
+    sharedTexts,
+    async shareFile(file) {
+      sharedFiles.push(file);
+      return result;
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
+      return result;
+    },
+  };
+}
