@@ -1,0 +1,46 @@
+import {useEffect} from 'react';
+import {createStore, useStore} from 'zustand';
+
+import {getLocalDate} from '../../logic/dates/localDates';
+import {useStores} from '../AppContext';
+import {useAppStateChange} from '../useAppStateChange';
+
+const MILLISECONDS_PER_MINUTE = 60 * 1000;
+
+function readClock() {
+  const now = new Date();
+  return {localDate: getLocalDate(now), localHour: now.getHours()};
+}
+
+export function createClockStore() {
+  return createStore(setState => ({
+    ...readClock(),
+    updateClock: () => setState(readClock()),
+  }));
+}
+
+export function useLocalDate() {
+  return useStore(useStores().clockStore, state => state.localDate);
+}
+
+export function useLocalHour() {
+  return useStore(useStores().clockStore, state => state.localHour);
+}
+
+/** Reads the clock on foreground and on each minute, so also after a time zone change. */
+export function useClockUpdates() {
+  const {updateClock} = useStores().clockStore.getState();
+  useAppStateChange('active', updateClock);
+
+  useEffect(() => {
+    let timeoutId;
+    function updateAndSchedule() {
+      updateClock();
+      const delayMs =
+        MILLISECONDS_PER_MINUTE - (Date.now() % MILLISECONDS_PER_MINUTE);
+      timeoutId = setTimeout(updateAndSchedule, delayMs);
+    }
+    updateAndSchedule();
+    return () => clearTimeout(timeoutId);
+  }, [updateClock]);
+}
