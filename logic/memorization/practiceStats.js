@@ -1,8 +1,11 @@
+import {getMissedWordIndexes} from './grades';
+import {splitWords} from './splitWords';
+
 // Bounds the record, so that a review of any passage writes under 2 KB.
 const MAX_TRACKED_WORD_COUNT = 40;
 
 /** Returns the word indexes of `missedWordCounts`, most often missed first. */
-export function rankMissedWords(missedWordCounts) {
+function rankMissedWords(missedWordCounts) {
   return Object.keys(missedWordCounts)
     .map(Number)
     .sort(
@@ -25,15 +28,53 @@ export function sumPracticeStats(records) {
   return total;
 }
 
-/** Returns `missedWordCounts` with one more miss for each of `wordIndexes`. */
-export function addMissedWords(missedWordCounts, wordIndexes) {
-  const counts = {...missedWordCounts};
-  for (const wordIndex of wordIndexes) {
+/**
+ * Returns `stats` with one more miss for each mistake in `grade`, which covers
+ * the passage from `firstWordIndex`.
+ */
+export function addMissedWords(stats, grade, firstWordIndex) {
+  const counts = {...stats.missedWordCounts};
+  for (const index of getMissedWordIndexes(grade)) {
+    const wordIndex = firstWordIndex + index;
     counts[wordIndex] = (counts[wordIndex] ?? 0) + 1;
   }
-  return Object.fromEntries(
-    rankMissedWords(counts)
-      .slice(0, MAX_TRACKED_WORD_COUNT)
-      .map(wordIndex => [wordIndex, counts[wordIndex]]),
-  );
+  const entries = rankMissedWords(counts)
+    .slice(0, MAX_TRACKED_WORD_COUNT)
+    .map(wordIndex => [wordIndex, counts[wordIndex]]);
+  return {...stats, missedWordCounts: Object.fromEntries(entries)};
+}
+
+function decrementMissedWords(stats) {
+  const entries = Object.entries(stats.missedWordCounts)
+    .filter(([, count]) => count > 1)
+    .map(([wordIndex, count]) => [wordIndex, count - 1]);
+  return {...stats, missedWordCounts: Object.fromEntries(entries)};
+}
+
+/**
+ * Returns `stats` after one answer. `grade` is null when the text was revealed.
+ * A flawless recitation takes one miss off every word, so old mistakes expire.
+ */
+export function addAnswer(stats, {isCorrect, grade}) {
+  const countedStats = isCorrect
+    ? {...stats, correctCount: stats.correctCount + 1}
+    : {...stats, missedCount: stats.missedCount + 1};
+  if (!grade) {
+    return countedStats;
+  }
+  return grade.accuracy === 1
+    ? decrementMissedWords(countedStats)
+    : addMissedWords(countedStats, grade, 0);
+}
+
+/** Returns `[{index, text, missCount}]` for `verseText`, most missed first. */
+export function listMissedWords(verseText, missedWordCounts) {
+  const words = splitWords(verseText);
+  return rankMissedWords(missedWordCounts)
+    .filter(index => index < words.length)
+    .map(index => ({
+      index,
+      text: words[index].text,
+      missCount: missedWordCounts[index],
+    }));
 }
