@@ -1,4 +1,4 @@
-import {parseRecordKey} from '../../logic/records/recordKeys';
+import {getRecordKey, parseRecordKey} from '../../logic/records/recordKeys';
 import {RECORD_TYPES} from '../../logic/records/recordSchemas';
 
 /**
@@ -44,5 +44,12 @@ export function createKeyIndex({storage, onLoad}) {
     return getIds(type);
   }
 
-  return {addId, getIds, listIds};
+  async function listKeys() {
+    const idLists = await Promise.all(RECORD_TYPES.map(listIds));
+    return RECORD_TYPES.flatMap((type, typeIndex) =>
+      idLists[typeIndex].map(id => getRecordKey({type, id})),
+    );
+  }
+
+  return {addId, getIds, listIds, listKeys};
 }

@@ -1,8 +1,8 @@
-import {planEdits} from '../../logic/records/planEdits';
 import {getRecordKey} from '../../logic/records/recordKeys';
 import {createKeyIndex} from '../storage/createKeyIndex';
 import {openRecordDatabase} from '../storage/openRecordDatabase';
 import {createRecordCache} from './recordCache';
+import {createRecordWriter} from './recordWriter';
 
 /** `storage` is the AsyncStorage instance for records. Records load on demand. */
 export async function createRecordStore({storage, installationId}) {
@@ -50,37 +50,11 @@ export async function createRecordStore({storage, installationId}) {
     await Promise.all(types.map(loadRecordType));
   }
 
-  /** Resolves to the stored versions of `items` (`{type, id}`), by record key. */
-  async function readStoredVersions(items) {
-    const records = await database.readRecords(items.map(getRecordKey));
-    return new Map(records.map(record => [getRecordKey(record), record]));
-  }
-
-  /** A copy that is already stored may have been resolved, so it is not rewritten. */
-  async function collectPlannedRecords({records, conflictCopies}) {
-    const storedCopies = await readStoredVersions(conflictCopies);
-    return [
-      ...records,
-      ...conflictCopies.filter(copy => !storedCopies.has(getRecordKey(copy))),
-    ];
-  }
-
-  /**
-   * Applies all of `edits` or none, and resolves to the written records.
-   *
-   * An edit is `{type, id, fields, baseRecord?}` or `{type, id, isDeleted: true}`.
-   * `fields` is merged over the stored record and revives a tombstone. It may be
-   * a function of the live record (or null) that returns null to write nothing.
-   * `baseRecord` is the version that an editor opened, or null if there was none.
-   */
-  function writeRecords(edits, {onProgress} = {}) {
-    return database.runTransaction(async () => {
-      const storedRecords = await readStoredVersions(edits);
-      const editContext = {installationId, now: Date.now()};
-      return collectPlannedRecords(
-        planEdits(storedRecords, edits, editContext),
-      );
-    }, onProgress);
+  /** Resolves to every readable record and tombstone, without caching them. */
+  function readAllRecords() {
+    return database.runExclusively(async () =>
+      database.readRecords(await keyIndex.listKeys()),
+    );
   }
 
   return {
@@ -94,6 +68,7 @@ export async function createRecordStore({storage, installationId}) {
     listRecordIds: keyIndex.listIds,
     loadRecords,
     loadRecordTypes,
-    writeRecords,
+    readAllRecords,
+    ...createRecordWriter({database, installationId}),
   };
 }

@@ -1,9 +1,11 @@
-import {createConflictCopy, needsConflictCopy} from './conflictCopies';
+import {createConflictCopy} from './conflictCopies';
+import {purgeTombstone} from './purgeTombstone';
 import {
   getRecordFields,
   hasSameTypedText,
   hasTypedText,
   isLiveRecord,
+  isRestorable,
 } from './recordFields';
 
 /** An edit is newer than the version that it replaces, whatever the clock says. */
@@ -12,14 +14,13 @@ function getNextTimestamp(storedRecord, now) {
   return new Date(Math.max(now, minimum)).toISOString();
 }
 
-/** Returns the latest version whose text the author of `edit` has seen. */
-function getSeenRecord(storedRecord, {baseRecord}, installationId) {
-  const hasUnseenText =
+/** Returns true if the stored text changed after the editor last saw it. */
+function hasUnseenText(storedRecord, {baseRecord}) {
+  return (
     baseRecord !== undefined &&
     isLiveRecord(storedRecord) &&
-    storedRecord.updatedBy !== installationId &&
-    !hasSameTypedText(storedRecord, baseRecord ?? {});
-  return hasUnseenText ? baseRecord : storedRecord;
+    !hasSameTypedText(storedRecord, baseRecord ?? {})
+  );
 }
 
 function getChangedFields(storedRecord, {fields, isDeleted}) {
@@ -30,28 +31,12 @@ function getChangedFields(storedRecord, {fields, isDeleted}) {
   return typeof fields === 'function' ? fields(liveRecord) : fields;
 }
 
-function replacesDeletedText(record, storedRecord) {
-  return (
-    !isLiveRecord(storedRecord) &&
-    hasTypedText(storedRecord) &&
-    !hasSameTypedText(record, storedRecord)
-  );
-}
-
-/**
- * Returns the records to write for `edit`: none, the new version, or the new
- * version followed by a conflict copy of the text that it displaces.
- * `storedRecord` may be a tombstone or null; `now` is in epoch milliseconds.
- */
-export function applyEdit(storedRecord, edit, {installationId, now}) {
-  const fields = getChangedFields(storedRecord, edit);
-  if (fields === null) {
-    return [];
-  }
-
+function createVersion(storedRecord, edit, fields, {installationId, now}) {
   const updatedAt = getNextTimestamp(storedRecord, now);
-  const seenRecord = getSeenRecord(storedRecord, edit, installationId);
-  const record = {
+  const seenRecord = hasUnseenText(storedRecord, edit)
+    ? edit.baseRecord
+    : storedRecord;
+  return {
     type: edit.type,
     id: edit.id,
     createdAt: isLiveRecord(storedRecord)
@@ -60,13 +45,38 @@ export function applyEdit(storedRecord, edit, {installationId, now}) {
     updatedAt,
     updatedBy: installationId,
     versionVector: {...seenRecord?.versionVector, [installationId]: updatedAt},
-    deletedAt: edit.isDeleted ? updatedAt : null,
+    // Records that are deleted together share `deletedAt`, to be restored together.
+    deletedAt: edit.isDeleted ? new Date(now).toISOString() : null,
     ...getRecordFields({...storedRecord, ...fields}),
   };
+}
 
-  const displacesText =
-    storedRecord &&
-    (needsConflictCopy(record, storedRecord) ||
-      replacesDeletedText(record, storedRecord));
-  return displacesText ? [record, createConflictCopy(storedRecord)] : [record];
+function displacesText(record, storedRecord, edit) {
+  return (
+    (isRestorable(storedRecord) || hasUnseenText(storedRecord, edit)) &&
+    hasTypedText(storedRecord) &&
+    !hasSameTypedText(record, storedRecord)
+  );
+}
+
+/**
+ * Returns `{record, conflictCopy}`: the new version, if `edit` changes anything,
+ * and a copy of any deleted or unseen text that it displaces. `storedRecord`
+ * may be a tombstone or null. `author` is `{installationId, now}`, with `now`
+ * in epoch milliseconds.
+ */
+export function applyEdit(storedRecord, edit, author) {
+  if (edit.isPurged) {
+    return isRestorable(storedRecord)
+      ? {record: purgeTombstone(storedRecord, author.now)}
+      : {};
+  }
+  const fields = getChangedFields(storedRecord, edit);
+  if (fields === null) {
+    return {};
+  }
+  const record = createVersion(storedRecord, edit, fields, author);
+  return displacesText(record, storedRecord, edit)
+    ? {record, conflictCopy: createConflictCopy(storedRecord)}
+    : {record};
 }

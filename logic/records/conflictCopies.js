@@ -5,12 +5,13 @@ import {
   isLiveRecord,
 } from './recordFields';
 import {getRecordKey} from './recordKeys';
+import {includesVersion} from './versions';
 
 /** Returns true if `loser` holds text that the author of `winner` never saw. */
 export function needsConflictCopy(winner, loser) {
   return (
     isLiveRecord(loser) &&
-    (winner.versionVector[loser.updatedBy] ?? '') < loser.updatedAt &&
+    !includesVersion(winner, loser) &&
     hasTypedText(loser) &&
     !(isLiveRecord(winner) && hasSameTypedText(winner, loser))
   );

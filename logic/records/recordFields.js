@@ -13,6 +13,19 @@ export function isLiveRecord(record) {
   return Boolean(record) && record.deletedAt === null;
 }
 
+/** Returns true for a tombstone that still has its content. */
+export function isRestorable(record) {
+  return Boolean(record?.deletedAt) && !record.purgedAt;
+}
+
+export function getRecordMetadata(record) {
+  return Object.fromEntries(
+    Object.entries(record).filter(([name]) =>
+      METADATA_FIELD_NAMES.includes(name),
+    ),
+  );
+}
+
 /** Returns `record` without its metadata. */
 export function getRecordFields(record) {
   return Object.fromEntries(

@@ -1,0 +1,69 @@
+import {applyEdit} from './applyEdit';
+import {createConflictCopy, needsConflictCopy} from './conflictCopies';
+import {mergeProgress} from './mergeProgress';
+import {isLiveRecord, isRestorable} from './recordFields';
+import {includesVersion, isNewerVersion} from './versions';
+
+// The exported functions take `storedRecord` and `author`, and return
+// `{record, conflictCopy}`, as applyEdit does.
+
+function mergeVersions(storedRecord, record, author, shouldMergeProgress) {
+  if (!storedRecord) {
+    return {record};
+  }
+  const isNewer = isNewerVersion(record, storedRecord);
+  const [winner, loser] = isNewer
+    ? [record, storedRecord]
+    : [storedRecord, record];
+
+  const areLive = isLiveRecord(winner) && isLiveRecord(loser);
+  if (areLive && shouldMergeProgress(winner, loser)) {
+    const fields = mergeProgress(winner, loser);
+    if (fields) {
+      return applyEdit(
+        winner,
+        {type: winner.type, id: winner.id, fields},
+        author,
+      );
+    }
+  }
+  return {
+    record: isNewer ? record : null,
+    conflictCopy: needsConflictCopy(winner, loser)
+      ? createConflictCopy(loser)
+      : null,
+  };
+}
+
+export function mergePulledRecord(storedRecord, pulledRecord, author) {
+  return mergeVersions(
+    storedRecord,
+    pulledRecord,
+    author,
+    (winner, loser) => !includesVersion(winner, loser),
+  );
+}
+
+/** A backup holds a tombstone only for a parent that a live child keeps visible. */
+function isRemovedHere(storedRecord, importedRecord) {
+  return isLiveRecord(importedRecord)
+    ? Boolean(storedRecord?.deletedAt)
+    : isRestorable(importedRecord) && Boolean(storedRecord?.purgedAt);
+}
+
+/**
+ * A record that was deleted after the export returns as a new edit, so that it
+ * also wins over the tombstone on the other devices.
+ */
+export function mergeImportedRecord(storedRecord, importedRecord, author) {
+  if (!isRemovedHere(storedRecord, importedRecord)) {
+    return mergeVersions(storedRecord, importedRecord, author, () => true);
+  }
+  if (isNewerVersion(importedRecord, storedRecord)) {
+    return {record: importedRecord};
+  }
+  const {type, id, deletedAt} = importedRecord;
+  const edit = {type, id, fields: importedRecord};
+  const {record, conflictCopy} = applyEdit(storedRecord, edit, author);
+  return {record: {...record, deletedAt}, conflictCopy};
+}
