@@ -1,0 +1,36 @@
+import {Fragment} from 'react';
+import {StyleSheet, Text} from 'react-native';
+
+import {findMatchRanges} from '../../logic/text/findMatchRanges';
+import {useThemedStyles} from '../../styles/ThemeContext';
+import AppText from './AppText';
+
+/** An AppText that marks the words of `text` that match `query`. */
+export default function HighlightedText({text, query, ...textProps}) {
+  const styles = useThemedStyles(createStyles);
+  const ranges = query ? findMatchRanges(text, query) : [];
+
+  return (
+    <AppText {...textProps}>
+      {text.slice(0, ranges[0]?.start)}
+      {ranges.map(({start, end}, index) => (
+        <Fragment key={start}>
+          <Text testID="highlightedText.match" style={styles.match}>
+            {text.slice(start, end)}
+          </Text>
+          {text.slice(end, ranges[index + 1]?.start)}
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+function createStyles({colors}) {
+  return StyleSheet.create({
+    match: {
+      backgroundColor: colors.accentSoft,
+      color: colors.accent,
+      textDecorationLine: 'underline',
+    },
+  });
+}
