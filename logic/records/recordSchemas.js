@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {BOOKS} from '../bible/books';
 import {isLocalDate} from '../dates/localDates';
 import {countCodePoints} from '../text/countCodePoints';
 import {TEXT_LIMITS} from './textLimits';
@@ -45,7 +46,7 @@ const METADATA_FIELDS = {
 
 const PASSAGE_FIELDS = {
   reference: identifier,
-  book: identifier,
+  book: v.picklist(BOOKS.map(({id}) => id)),
   chapter: ordinal,
   verseStart: ordinal,
   verseEnd: ordinal,
