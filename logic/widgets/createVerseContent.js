@@ -1,0 +1,60 @@
+import {translate} from '../localization/translate';
+import {TODAY_URL, getVerseUrl} from './widgetLinks';
+import {getWidgetText} from './widgetText';
+
+function formatCaption({reference, translation}) {
+  return translate('widgets.verse.caption', {reference, translation});
+}
+
+function describePassage(passage, headingName, url) {
+  return {
+    heading: translate(`widgets.verse.${headingName}`),
+    text: getWidgetText(passage),
+    caption: formatCaption(passage),
+    url,
+  };
+}
+
+/** Returns content that shows `text` in place of a verse and opens the app. */
+export function createMessageContent(text) {
+  return {
+    heading: translate('widgets.appName'),
+    text,
+    caption: translate('widgets.openApp'),
+    url: TODAY_URL,
+  };
+}
+
+function createPendingVerse(dailyVerse) {
+  return {
+    heading: translate('widgets.verse.daily'),
+    caption: formatCaption(dailyVerse),
+    feedUrl: dailyVerse.feedUrl,
+  };
+}
+
+/** Returns a day's `verse`, and the `pendingVerse` that iOS fetches to replace it. */
+export function createVerseContent(
+  {dailyVerses, lastCachedVerse, pinnedVerse},
+  dayIndex,
+) {
+  if (pinnedVerse) {
+    const url = getVerseUrl(pinnedVerse.id);
+    const verse = describePassage(pinnedVerse, 'pinned', url);
+    return {verse, pendingVerse: null};
+  }
+  const dailyVerse = dailyVerses[dayIndex];
+  if (dailyVerse?.text) {
+    const verse = describePassage(dailyVerse, 'daily', TODAY_URL);
+    return {verse, pendingVerse: null};
+  }
+  const recentVerse =
+    dailyVerses.slice(0, dayIndex).findLast(({text}) => text) ??
+    lastCachedVerse;
+  return {
+    verse: recentVerse
+      ? describePassage(recentVerse, 'recent', TODAY_URL)
+      : createMessageContent(translate('widgets.verse.unavailable')),
+    pendingVerse: dailyVerse?.feedUrl ? createPendingVerse(dailyVerse) : null,
+  };
+}
