@@ -1,0 +1,9 @@
+export function createFakeSplashScreen() {
+  let isVisible = true;
+  return {
+    isVisible: () => isVisible,
+    hideSplashScreen: async () => {
+      isVisible = false;
+    },
+  };
+}
