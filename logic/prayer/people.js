@@ -1,6 +1,7 @@
 import {translate} from '../localization/translate';
+import {isLiveRecord} from '../records/recordFields';
 import {compareCodeUnits} from '../text/compareCodeUnits';
-import {getLiveRecord, getVisibleRequests} from './prayerRequests';
+import {getVisibleRequests} from './prayerRequests';
 
 function compareByCreation(first, second) {
   return (
@@ -32,7 +33,7 @@ function sortPeople(people, personOrder) {
 /** A deleted person stays visible while they have a visible request. */
 function getVisiblePeople(personMap, requestsByPersonId) {
   return [...personMap.values()].filter(
-    person => person.deletedAt === null || requestsByPersonId.has(person.id),
+    person => isLiveRecord(person) || requestsByPersonId.has(person.id),
   );
 }
 
@@ -82,7 +83,7 @@ export function selectPrayerList({
       isPaused: person.isPaused ?? false,
       requestIds: requests.map(request => request.id),
       openRequests: requests
-        .filter(request => getLiveRecord(answerMap, request.id) === null)
+        .filter(request => !isLiveRecord(answerMap.get(request.id)))
         .sort(compareByCreation),
     };
   });

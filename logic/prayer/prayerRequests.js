@@ -1,15 +1,14 @@
-// A record map holds one type's records by id, tombstones included.
+import {isLiveRecord} from '../records/recordFields';
 
+/** `recordMap` holds one type's records by id, tombstones included. */
 export function getLiveRecord(recordMap, id) {
   const record = recordMap.get(id);
-  return record?.deletedAt === null ? record : null;
+  return isLiveRecord(record) ? record : null;
 }
 
 /** A deleted request stays visible while it has a live answer. */
 export function isRequestVisible(request, answerMap) {
-  return (
-    request.deletedAt === null || getLiveRecord(answerMap, request.id) !== null
-  );
+  return isLiveRecord(request) || isLiveRecord(answerMap.get(request.id));
 }
 
 export function getVisibleRequests({requestMap, answerMap}) {

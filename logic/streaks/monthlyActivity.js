@@ -1,3 +1,4 @@
+import {getMonth} from '../dates/calendar';
 import {calculateStreak} from './calculateStreak';
 
 // A monthlyActivity record lists days of the month for each kind. Day numbers,
@@ -5,11 +6,11 @@ import {calculateStreak} from './calculateStreak';
 export const ACTIVITY_KINDS = ['reading', 'prayer', 'journal'];
 
 function splitLocalDate(localDate) {
-  return {month: localDate.slice(0, 7), day: Number(localDate.slice(8))};
+  return {month: getMonth(localDate), day: Number(localDate.slice(8))};
 }
 
 export function createMonthlyActivityId(localDate, installationId) {
-  return `${splitLocalDate(localDate).month}:${installationId}`;
+  return `${getMonth(localDate)}:${installationId}`;
 }
 
 /** Returns the fields to write, or null if `localDate` is already listed. */

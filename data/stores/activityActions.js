@@ -1,0 +1,31 @@
+import {
+  addActiveDate,
+  createMonthlyActivityId,
+  removeActiveDate,
+} from '../../logic/streaks/monthlyActivity';
+
+function createMonthlyEdit({recordStore}, localDate, fields) {
+  const id = createMonthlyActivityId(localDate, recordStore.installationId);
+  return {type: 'monthlyActivity', id, fields};
+}
+
+/** The edit writes nothing if `localDate` already has activity of `kind`. */
+export function createActivityEdit(
+  stores,
+  kind,
+  localDate = stores.clockStore.getState().localDate,
+) {
+  return createMonthlyEdit(stores, localDate, monthlyActivity =>
+    addActiveDate(monthlyActivity, kind, localDate),
+  );
+}
+
+export function createActivityRemovalEdit(stores, kind, localDate) {
+  return createMonthlyEdit(stores, localDate, monthlyActivity =>
+    removeActiveDate(monthlyActivity, kind, localDate),
+  );
+}
+
+export function recordActivity(stores, kind) {
+  return stores.recordStore.writeRecords([createActivityEdit(stores, kind)]);
+}

@@ -1,0 +1,50 @@
+import {createActivityEdit, createActivityRemovalEdit} from './activityActions';
+
+function createPrayEdit(requestId, localDate) {
+  function getFields(activity) {
+    const previousPrayedDate = activity?.lastPrayedDate ?? null;
+    return previousPrayedDate === localDate
+      ? null
+      : {lastPrayedDate: localDate, previousPrayedDate};
+  }
+  return {type: 'prayerActivity', id: requestId, fields: getFields};
+}
+
+function createUndoEdit(requestId, localDate) {
+  function getFields(activity) {
+    return activity?.lastPrayedDate === localDate
+      ? {
+          lastPrayedDate: activity.previousPrayedDate ?? null,
+          previousPrayedDate: null,
+        }
+      : null;
+  }
+  return {type: 'prayerActivity', id: requestId, fields: getFields};
+}
+
+export function prayForRequests(stores, requestIds) {
+  const {localDate} = stores.clockStore.getState();
+  return stores.recordStore.writeRecords([
+    ...requestIds.map(requestId => createPrayEdit(requestId, localDate)),
+    createActivityEdit(stores, 'prayer'),
+  ]);
+}
+
+/** Undoing the only prayers of the day also takes the day off the streak. */
+export async function undoPrayers(stores, requestIds) {
+  const {recordStore, clockStore} = stores;
+  const {localDate} = clockStore.getState();
+  await recordStore.loadRecordTypes(['prayerActivity']);
+  const hasOtherPrayer = recordStore
+    .getRecords('prayerActivity')
+    .some(
+      ({id, lastPrayedDate}) =>
+        lastPrayedDate === localDate && !requestIds.includes(id),
+    );
+
+  const edits = requestIds.map(id => createUndoEdit(id, localDate));
+  if (!hasOtherPrayer) {
+    edits.push(createActivityRemovalEdit(stores, 'prayer', localDate));
+  }
+  return recordStore.writeRecords(edits);
+}
