@@ -1,6 +1,6 @@
 export const PASSING_PERCENTAGE = 90;
 
-function isRecalled({status}) {
+export function isRecalled({status}) {
   return status === 'correct' || status === 'typo';
 }
 

@@ -20,7 +20,9 @@ export function sumPracticeStats(records) {
   for (const record of records) {
     total.correctCount += record.correctCount;
     total.missedCount += record.missedCount;
-    for (const [wordIndex, count] of Object.entries(record.missedWordCounts)) {
+    for (const [wordIndex, count] of Object.entries(
+      record.missedWordCounts ?? {},
+    )) {
       total.missedWordCounts[wordIndex] =
         (total.missedWordCounts[wordIndex] ?? 0) + count;
     }
