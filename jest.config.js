@@ -21,6 +21,7 @@ const UNTRANSPILED_PACKAGES = [
   'plist',
   'react-native',
   'unist-util',
+  'uuid',
   'zwitch',
 ];
 
