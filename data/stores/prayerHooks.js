@@ -1,0 +1,87 @@
+import {selectAnswers} from '../../logic/prayer/answeredPrayers';
+import {
+  calculateDailyProgress,
+  getPrayNowQueue,
+} from '../../logic/prayer/dailyProgress';
+import {getPersonName, selectPrayerList} from '../../logic/prayer/people';
+import {
+  isRequestVisible,
+  selectPrayerRequest,
+} from '../../logic/prayer/prayerRequests';
+import {getScheduledPeople} from '../../logic/prayer/schedules';
+import {useLocalDate} from './clockStore';
+import {memoizeLastCall} from './memoizeLastCall';
+import {useRecordMap, useRecords} from './recordHooks';
+import {useSetting} from './settings';
+
+// Each hook returns undefined while its records load.
+
+const getCachedPrayerList = memoizeLastCall(
+  (personMap, requestMap, answerMap, personOrder) =>
+    selectPrayerList({personMap, requestMap, answerMap, personOrder}),
+);
+const getCachedScheduledPeople = memoizeLastCall(getScheduledPeople);
+const getCachedDailyProgress = memoizeLastCall(calculateDailyProgress);
+const getCachedPrayNowQueue = memoizeLastCall(getPrayNowQueue);
+const getCachedAnswers = memoizeLastCall(selectAnswers);
+
+export function usePrayerList() {
+  const personMap = useRecordMap('person');
+  const requestMap = useRecordMap('prayerRequest');
+  const answerMap = useRecordMap('prayerAnswer');
+  const personOrder = useSetting('personOrder');
+  const isLoaded = personMap && requestMap && answerMap;
+  return (
+    isLoaded &&
+    getCachedPrayerList(personMap, requestMap, answerMap, personOrder)
+  );
+}
+
+export function useScheduledPeople() {
+  const people = usePrayerList();
+  const localDate = useLocalDate();
+  return people && getCachedScheduledPeople(people, localDate);
+}
+
+function useDailySelector(selector) {
+  const people = useScheduledPeople();
+  const activityMap = useRecordMap('prayerActivity');
+  const localDate = useLocalDate();
+  return people && activityMap && selector(people, activityMap, localDate);
+}
+
+/** Returns `{prayedCount, personCount, isComplete}`. */
+export function useDailyProgress() {
+  return useDailySelector(getCachedDailyProgress);
+}
+
+/** Returns today's people who still have a request to pray for. */
+export function usePrayNowQueue() {
+  return useDailySelector(getCachedPrayNowQueue);
+}
+
+/** Returns the prayerAnswer records, most recently answered first. */
+export function useAnswers() {
+  const answers = useRecords('prayerAnswer');
+  const requestMap = useRecordMap('prayerRequest');
+  return answers && requestMap && getCachedAnswers(answers, requestMap);
+}
+
+/** Returns the request with its answer and `personName`, or null if it is gone. */
+export function usePrayerRequest(requestId) {
+  const personMap = useRecordMap('person');
+  const requestMap = useRecordMap('prayerRequest');
+  const answerMap = useRecordMap('prayerAnswer');
+  const activityMap = useRecordMap('prayerActivity');
+  if (!personMap || !requestMap || !answerMap || !activityMap) {
+    return undefined;
+  }
+  const request = requestMap.get(requestId);
+  if (!request || !isRequestVisible(request, answerMap)) {
+    return null;
+  }
+  return {
+    ...selectPrayerRequest(request, {answerMap, activityMap}),
+    personName: getPersonName(personMap.get(request.personId)),
+  };
+}
