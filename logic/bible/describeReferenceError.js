@@ -10,6 +10,10 @@ export function describeReferenceError(error) {
         book: getBookName(error.book),
         count: getChapterCount(error.book),
       });
+    case 'missingBookNumber':
+      return translate('references.errors.missingBookNumber', {
+        book: getBookName(error.book).replace(/^\d /, ''),
+      });
     case 'verseOutOfRange':
       return translate('references.errors.verseOutOfRange', {
         chapter: formatChapter(error),

@@ -11,6 +11,8 @@ const PARSER_OPTIONS = {
 // With that check off, the parser reports the end of a chapter as this verse.
 const CHAPTER_END_VERSE = 999;
 
+const RANGE_SEPARATOR_PATTERN = /^ ?(-+|to|thru|through) ?$/i;
+
 let parser = null;
 
 // Loading the parser takes 100 to 200 ms on Hermes, so it loads on first use.
@@ -27,7 +29,8 @@ function getParser() {
   return parser;
 }
 
-function createMatch({start, end, indices: [startIndex, endIndex]}, text) {
+function createMatch({type, start, end, indices}, text) {
+  const [startIndex, endIndex] = indices;
   const matchedText = text.slice(startIndex, endIndex);
   const endsAtChapterEnd =
     end.v === CHAPTER_END_VERSE &&
@@ -36,9 +39,30 @@ function createMatch({start, end, indices: [startIndex, endIndex]}, text) {
     text: matchedText,
     startIndex,
     endIndex,
+    // False for the `18` of `John 3:16, 18`.
+    namesBook: (start.type ?? type).startsWith('b'),
     start: {book: start.b, chapter: start.c, verse: start.v},
     end: {book: end.b, chapter: end.c, verse: endsAtChapterEnd ? null : end.v},
   };
+}
+
+// The parser reads the reversed range `John 3:18-16` as two separate verses.
+function joinSplitRanges(matches, text) {
+  const joinedMatches = [];
+  for (const match of matches) {
+    const previous = joinedMatches[joinedMatches.length - 1];
+    const separator = previous
+      ? text.slice(previous.endIndex, match.startIndex)
+      : '';
+    if (RANGE_SEPARATOR_PATTERN.test(separator)) {
+      previous.text = text.slice(previous.startIndex, match.endIndex);
+      previous.endIndex = match.endIndex;
+      previous.end = match.end;
+    } else {
+      joinedMatches.push({...match});
+    }
+  }
+  return joinedMatches;
 }
 
 /**
@@ -46,9 +70,10 @@ function createMatch({start, end, indices: [startIndex, endIndex]}, text) {
  * `{book, chapter, verse}`; `end.verse` is null for the end of the chapter.
  */
 export function findReferenceMatches(text) {
-  return getParser()
+  const matches = getParser()
     .parse(text)
     .parsed_entities()
     .flatMap(sequence => sequence.entities)
     .map(entity => createMatch(entity, text));
+  return joinSplitRanges(matches, text);
 }

@@ -2,7 +2,8 @@ import {getVerseCount} from './books';
 import {findReferenceMatches} from './findReferenceMatches';
 import {findVerseError} from './findVerseError';
 
-const RANGE_SEPARATOR_PATTERN = /^ ?(-+|to|thru|through) ?$/i;
+const BOOK_NUMBER_PATTERN = /^(\d|i|first|second|third)/i;
+const CHAPTER_AND_VERSE_PATTERN = /\d:\d/;
 const TRAILING_RANGE_PATTERN = /(\d+) ?-+ ?(\d+)$/;
 // A number of four or more digits, which the parser leaves out of its match.
 const UNMATCHED_NUMBER_PATTERN = /^([:.,-]| ?[:-] ?)?\d{4,}/;
@@ -14,27 +15,6 @@ function normalizeText(text) {
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[ \t]+/g, ' ');
-}
-
-// The parser reads `John 3:18-16` as two separate verses.
-function joinSplitRanges(matches, line) {
-  const joinedMatches = [];
-  for (const match of matches) {
-    const previous = joinedMatches[joinedMatches.length - 1];
-    const separator =
-      previous && line.slice(previous.endIndex, match.startIndex);
-    if (previous && RANGE_SEPARATOR_PATTERN.test(separator)) {
-      joinedMatches[joinedMatches.length - 1] = {
-        ...previous,
-        text: line.slice(previous.startIndex, match.endIndex),
-        endIndex: match.endIndex,
-        end: match.end,
-      };
-    } else {
-      joinedMatches.push(match);
-    }
-  }
-  return joinedMatches;
 }
 
 function isReversed({text, start, end}) {
@@ -49,8 +29,16 @@ function isReversed({text, start, end}) {
   return end.verse !== null && start.verse > end.verse;
 }
 
+// The parser reads `Timothy 3:16` and `3 Timothy 3:16` as 1 Timothy.
+function lacksBookNumber({namesBook, start, text}) {
+  return namesBook && /^\d/.test(start.book) && !BOOK_NUMBER_PATTERN.test(text);
+}
+
 function findMatchError(match, line) {
   const {start, end} = match;
+  if (lacksBookNumber(match)) {
+    return {code: 'missingBookNumber', book: start.book};
+  }
   const verseError =
     findVerseError(start) ?? findVerseError({...end, verse: end.verse ?? 1});
   if (verseError) {
@@ -79,11 +67,27 @@ function splitByChapter({start, end}, translationId) {
   return verseRanges;
 }
 
+/** Returns the parts of `line` that are meant as references but name no known book. */
+function findUnrecognizedTexts(line, matches) {
+  if (matches.length === 0) {
+    return [line];
+  }
+  const gapStartIndexes = [0, ...matches.map(match => match.endIndex)];
+  return gapStartIndexes
+    .map((startIndex, index) =>
+      line.slice(startIndex, matches[index]?.startIndex),
+    )
+    .filter(gap => CHAPTER_AND_VERSE_PATTERN.test(gap))
+    .map(gap => gap.replace(/^[ ,;]+|[ ,;]+$/g, ''));
+}
+
 function parseLine(line, translationId) {
-  const matches = joinSplitRanges(findReferenceMatches(line), line);
+  const matches = findReferenceMatches(line);
   const references = [];
-  const errors =
-    matches.length === 0 ? [{code: 'unrecognized', text: line}] : [];
+  const errors = findUnrecognizedTexts(line, matches).map(text => ({
+    code: 'unrecognized',
+    text,
+  }));
   for (const match of matches) {
     const error = findMatchError(match, line);
     if (error) {
