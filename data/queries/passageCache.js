@@ -1,5 +1,6 @@
 import {formatReference} from '../../logic/bible/formatReference';
 import {countDaysBetween, getLocalDate} from '../../logic/dates/localDates';
+import {listKeysWithPrefix, readEntries, removeKeys} from '../storage/batches';
 
 function getKeyPrefix(translation) {
   return `passage:${translation.id}:`;
@@ -9,31 +10,31 @@ function getCacheKey(translation, verseRange) {
   return getKeyPrefix(translation) + formatReference(verseRange);
 }
 
-function isFresh({fetchedAt}, translation) {
-  const ageDays = countDaysBetween(
-    getLocalDate(fetchedAt),
-    getLocalDate(Date.now()),
-  );
-  return ageDays < translation.cacheLifetimeDays;
-}
-
-async function readFreshVerses(cache, translation, key) {
+function parseFreshVerses(value, {cacheLifetimeDays}) {
   try {
-    const entry = JSON.parse(await cache.getItem(key));
-    return entry && isFresh(entry, translation) ? entry.verses : null;
+    const {verses, fetchedAt} = JSON.parse(value);
+    const ageDays = countDaysBetween(
+      getLocalDate(fetchedAt),
+      getLocalDate(Date.now()),
+    );
+    return ageDays < cacheLifetimeDays ? verses : null;
   } catch {
-    // An unreadable entry is a cache miss, and the next request replaces it.
     return null;
   }
 }
 
+// The cache is an optimization, so its failure must not fail a passage request.
+function logCacheFailure(key, error) {
+  console.warn(`Passage cache failed for key ${key}: ${error.message}`);
+}
+
 /** Resolves to the verses, or to null if the entry is absent, expired or unreadable. */
-export function readCachedVerses(cache, translation, verseRange) {
-  return readFreshVerses(
-    cache,
-    translation,
-    getCacheKey(translation, verseRange),
-  );
+export async function readCachedVerses(cache, translation, verseRange) {
+  const key = getCacheKey(translation, verseRange);
+  const value = await cache
+    .getItem(key)
+    .catch(error => logCacheFailure(key, error));
+  return value ? parseFreshVerses(value, translation) : null;
 }
 
 export async function writeCachedVerses(
@@ -43,11 +44,14 @@ export async function writeCachedVerses(
   verses,
 ) {
   const key = getCacheKey(translation, verseRange);
-  const entry = {verses, fetchedAt: new Date().toISOString()};
-  try {
-    await cache.setItem(key, JSON.stringify(entry));
-  } catch (error) {
-    // A full disk must not hide a passage that has already loaded.
-    console.warn(`cache write failed for key ${key}: ${error.message}`);
-  }
+  const value = JSON.stringify({verses, fetchedAt: new Date().toISOString()});
+  await cache.setItem(key, value).catch(error => logCacheFailure(key, error));
+}
+
+export async function removeExpiredPassages(cache, translation) {
+  const keys = await listKeysWithPrefix(cache, getKeyPrefix(translation));
+  const expiredKeys = (await readEntries(cache, keys))
+    .filter(([, value]) => !parseFreshVerses(value, translation))
+    .map(([key]) => key);
+  await removeKeys(cache, expiredKeys);
 }
