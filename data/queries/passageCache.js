@@ -49,9 +49,14 @@ export async function writeCachedVerses(
 }
 
 export async function removeExpiredPassages(cache, translation) {
-  const keys = await listKeysWithPrefix(cache, getKeyPrefix(translation));
-  const expiredKeys = (await readEntries(cache, keys))
-    .filter(([, value]) => !parseFreshVerses(value, translation))
-    .map(([key]) => key);
-  await removeKeys(cache, expiredKeys);
+  const keyPrefix = getKeyPrefix(translation);
+  try {
+    const keys = await listKeysWithPrefix(cache, keyPrefix);
+    const expiredKeys = (await readEntries(cache, keys))
+      .filter(([, value]) => !parseFreshVerses(value, translation))
+      .map(([key]) => key);
+    await removeKeys(cache, expiredKeys);
+  } catch (error) {
+    logCacheFailure(`${keyPrefix}*`, error);
+  }
 }
