@@ -1,27 +1,32 @@
 import {getRecordKey, parseRecordKey} from '../../logic/records/recordKeys';
 import {RECORD_TYPES} from '../../logic/records/recordSchemas';
+import {groupKeysByBucket} from '../../logic/sync/buckets';
 
 /**
- * Indexes record ids by type, from one `getAllKeys` call at first use. Record
- * keys are never removed, so the index only grows.
+ * Indexes record keys by type and by bucket, from one `getAllKeys` call at first
+ * use. A deleted record keeps its key, so the index only grows.
  */
 export function createKeyIndex({storage, onLoad}) {
   const idsByType = new Map(RECORD_TYPES.map(type => [type, new Set()]));
   const sortedIdsByType = new Map();
+  const keysByBucket = new Map();
+  const unhashedKeys = [];
   let pendingLoad = null;
   let isLoaded = false;
 
-  function addId({type, id}) {
+  function addKey(key) {
+    const {type, id} = parseRecordKey(key);
     const ids = idsByType.get(type);
     if (ids && !ids.has(id)) {
       ids.add(id);
       sortedIdsByType.delete(type);
+      unhashedKeys.push(key);
     }
   }
 
   async function readKeys() {
     const keys = await storage.getAllKeys();
-    keys.forEach(key => addId(parseRecordKey(key)));
+    keys.forEach(addKey);
     isLoaded = true;
     onLoad();
   }
@@ -34,22 +39,35 @@ export function createKeyIndex({storage, onLoad}) {
     return sortedIdsByType.get(type);
   }
 
-  async function listIds(type) {
+  async function loadKeys() {
     if (!isLoaded) {
       pendingLoad ??= readKeys().finally(() => {
         pendingLoad = null;
       });
       await pendingLoad;
     }
+  }
+
+  async function listIds(type) {
+    await loadKeys();
     return getIds(type);
   }
 
+  /** Hashes each key once, and only if sync asks for it. */
+  async function listKeysByBucket() {
+    await loadKeys();
+    for (const [bucket, keys] of groupKeysByBucket(unhashedKeys.splice(0))) {
+      keysByBucket.set(bucket, [...(keysByBucket.get(bucket) ?? []), ...keys]);
+    }
+    return keysByBucket;
+  }
+
   async function listKeys() {
-    const idLists = await Promise.all(RECORD_TYPES.map(listIds));
-    return RECORD_TYPES.flatMap((type, typeIndex) =>
-      idLists[typeIndex].map(id => getRecordKey({type, id})),
+    await loadKeys();
+    return RECORD_TYPES.flatMap(type =>
+      getIds(type).map(id => getRecordKey({type, id})),
     );
   }
 
-  return {addId, getIds, listIds, listKeys};
+  return {addKey, getIds, listIds, listKeys, listKeysByBucket};
 }

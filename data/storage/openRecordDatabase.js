@@ -1,7 +1,12 @@
 import {getRecordKey} from '../../logic/records/recordKeys';
 import {findRecordIssue} from '../../logic/records/recordSchemas';
 import {recoverStagedWrite, writeAtomically} from './atomicWrites';
-import {readEntries, splitIntoBatches} from './batches';
+import {
+  listKeysWithPrefix,
+  readEntries,
+  removeKeys,
+  splitIntoBatches,
+} from './batches';
 import {createTaskQueue} from './createTaskQueue';
 import {migrateStorage} from './migrateStorage';
 import {
@@ -10,7 +15,10 @@ import {
   serializeRecords,
 } from './serializeRecords';
 
-export const UNREADABLE_PREFIX = 'unreadable:';
+const UNREADABLE_PREFIX = 'unreadable:';
+
+// Bounds the parsing that happens between two turns of the event loop.
+const RECORDS_PER_READ = 250;
 
 function assertValidRecord(record) {
   const issue = findRecordIssue(record);
@@ -33,11 +41,12 @@ export async function openRecordDatabase({storage, onWrite, onUnreadable}) {
   /** Resolves to the readable records among `keys`, tombstones included. */
   async function readRecords(keys) {
     const records = [];
-    for (const batch of splitIntoBatches(keys)) {
+    for (const batch of splitIntoBatches(keys, RECORDS_PER_READ)) {
       for (const [key, value] of await readEntries(storage, batch)) {
         const record = parseStoredRecord(key, value);
         if (record) {
           records.push(record);
+          unreadableValues.delete(key);
         } else {
           unreadableValues.set(key, value);
           onUnreadable(key);
@@ -106,5 +115,18 @@ export async function openRecordDatabase({storage, onWrite, onUnreadable}) {
     });
   }
 
-  return {readRecords, runExclusively, runTransaction};
+  function removeUnreadableValues() {
+    return runExclusively(async () => {
+      // Reading again forgets the keys that hold a valid record by now.
+      await readRecords(Array.from(unreadableValues.keys()));
+      const displacedKeys = await listKeysWithPrefix(
+        storage,
+        UNREADABLE_PREFIX,
+      );
+      await removeKeys(storage, [...unreadableValues.keys(), ...displacedKeys]);
+      unreadableValues.clear();
+    });
+  }
+
+  return {readRecords, runExclusively, runTransaction, removeUnreadableValues};
 }

@@ -94,6 +94,7 @@ export function createRecordCache() {
     addLoadedRecords,
     addWrittenRecords,
     addUnreadableKey,
+    clearUnreadableKeys: () => setState({unreadableKeys: []}),
     notifySubscribers: () => setState({}),
   };
 }

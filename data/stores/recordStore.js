@@ -1,5 +1,6 @@
 import {getRecordKey} from '../../logic/records/recordKeys';
 import {createKeyIndex} from '../storage/createKeyIndex';
+import {createMarkerIndex} from '../storage/createMarkerIndex';
 import {openRecordDatabase} from '../storage/openRecordDatabase';
 import {createRecordCache} from './recordCache';
 import {createRecordWriter} from './recordWriter';
@@ -13,7 +14,7 @@ export async function createRecordStore({storage, installationId}) {
     storage,
     onUnreadable: cache.addUnreadableKey,
     onWrite: records => {
-      records.forEach(keyIndex.addId);
+      records.map(getRecordKey).forEach(keyIndex.addKey);
       cache.addWrittenRecords(records);
     },
   });
@@ -57,6 +58,11 @@ export async function createRecordStore({storage, installationId}) {
     );
   }
 
+  async function removeUnreadableValues() {
+    await database.removeUnreadableValues();
+    cache.clearUnreadableKeys();
+  }
+
   return {
     installationId,
     subscribe: cache.subscribe,
@@ -69,6 +75,10 @@ export async function createRecordStore({storage, installationId}) {
     loadRecords,
     loadRecordTypes,
     readAllRecords,
+    readRecords: database.readRecords,
+    listKeysByBucket: keyIndex.listKeysByBucket,
+    removeUnreadableValues,
+    ...createMarkerIndex({storage, database}),
     ...createRecordWriter({database, installationId}),
   };
 }

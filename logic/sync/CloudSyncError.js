@@ -1,0 +1,9 @@
+/** `code` is `signedOut`, `offline`, `cloudFull` or `failed`. */
+export class CloudSyncError extends Error {
+  name = 'CloudSyncError';
+
+  constructor(code, cause) {
+    super(`Cloud request ended with code ${code}`, {cause});
+    this.code = code;
+  }
+}
