@@ -1,1 +1,12 @@
-export default [];
+export default [
+  {
+    name: 'Learn',
+    getComponent: () => require('../LearnPage/LearnPage').default,
+    presentation: 'modal',
+  },
+  {
+    name: 'Practice',
+    getComponent: () => require('../PracticePage/PracticePage').default,
+    presentation: 'modal',
+  },
+];

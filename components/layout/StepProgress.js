@@ -1,0 +1,38 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+import Column from './Column';
+import ProgressBar from './ProgressBar';
+
+const MemoizedBar = memo(ProgressBar);
+
+/** A bar for each step. `step` starts at 1, and `progress` runs from 0 to 1 within it. */
+export default function StepProgress({step, stepCount, progress = 0}) {
+  function getBarProgress(index) {
+    return Math.min(1, Math.max(0, step - 1 + progress - index));
+  }
+
+  return (
+    <Column
+      accessible
+      role="progressbar"
+      aria-label={translate('steps.position', {step, stepCount})}>
+      <View aria-hidden style={styles.bars}>
+        {Array.from({length: stepCount}, (_, index) => (
+          <MemoizedBar
+            key={index}
+            progress={getBarProgress(index)}
+            style={styles.bar}
+          />
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: {flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.xs},
+  bar: {flex: 1},
+});

@@ -1,0 +1,52 @@
+import {Fragment} from 'react';
+import {StyleSheet, Text} from 'react-native';
+
+import {translate} from '../../logic/localization/translate';
+import {isRecalled} from '../../logic/memorization/grades';
+import {joinWords} from '../../logic/memorization/splitWords';
+import {useThemedStyles} from '../../styles/ThemeContext';
+import AppText from '../text/AppText';
+
+function describeWordResult(result) {
+  if (isRecalled(result)) {
+    return joinWords([result.expectedWord]);
+  }
+  return translate(`recitation.mistakes.${result.status}`, {
+    word: result.expectedWord?.text,
+    typedWord: result.typedText,
+  });
+}
+
+/** The verse, with missed words underlined and typed mistakes struck through. */
+export default function CorrectedText({wordResults}) {
+  const styles = useThemedStyles(createStyles);
+
+  function renderWordResult(result, index) {
+    const {expectedWord: word, typedText} = result;
+    if (isRecalled(result)) {
+      return `${joinWords([word])} `;
+    }
+    return (
+      <Fragment key={index}>
+        {typedText && <Text style={styles.typed}>{typedText}</Text>}
+        {typedText && word && ' '}
+        {word && <Text style={styles.expected}>{joinWords([word])}</Text>}{' '}
+      </Fragment>
+    );
+  }
+
+  return (
+    <AppText
+      variant="heroLong"
+      aria-label={wordResults.map(describeWordResult).join(' ')}>
+      {wordResults.map(renderWordResult)}
+    </AppText>
+  );
+}
+
+function createStyles({colors}) {
+  return StyleSheet.create({
+    typed: {color: colors.textMuted, textDecorationLine: 'line-through'},
+    expected: {color: colors.danger, textDecorationLine: 'underline'},
+  });
+}

@@ -1,0 +1,46 @@
+import {useMemo, useRef} from 'react';
+
+import {useReduceMotion} from '../../styles/motion';
+
+// The card's padding and one more line stay visible below the cursor.
+const CURSOR_MARGIN = 72;
+
+/**
+ * Keeps the current word above the keyboard. The cursor lies in a WordRow, in
+ * a card, in the scroll view, and each of them reports its layout.
+ */
+export function useCursorScroll() {
+  const scrollViewRef = useRef(null);
+  const layouts = useRef({});
+  const isMotionReduced = useReduceMotion();
+
+  return useMemo(() => {
+    function scrollToCursor() {
+      const {viewport, card, cursor} = layouts.current;
+      if (viewport && card && cursor) {
+        const cursorBottom = card.y + cursor.y + cursor.height + CURSOR_MARGIN;
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, cursorBottom - viewport.height),
+          animated: !isMotionReduced,
+        });
+      }
+    }
+
+    function createLayoutHandler(name) {
+      return ({nativeEvent: {layout}}) => {
+        const previous = layouts.current[name];
+        layouts.current[name] = layout;
+        if (layout.y !== previous?.y || layout.height !== previous?.height) {
+          scrollToCursor();
+        }
+      };
+    }
+
+    return {
+      scrollViewRef,
+      onViewportLayout: createLayoutHandler('viewport'),
+      onCardLayout: createLayoutHandler('card'),
+      onCursorLayout: createLayoutHandler('cursor'),
+    };
+  }, [isMotionReduced]);
+}

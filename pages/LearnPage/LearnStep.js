@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+
+import IconButton from '../../components/buttons/IconButton';
+import PageHeader from '../../components/layout/PageHeader';
+import StepProgress from '../../components/layout/StepProgress';
+import {translate} from '../../logic/localization/translate';
+import {
+  STEP_COUNT,
+  getLessonStart,
+  getNextPosition,
+  getPreviousPosition,
+} from '../../logic/memorization/lessons';
+import FirstLetterStep from './FirstLetterStep';
+import HideStep from './HideStep';
+import LessonPicker from './LessonPicker';
+import ReadStep from './ReadStep';
+import RecallStep from './RecallStep';
+import ReferenceQuestion from './ReferenceQuestion';
+import StepHeading from './StepHeading';
+import TileStep from './TileStep';
+import {usePlayback} from './usePlayback';
+
+const STEP_COMPONENTS = [
+  ReadStep,
+  HideStep,
+  TileStep,
+  FirstLetterStep,
+  RecallStep,
+];
+
+export default function LearnStep({
+  memoryVerse,
+  lessons,
+  position,
+  onChangePosition,
+  onMemorize,
+}) {
+  const navigation = useNavigation();
+  const {step, lessonIndex} = position;
+  const lesson = lessons[lessonIndex];
+  const playback = usePlayback(lesson.text, memoryVerse.translation);
+  const [isAskingReference, setIsAskingReference] = useState(false);
+
+  const StepComponent = STEP_COMPONENTS[step - 1];
+  const previousPosition = getPreviousPosition(lessons, position);
+  const nextPosition = getNextPosition(lessons, position);
+  const goToNextStep = () => onChangePosition(nextPosition);
+
+  function renderProgress(progress) {
+    return (
+      <StepProgress step={step} stepCount={STEP_COUNT} progress={progress} />
+    );
+  }
+
+  const header = (
+    <>
+      {lessons.length > 1 && (
+        <LessonPicker
+          lessons={lessons}
+          lessonIndex={lessonIndex}
+          onChange={index => onChangePosition(getLessonStart(lessons, index))}
+        />
+      )}
+      <StepHeading
+        step={step}
+        title={translate(`learnPage.steps.${step}`)}
+        onBack={previousPosition && (() => onChangePosition(previousPosition))}
+        onSkip={nextPosition ? goToNextStep : navigation.goBack}
+      />
+    </>
+  );
+
+  // The last step ends by asking for the reference, so the title omits it.
+  const title = nextPosition
+    ? memoryVerse.reference
+    : translate('learnPage.fromMemory');
+
+  return (
+    <>
+      <PageHeader isModal title={title}>
+        {playback.isAllowed && step < STEP_COUNT && step > 1 && (
+          <IconButton variant="text" {...playback.buttonProps} />
+        )}
+      </PageHeader>
+      {isAskingReference ? (
+        <>
+          {renderProgress(1)}
+          <ReferenceQuestion memoryVerse={memoryVerse} onFinish={onMemorize} />
+        </>
+      ) : (
+        <StepComponent
+          verseId={memoryVerse.id}
+          lesson={lesson}
+          playback={playback}
+          header={header}
+          renderProgress={renderProgress}
+          onFinish={
+            nextPosition ? goToNextStep : () => setIsAskingReference(true)
+          }
+        />
+      )}
+    </>
+  );
+}

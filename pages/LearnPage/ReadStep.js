@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import ExerciseCard from '../../components/recitation/ExerciseCard';
+import ExerciseLayout from '../../components/recitation/ExerciseLayout';
+import {getWordVariant} from '../../components/recitation/WordRow';
+import {useCursorScroll} from '../../components/recitation/useCursorScroll';
+import AppText from '../../components/text/AppText';
+import {useAnnouncement} from '../../components/text/useAnnouncement';
+import {translate} from '../../logic/localization/translate';
+import {splitWords} from '../../logic/memorization/splitWords';
+import {useThemedStyles} from '../../styles/ThemeContext';
+import {RADII, SPACING} from '../../styles/spacing';
+
+export default function ReadStep({
+  lesson,
+  playback,
+  header,
+  renderProgress,
+  onFinish,
+}) {
+  const styles = useThemedStyles(createStyles);
+  const cursorScroll = useCursorScroll();
+  const [readIndex, setReadIndex] = useState(0);
+  const {phrases} = playback;
+  const currentIndex = playback.phraseIndex ?? readIndex;
+  const isLastPhrase = readIndex === phrases.length - 1;
+  const variant = getWordVariant(splitWords(lesson.text).length);
+  useAnnouncement(readIndex > 0 && phrases[readIndex]);
+
+  return (
+    <>
+      {renderProgress((readIndex + 1) / phrases.length)}
+      <ExerciseLayout
+        ref={cursorScroll.scrollViewRef}
+        onLayout={cursorScroll.onViewportLayout}
+        actions={
+          <Button
+            label={translate(
+              isLastPhrase ? 'actions.continue' : 'learnPage.nextPhrase',
+            )}
+            onPress={
+              isLastPhrase ? onFinish : () => setReadIndex(readIndex + 1)
+            }
+          />
+        }>
+        {header}
+        <ExerciseCard onLayout={cursorScroll.onCardLayout} style={styles.card}>
+          {phrases.map((phrase, index) =>
+            index === currentIndex ? (
+              <View
+                key={`current:${index}`}
+                onLayout={cursorScroll.onCursorLayout}
+                style={[styles.phrase, styles.current]}>
+                <AppText variant={variant}>{phrase}</AppText>
+              </View>
+            ) : (
+              <AppText
+                key={index}
+                variant={variant}
+                color="textMuted"
+                style={styles.phrase}>
+                {phrase}
+              </AppText>
+            ),
+          )}
+        </ExerciseCard>
+        {playback.isAllowed && (
+          <View style={styles.controls}>
+            <Button isCompact variant="soft" {...playback.buttonProps} />
+            <Button
+              isCompact
+              role="switch"
+              aria-checked={playback.isRepeating}
+              variant={playback.isRepeating ? 'soft' : 'muted'}
+              icon={playback.isRepeating ? 'repeat-on' : 'repeat'}
+              label={translate('learnPage.repeat')}
+              onPress={playback.toggleRepeat}
+            />
+          </View>
+        )}
+      </ExerciseLayout>
+    </>
+  );
+}
+
+function createStyles({colors}) {
+  return StyleSheet.create({
+    card: {minHeight: 0, padding: SPACING.sm},
+    phrase: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
+    current: {backgroundColor: colors.accentSoft, borderRadius: RADII.medium},
+    controls: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  });
+}

@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import AppText from '../../components/text/AppText';
+import {useAnnouncement} from '../../components/text/useAnnouncement';
+import {translate} from '../../logic/localization/translate';
+import {STEP_COUNT} from '../../logic/memorization/lessons';
+import {MIN_TARGET_SIZE, SPACING} from '../../styles/spacing';
+
+export default function StepHeading({step, title, onBack, onSkip}) {
+  const stepLabel = translate('steps.position', {step, stepCount: STEP_COUNT});
+  useAnnouncement(`${stepLabel}. ${title}`);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <AppText variant="overline" color="textMuted" style={styles.stepLabel}>
+          {stepLabel}
+        </AppText>
+        {onBack && (
+          <Button
+            isCompact
+            variant="muted"
+            label={translate('actions.back')}
+            aria-label={translate('learnPage.previousStep')}
+            onPress={onBack}
+            style={styles.button}
+          />
+        )}
+        {onSkip && (
+          <Button
+            isCompact
+            variant="text"
+            label={translate('actions.skip')}
+            onPress={onSkip}
+            style={styles.button}
+          />
+        )}
+      </View>
+      <AppText role="heading" variant="section" style={styles.title}>
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginRight: -SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
+  },
+  stepLabel: {flexGrow: 1},
+  button: {paddingHorizontal: SPACING.sm},
+  title: {marginTop: -SPACING.sm, pointerEvents: 'none'},
+});

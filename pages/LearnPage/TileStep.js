@@ -1,0 +1,89 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import ExerciseCard from '../../components/recitation/ExerciseCard';
+import ExerciseLayout from '../../components/recitation/ExerciseLayout';
+import PartialText from '../../components/recitation/PartialText';
+import {useCursorScroll} from '../../components/recitation/useCursorScroll';
+import AppText from '../../components/text/AppText';
+import {useAnnouncement} from '../../components/text/useAnnouncement';
+import {useServices} from '../../data/AppContext';
+import {translate} from '../../logic/localization/translate';
+import {splitWords} from '../../logic/memorization/splitWords';
+import {getTiles, isMatchingTile} from '../../logic/memorization/wordTiles';
+import {SPACING} from '../../styles/spacing';
+import WordTile from './WordTile';
+
+export default function TileStep({lesson, header, renderProgress, onFinish}) {
+  const {haptics} = useServices();
+  const cursorScroll = useCursorScroll();
+  const words = useMemo(() => splitWords(lesson.text), [lesson.text]);
+  const [seed] = useState(Math.random);
+  const [usedTiles, setUsedTiles] = useState([]);
+  const [wrongTile, setWrongTile] = useState(null);
+  const position = usedTiles.length;
+  const isComplete = position === words.length;
+  const errorMessage =
+    wrongTile && translate('learnPage.wrongTile', {word: wrongTile.text});
+  useAnnouncement(errorMessage ?? words[position - 1]?.text);
+
+  function selectTile(tile) {
+    const isMatch = isMatchingTile(words[position], tile);
+    setWrongTile(isMatch ? null : tile);
+    if (isMatch) {
+      haptics.playTap();
+      setUsedTiles([...usedTiles, tile]);
+    }
+  }
+
+  const actions = isComplete ? (
+    <Button label={translate('actions.continue')} onPress={onFinish} />
+  ) : (
+    <View testID="learnPage.tiles" style={styles.tiles}>
+      {getTiles(words, position, seed).map(tile => (
+        <WordTile
+          key={tile.index}
+          text={tile.text}
+          isUsed={usedTiles.includes(tile)}
+          isWrong={tile === wrongTile}
+          onPress={() => selectTile(tile)}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <>
+      {renderProgress(isComplete ? 1 : position / words.length)}
+      <ExerciseLayout
+        ref={cursorScroll.scrollViewRef}
+        onLayout={cursorScroll.onViewportLayout}
+        actions={actions}>
+        {header}
+        <ExerciseCard onLayout={cursorScroll.onCardLayout}>
+          <PartialText
+            showsBlanks
+            words={words}
+            position={position}
+            onCursorLayout={cursorScroll.onCursorLayout}
+          />
+        </ExerciseCard>
+        <AppText variant="caption" color={wrongTile ? 'danger' : 'textMuted'}>
+          {errorMessage ??
+            translate('recitation.wordCount', {position, count: words.length})}
+        </AppText>
+      </ExerciseLayout>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    paddingBottom: SPACING.md,
+  },
+});

@@ -1,0 +1,38 @@
+import SegmentedControl from '../../components/inputs/SegmentedControl';
+import {useAction} from '../../components/popups/useAction';
+import AloudExercise from '../../components/recitation/AloudExercise';
+import FirstLetterExercise from '../../components/recitation/FirstLetterExercise';
+import WholeWordExercise from '../../components/recitation/WholeWordExercise';
+import {useStores} from '../../data/AppContext';
+import {saveSetting, useSetting} from '../../data/stores/settings';
+import {translate} from '../../logic/localization/translate';
+
+const EXERCISES = {
+  firstLetters: FirstLetterExercise,
+  wholeWords: WholeWordExercise,
+  aloud: AloudExercise,
+};
+
+/** Returns the exercise of the remembered input mode, and the control that changes it. */
+export function useInputMode(inputModes = Object.keys(EXERCISES)) {
+  const stores = useStores();
+  const runAction = useAction();
+  const savedMode = useSetting('practiceInputMode');
+  const inputMode = inputModes.includes(savedMode) ? savedMode : inputModes[0];
+
+  return {
+    Exercise: EXERCISES[inputMode],
+    inputModeControl: (
+      <SegmentedControl
+        options={inputModes.map(value => ({
+          value,
+          label: translate(`recitation.inputModes.${value}`),
+        }))}
+        value={inputMode}
+        onChange={value =>
+          runAction(() => saveSetting(stores, 'practiceInputMode', value))
+        }
+      />
+    ),
+  };
+}
