@@ -1,0 +1,82 @@
+import {getSearchTerms} from '../text/searchTerms';
+import {findSimilarWords} from './findSimilarWords';
+import {matchPhrase} from './matchPhrase';
+import {getWordStem, getWordWeight} from './queryWords';
+
+const MAX_TERM_COUNT = 40;
+const MAX_RESULT_COUNT = 6;
+const MIN_SHARE_OF_BEST_SCORE = 0.3;
+const TOPIC_NAME_BONUS = 0.05;
+
+const phraseIndexCache = new WeakMap();
+
+// A phrase is the words of a topic's name or of one keyword. The name is first.
+function createPhraseIndex(topicIndex) {
+  const entries = topicIndex.map(topic => ({
+    topic,
+    phrases: [topic.name, ...topic.keywords].map(getSearchTerms),
+  }));
+  const words = new Set(entries.flatMap(({phrases}) => phrases.flat()));
+  const vocabulary = [...words].map(word => ({word, stem: getWordStem(word)}));
+  return {entries, vocabulary};
+}
+
+function getPhraseIndex(topicIndex) {
+  if (!phraseIndexCache.has(topicIndex)) {
+    phraseIndexCache.set(topicIndex, createPhraseIndex(topicIndex));
+  }
+  return phraseIndexCache.get(topicIndex);
+}
+
+/** Returns a Map from each vocabulary word in `query` to `{termIndexes, score}`. */
+function matchQueryWords(query, vocabulary) {
+  const terms = getSearchTerms(query).slice(0, MAX_TERM_COUNT);
+  const wordMatches = new Map();
+  terms.forEach((term, termIndex) => {
+    const isLastTerm = termIndex === terms.length - 1;
+    const similarWords = findSimilarWords(term, vocabulary, {isLastTerm});
+    for (const [word, similarity] of similarWords) {
+      const {termIndexes = [], score = 0} = wordMatches.get(word) ?? {};
+      const weight = Math.min(getWordWeight(term), getWordWeight(word));
+      wordMatches.set(word, {
+        termIndexes: [...termIndexes, termIndex],
+        score: Math.max(score, similarity * weight),
+      });
+    }
+  });
+  return wordMatches;
+}
+
+// Each term of the query counts once, however many phrases it matches.
+function scoreTopic(phrases, wordMatches) {
+  const matchedPhrases = phrases.map(phrase =>
+    matchPhrase(phrase, wordMatches),
+  );
+  const termScores = [];
+  for (const word of matchedPhrases.flat()) {
+    const {
+      termIndexes: [termIndex],
+      score,
+    } = wordMatches.get(word);
+    termScores[termIndex] = Math.max(termScores[termIndex] ?? 0, score);
+  }
+  const nameBonus = matchedPhrases[0].length > 0 ? TOPIC_NAME_BONUS : 0;
+  return termScores.reduce((total, score) => total + score, nameBonus);
+}
+
+/** Returns the topics of `topicIndex` that `query` is about, best first. */
+export function searchTopics(query, topicIndex) {
+  const {entries, vocabulary} = getPhraseIndex(topicIndex);
+  const wordMatches = matchQueryWords(query, vocabulary);
+  const results = entries
+    .map(({topic, phrases}) => ({
+      topic,
+      score: scoreTopic(phrases, wordMatches),
+    }))
+    .filter(({score}) => score > 0)
+    .sort((first, second) => second.score - first.score);
+  return results
+    .filter(({score}) => score >= results[0].score * MIN_SHARE_OF_BEST_SCORE)
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({topic}) => topic);
+}
