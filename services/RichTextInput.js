@@ -7,9 +7,11 @@ const TEXT_SHORTCUTS = [{trigger: '- ', style: 'unordered_list'}];
 const MENTION_INDICATORS = [];
 
 /** Takes the props and the ref of EnrichedTextInput. */
-export default function RichTextInput(props) {
+export default function RichTextInput({'aria-label': label, ...props}) {
   return (
     <EnrichedTextInput
+      // The library's native component does not translate aria-label.
+      accessibilityLabel={label}
       linkRegex={null}
       mentionIndicators={MENTION_INDICATORS}
       textShortcuts={TEXT_SHORTCUTS}

@@ -1,4 +1,4 @@
-import {getLineText} from './lines';
+import {getPlainText} from './lines';
 import {parseMarkdown} from './parseMarkdown';
 import {findQuotedReferences} from './quotes';
 
@@ -9,6 +9,6 @@ export function createJournalEntryFields(localDate, markdown) {
     date: localDate,
     body: markdown,
     insertedRefs: findQuotedReferences(lines),
-    plainText: lines.map(getLineText).join('\n'),
+    plainText: getPlainText(lines),
   };
 }

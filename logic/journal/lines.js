@@ -23,6 +23,14 @@ export function getLineText(line) {
   return line.runs.map(run => run.text).join('');
 }
 
+export function getPlainText(lines) {
+  return lines.map(getLineText).join('\n');
+}
+
+export function areLinesEqual(firstLines, secondLines) {
+  return JSON.stringify(firstLines) === JSON.stringify(secondLines);
+}
+
 export function isEmptyParagraph(line) {
   return line.blockTag === 'p' && line.runs.length === 0;
 }

@@ -1,5 +1,6 @@
+import {doVerseRangesOverlap} from '../bible/doVerseRangesOverlap';
 import {parseFormattedReference} from '../bible/parseFormattedReference';
-import {createLine, getLineText, isEmptyParagraph} from './lines';
+import {createLine, getLineText, getPlainText, isEmptyParagraph} from './lines';
 
 const PASSAGE_CAPTION = /^(.{1,40}?) \(.+\)\s*$/;
 
@@ -14,6 +15,16 @@ export function findQuotedReferences(lines) {
     .map(line => PASSAGE_CAPTION.exec(getLineText(line))?.[1])
     .filter(reference => reference && parseFormattedReference(reference));
   return [...new Set(references)];
+}
+
+export function isVerseRangeQuoted(journalEntry, verseRange) {
+  // The substring test spares most references from being parsed.
+  const chapterText = ` ${verseRange.chapter}:`;
+  return journalEntry.insertedRefs.some(reference => {
+    const quotedRange =
+      reference.includes(chapterText) && parseFormattedReference(reference);
+    return quotedRange && doVerseRangesOverlap(quotedRange, verseRange);
+  });
 }
 
 /**
@@ -35,6 +46,13 @@ export function insertQuote(lines, {text, caption}, lineIndex) {
     lines: [...linesThroughQuote, createLine('p'), ...lines.slice(endIndex)],
     caretLineIndex: linesThroughQuote.length,
   };
+}
+
+/** Appends `quote` unless `lines` already holds it. */
+export function appendQuote(lines, quote) {
+  return getPlainText(lines).includes(`${quote.text}\n${quote.caption}`)
+    ? lines
+    : insertQuote(lines, quote, lines.length).lines.slice(0, -1);
 }
 
 /** Appends an empty paragraph to write in if `lines` ends with a quote block. */

@@ -1,5 +1,6 @@
 import {toMarkdown} from 'mdast-util-to-markdown';
 
+import {areLinesEqual} from './lines';
 import {parseMarkdown} from './parseMarkdown';
 
 const NODE_TYPE_BY_STYLE_TAG = {b: 'strong', i: 'emphasis'};
@@ -40,8 +41,7 @@ function serializeLine(line) {
 // which parses back but obscures the text in an exported file.
 function isReadableAsLine(markdown, line) {
   return (
-    !markdown.includes('&#x') &&
-    JSON.stringify(parseMarkdown(markdown)) === JSON.stringify([line])
+    !markdown.includes('&#x') && areLinesEqual(parseMarkdown(markdown), [line])
   );
 }
 

@@ -1,7 +1,7 @@
 import {useEffect, useImperativeHandle, useRef, useState} from 'react';
 import {Platform, TextInput} from 'react-native';
 
-import {createLine, getLineText} from '../../logic/journal/lines';
+import {createLine, getPlainText} from '../../logic/journal/lines';
 import {parseHtml} from '../../logic/journal/parseHtml';
 import {serializeHtml} from '../../logic/journal/serializeHtml';
 
@@ -20,7 +20,7 @@ export default function FakeRichTextInput({
 }) {
   const [lines, setLines] = useState(() => parseValue(defaultValue));
   const [styleTags, setStyleTags] = useState([]);
-  const text = lines.map(getLineText).join('\n');
+  const text = getPlainText(lines);
   const html = encodeForPlatform(serializeHtml(lines));
   const {blockTag} = lines.at(-1);
 

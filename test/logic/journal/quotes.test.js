@@ -1,5 +1,10 @@
 import {parseMarkdown} from '../../../logic/journal/parseMarkdown';
-import {createPassageQuote, insertQuote} from '../../../logic/journal/quotes';
+import {
+  appendQuote,
+  createPassageQuote,
+  insertQuote,
+  isVerseRangeQuoted,
+} from '../../../logic/journal/quotes';
 import {serializeMarkdown} from '../../../logic/journal/serializeMarkdown';
 
 const QUOTE = createPassageQuote({
@@ -38,4 +43,24 @@ it('stays apart from a quote block that ends the entry', () => {
 
 it('puts the caret on the line after the quote', () => {
   expect(insertQuote(parseMarkdown('a\n\nb'), QUOTE, 0).caretLineIndex).toBe(3);
+});
+
+it('does not append a quote that the entry already holds', () => {
+  const lines = parseMarkdown(QUOTE_MARKDOWN);
+
+  expect(appendQuote(lines, QUOTE)).toBe(lines);
+});
+
+it.each([
+  ['John 3:16', true],
+  ['John 3:14–18', true],
+  ['John 3:1', false],
+  ['1 John 3:16', false],
+  ['Unknown 3:16', false],
+])('a quote of %s quotes John 3:16: %s', (reference, expected) => {
+  const verseRange = {book: 'John', chapter: 3, verseStart: 16, verseEnd: 16};
+
+  expect(isVerseRangeQuoted({insertedRefs: [reference]}, verseRange)).toBe(
+    expected,
+  );
 });

@@ -1,0 +1,29 @@
+import {getEntryExcerpt} from '../../../logic/journal/entryText';
+import {createJournalEntry} from '../../factories/createJournalEntry';
+
+function getExcerpt(markdown) {
+  return getEntryExcerpt(createJournalEntry('2027-01-08', markdown));
+}
+
+it('takes a leading heading as the title', () => {
+  expect(getExcerpt('# Rest\n\nBe still.')).toEqual({
+    title: 'Rest',
+    text: 'Be still.',
+  });
+});
+
+it('does not take a typed number sign as a heading', () => {
+  expect(getExcerpt('\\# 1 worry')).toEqual({title: '', text: '# 1 worry'});
+});
+
+it('leaves out the caption of a verse', () => {
+  expect(
+    getExcerpt('> Jesus wept.\n>\n> **John 11:35 (WEB)**\n\nSo may I.').text,
+  ).toBe('Jesus wept. So may I.');
+});
+
+it('separates lines that end without punctuation', () => {
+  expect(getExcerpt('Thankful for:\n\n- Rain\n- Bread').text).toBe(
+    'Thankful for: Rain · Bread',
+  );
+});
