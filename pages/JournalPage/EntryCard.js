@@ -1,0 +1,83 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import Touchable from '../../components/buttons/Touchable';
+import Card from '../../components/cards/Card';
+import AppText from '../../components/text/AppText';
+import {formatDate} from '../../logic/dates/formatDates';
+import {getEntryExcerpt} from '../../logic/journal/entryText';
+import {useIsLargeText} from '../../styles/layoutHooks';
+import {SPACING} from '../../styles/spacing';
+import ReferenceChip from '../JournalEditorPage/ReferenceChip';
+
+const DATE_WIDTH = 48;
+const MAX_REFERENCE_COUNT = 3;
+
+function EntryCard({journalEntry}) {
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const {date: localDate, insertedRefs} = journalEntry;
+  const {title, text} = getEntryExcerpt(journalEntry);
+  const labelParts = [formatDate(localDate, 'weekdayLongDate'), title, text];
+
+  return (
+    <Card testID="journalPage.entryCard" style={styles.card}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('JournalEditor', {localDate})}
+        style={[styles.content, !isLargeText && styles.contentRow]}>
+        <View style={isLargeText ? styles.dateRow : styles.dateColumn}>
+          <AppText variant="overline" color="textMuted">
+            {formatDate(localDate, 'shortWeekday')}
+          </AppText>
+          <AppText variant="headline">{formatDate(localDate, 'day')}</AppText>
+        </View>
+        <View style={styles.excerpt}>
+          {title !== '' && (
+            <AppText variant="bodyStrong" numberOfLines={3}>
+              {title}
+            </AppText>
+          )}
+          {text !== '' && (
+            <AppText
+              variant="excerpt"
+              color={title ? 'textMuted' : 'text'}
+              numberOfLines={3}>
+              {text}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      {insertedRefs.length > 0 && (
+        <View style={[styles.references, !isLargeText && styles.indented]}>
+          {insertedRefs
+            .slice(0, MAX_REFERENCE_COUNT)
+            .map((reference, index) => (
+              <ReferenceChip key={index} reference={reference} />
+            ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export default memo(EntryCard);
+
+const styles = StyleSheet.create({
+  card: {marginBottom: SPACING.md, padding: 0},
+  content: {gap: SPACING.sm, padding: SPACING.lg},
+  contentRow: {flexDirection: 'row', paddingLeft: SPACING.sm},
+  dateColumn: {alignItems: 'center', paddingTop: 3, width: DATE_WIDTH},
+  dateRow: {alignItems: 'baseline', flexDirection: 'row', gap: SPACING.sm},
+  excerpt: {flexGrow: 1, flexShrink: 1, gap: 2},
+  references: {
+    columnGap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: -SPACING.md,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  indented: {paddingLeft: DATE_WIDTH + 2 * SPACING.sm},
+});
