@@ -11,6 +11,12 @@ export default [
     tab: 'Journal',
   },
   {
+    name: 'JournalEditor',
+    getComponent: () =>
+      require('../JournalEditorPage/JournalEditorPage').default,
+    presentation: 'card',
+  },
+  {
     name: 'VerseEntries',
     getComponent: () => require('../VerseEntriesPage/VerseEntriesPage').default,
     presentation: 'card',

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {
+  KeyboardController,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
+import {useStore} from 'zustand';
+
+import IconButton from '../../components/buttons/IconButton';
+import {usePopups} from '../../components/popups/PopupContext';
+import {useAction} from '../../components/popups/useAction';
+import AppText from '../../components/text/AppText';
+import {translate} from '../../logic/localization/translate';
+import {MAX_FONT_SCALES} from '../../styles/typography';
+
+/** The end of the header: the save status, then Hide keyboard or Delete. */
+export default function EditorActions({draft}) {
+  const navigation = useNavigation();
+  const {confirmAction, showToast} = usePopups();
+  const runAction = useAction();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const hasEntry = useStore(draft, state => state.savedEntry !== null);
+  const hasUnsavedChanges = useStore(draft, state => state.hasUnsavedChanges);
+  const isSaved = hasEntry && !hasUnsavedChanges;
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: translate('journalEditorPage.deleteTitle'),
+      message: translate('journalEditorPage.deleteMessage'),
+      confirmLabel: translate('actions.delete'),
+    });
+    if (isConfirmed && (await runAction(draft.deleteEntry))) {
+      showToast({message: translate('journalEditorPage.deleted')});
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <AppText
+        aria-hidden={!isSaved}
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.tabLabel}
+        style={!isSaved && styles.hiddenStatus}>
+        {translate('journalEditorPage.saved')}
+      </AppText>
+      {isKeyboardVisible ? (
+        <IconButton
+          icon="keyboard-hide"
+          variant="muted"
+          label={translate('journalEditorPage.hideKeyboard')}
+          onPress={() => KeyboardController.dismiss()}
+        />
+      ) : (
+        <IconButton
+          icon="delete-outline"
+          variant="muted"
+          label={translate('journalEditorPage.deleteEntry')}
+          disabled={!hasEntry && !hasUnsavedChanges}
+          onPress={handleDelete}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The status keeps its width, so that the title does not move during typing.
+  hiddenStatus: {opacity: 0},
+});

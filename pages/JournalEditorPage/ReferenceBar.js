@@ -1,0 +1,34 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useStore} from 'zustand';
+
+import {useColumnPadding} from '../../styles/layoutHooks';
+import {SPACING} from '../../styles/spacing';
+import ReferenceChip from './ReferenceChip';
+
+/** The entry's references. They give their space to the text during typing. */
+export default function ReferenceBar({draft}) {
+  const references = useStore(draft, state => state.savedEntry?.insertedRefs);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const paddingHorizontal = useColumnPadding();
+
+  if (isKeyboardVisible || !references?.length) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={[styles.content, {paddingHorizontal}]}>
+      {references.map(reference => (
+        <ReferenceChip key={reference} reference={reference} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexGrow: 0, flexShrink: 0},
+  content: {gap: SPACING.sm, paddingVertical: SPACING.xs},
+});

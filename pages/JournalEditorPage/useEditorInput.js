@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {Platform} from 'react-native';
+
+import {
+  findCaretLineIndex,
+  getLineStartOffset,
+} from '../../logic/journal/caret';
+import {parseHtml} from '../../logic/journal/parseHtml';
+import {
+  appendQuote,
+  closeFinalQuote,
+  createPassageQuote,
+  insertQuote,
+} from '../../logic/journal/quotes';
+import {serializeHtml} from '../../logic/journal/serializeHtml';
+
+// Android drops a final empty line unless it holds a zero-width space.
+function createInputHtml(lines) {
+  const html = serializeHtml(closeFinalQuote(lines));
+  return Platform.OS === 'android'
+    ? html.replace('<br>\n</html>', '<p>\u200b</p>\n</html>')
+    : html;
+}
+
+/** Connects the uncontrolled RichTextInput to `draft`, and appends `quote` once. */
+export function useEditorInput(draft, quote) {
+  const navigation = useNavigation();
+  const inputRef = useRef(null);
+  const caretOffset = useRef(Infinity);
+  const hasBeenFocused = useRef(false);
+  const [initialLines] = useState(() => {
+    const {lines} = draft.getState();
+    return quote ? appendQuote(lines, quote) : lines;
+  });
+  const [defaultValue] = useState(() => createInputHtml(initialLines));
+
+  useEffect(() => draft.setLines(initialLines), [draft, initialLines]);
+
+  // The navigator dismisses the keyboard only for a TextInput.
+  useEffect(
+    () => navigation.addListener('blur', () => inputRef.current?.blur()),
+    [navigation],
+  );
+
+  function insertPassage(passage) {
+    const currentLines = draft.getState().lines;
+    const lineIndex = findCaretLineIndex(
+      currentLines,
+      hasBeenFocused.current ? caretOffset.current : Infinity,
+      Platform.OS === 'ios',
+    );
+    const {lines, caretLineIndex} = insertQuote(
+      currentLines,
+      createPassageQuote(passage),
+      lineIndex,
+    );
+    const html = createInputHtml(lines);
+    const nextCaretOffset = getLineStartOffset(lines, caretLineIndex);
+    inputRef.current.setValue(html);
+    inputRef.current.setSelection(nextCaretOffset, nextCaretOffset);
+    draft.setLines(parseHtml(html));
+    draft.saveDraft();
+  }
+
+  const inputProps = {
+    ref: inputRef,
+    defaultValue,
+    autoFocus: Boolean(quote) || initialLines.length === 0,
+    onChangeHtml: event => draft.setLines(parseHtml(event.nativeEvent.value)),
+    onChangeSelection: event => {
+      caretOffset.current = event.nativeEvent.end;
+    },
+    onFocus: () => {
+      hasBeenFocused.current = true;
+    },
+  };
+
+  return {inputRef, inputProps, insertPassage};
+}
