@@ -1,18 +1,16 @@
-/* global crypto */
-import uuid from 'react-native-uuid';
-
-const UUID_BYTE_COUNT = 16;
+import {v4, v5} from 'uuid';
 
 // Stored ids are derived from this value, so it must never change.
 const ID_NAMESPACE = '3f6c1f0e-8a52-4b7d-9c41-5e2d7a90b6c3';
 
+// uuid throws on an unpaired surrogate, which an imported file can contain.
+const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+
 export function createRandomId() {
-  // Without `random`, the library draws its bytes from Math.random.
-  const random = crypto.getRandomValues(new Uint8Array(UUID_BYTE_COUNT));
-  return uuid.v4({random});
+  return v4();
 }
 
 /** Returns the same UUID for the same `name` on every device. */
 export function createDeterministicId(name) {
-  return uuid.v5(name, ID_NAMESPACE);
+  return v5(name.replace(UNPAIRED_SURROGATE_PATTERN, '\ufffd'), ID_NAMESPACE);
 }
