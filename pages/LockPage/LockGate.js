@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+
+import {LockContext} from './LockContext';
+import LockPage from './LockPage';
+import {useAppLock} from './useAppLock';
+
+/** Hides `children` while the app is locked. They stay mounted and keep their input. */
+export default function LockGate({children}) {
+  const {isLocked, unlockApp} = useAppLock();
+  return (
+    <LockContext value={isLocked}>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.hidden]}>
+        {children}
+      </View>
+      {isLocked && <LockPage onUnlock={unlockApp} />}
+    </LockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+  hidden: {opacity: 0, pointerEvents: 'none'},
+});
