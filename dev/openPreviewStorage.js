@@ -1,0 +1,39 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+import {splitIntoBatches} from '../data/storage/batches';
+import {serializeRecords} from '../data/storage/serializeRecords';
+import {serializeDeviceValues} from '../data/stores/deviceStore';
+import {getLocalDate} from '../logic/dates/localDates';
+import {createSampleRecords} from './sampleData/createSampleRecords';
+
+const SAMPLE_YEAR_COUNTS = {'one-year': 1, 'ten-years': 10};
+const SEEDED_KEY = 'preview:isSeeded';
+
+async function seedStorage(storage, sample, seed) {
+  const yearCount = SAMPLE_YEAR_COUNTS[sample];
+  const localDate = getLocalDate(Date.now());
+  const records = yearCount
+    ? createSampleRecords({yearCount, localDate, seed})
+    : [];
+  for (const batch of splitIntoBatches(records)) {
+    await storage.records.setMany(serializeRecords(batch));
+  }
+  await storage.deviceState.setMany({
+    ...serializeDeviceValues({isOnboarded: true}),
+    [SEEDED_KEY]: 'true',
+  });
+}
+
+/** Each sample has its own databases, which are filled once and then kept. */
+export async function openPreviewStorage({sample, seed = '1'}) {
+  const prefix = sample ? `${sample}-${seed}-` : '';
+  const storage = {
+    records: createAsyncStorage(`${prefix}records`),
+    cache: createAsyncStorage(`${prefix}cache`),
+    deviceState: createAsyncStorage(`${prefix}deviceState`),
+  };
+  if (sample && !(await storage.deviceState.getItem(SEEDED_KEY))) {
+    await seedStorage(storage, sample, Number(seed));
+  }
+  return storage;
+}
