@@ -1,3 +1,4 @@
+import {format} from 'node:util';
 import {setUpTests} from 'react-native-reanimated';
 
 // Each library's own Jest setup.
@@ -9,3 +10,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 setUpTests();
+
+const consoleMessages = [];
+
+beforeEach(() => {
+  const recordMessage = (...values) => consoleMessages.push(format(...values));
+  jest.spyOn(console, 'error').mockImplementation(recordMessage);
+  jest.spyOn(console, 'warn').mockImplementation(recordMessage);
+});
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`Unexpected console output:\n${messages.join('\n')}`);
+  }
+});

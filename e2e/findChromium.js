@@ -1,0 +1,22 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(candidatePath => fs.existsSync(candidatePath));
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH to the executable.`,
+    );
+  }
+  return executablePath;
+}
+
+module.exports = {findChromium};
