@@ -7,6 +7,8 @@ import {
 import {getRecordKey} from './recordKeys';
 import {includesVersion} from './versions';
 
+const COPY_KEY_PATTERN = /^conflictCopy:(.+)@.+@.+$/;
+
 /** Returns true if `loser` holds text that the author of `winner` never saw. */
 export function needsConflictCopy(winner, loser) {
   return (
@@ -25,7 +27,7 @@ export function createConflictCopy(loser) {
   const {updatedAt, updatedBy, deletedAt} = loser;
   return {
     type: 'conflictCopy',
-    id: `${getRecordKey(loser)}:${updatedBy}:${updatedAt}`,
+    id: `${getRecordKey(loser)}@${updatedBy}@${updatedAt}`,
     createdAt: updatedAt,
     updatedAt,
     updatedBy,
@@ -35,4 +37,9 @@ export function createConflictCopy(loser) {
     recordId: loser.id,
     recordFields: getRecordFields(loser),
   };
+}
+
+/** Maps the key of a conflict copy to that of its record, and any other key to itself. */
+export function getOriginalKey(recordKey) {
+  return COPY_KEY_PATTERN.exec(recordKey)?.[1] ?? recordKey;
 }

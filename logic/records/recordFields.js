@@ -36,7 +36,7 @@ export function getRecordFields(record) {
 }
 
 /** Returns the fields of `type` that hold text that the user types and edits. */
-export function getTypedFieldNames(type) {
+function getTypedFieldNames(type) {
   return TYPED_FIELD_NAMES[type] ?? [];
 }
 

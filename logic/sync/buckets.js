@@ -1,15 +1,23 @@
+import {getOriginalKey} from '../records/conflictCopies';
+
 const BUCKET_COUNT = 16;
 const HASH_MULTIPLIER = 257;
 const HASH_MODULUS = 1000003;
 
-/** Returns the index of the cloud file that holds the record with `recordKey`. */
-export function getBucket(recordKey) {
+function hashText(text) {
   let hash = 0;
-  for (let index = 0; index < recordKey.length; index++) {
-    hash =
-      (hash * HASH_MULTIPLIER + recordKey.charCodeAt(index)) % HASH_MODULUS;
+  for (let index = 0; index < text.length; index++) {
+    hash = (hash * HASH_MULTIPLIER + text.charCodeAt(index)) % HASH_MODULUS;
   }
-  return hash % BUCKET_COUNT;
+  return hash;
+}
+
+/**
+ * A conflict copy shares the bucket of its record, so the upload that replaces
+ * a losing version also carries its copy.
+ */
+function getBucket(recordKey) {
+  return hashText(getOriginalKey(recordKey)) % BUCKET_COUNT;
 }
 
 /** Returns a Map from each bucket that is not empty to its keys. */

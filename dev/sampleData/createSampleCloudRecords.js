@@ -1,0 +1,101 @@
+import {addDays, createDate, getLocalDate} from '../../logic/dates/localDates';
+import {createJournalEntryFields} from '../../logic/journal/createJournalEntryFields';
+import {createRecord} from '../../test/factories/createRecord';
+
+function getPastDate(dayCount) {
+  return addDays(getLocalDate(Date.now()), -dayCount);
+}
+
+function getPastTimestamp(dayCount, localTime = '07:10') {
+  return createDate(getPastDate(dayCount), localTime).toISOString();
+}
+
+function createEntry(dayCount, markdown, metadata) {
+  const localDate = getPastDate(dayCount);
+  const fields = createJournalEntryFields(localDate, markdown);
+  return createRecord('journalEntry', localDate, {
+    ...fields,
+    isDraft: false,
+    ...metadata,
+  });
+}
+
+function createPerson(id, fields) {
+  return createRecord('person', id, {
+    weekdays: null,
+    isPaused: false,
+    ...fields,
+  });
+}
+
+function createRequest(id, fields) {
+  return createRecord('prayerRequest', id, {
+    notes: null,
+    passage: null,
+    ...fields,
+  });
+}
+
+/** Returns the records of two devices that changed the same items while apart. */
+export function createConflictingRecords() {
+  const morning = {updatedBy: 'tablet', updatedAt: getPastTimestamp(1)};
+  const evening = {updatedBy: 'phone', updatedAt: getPastTimestamp(1, '21:35')};
+  const blessing = {text: 'Rain on the garden at last', date: getPastDate(3)};
+  return [
+    [
+      createEntry(
+        1,
+        '# Waiting well\n\nStill no word about the job. I read Psalm 27 twice and felt **less anxious** than last week.\n\n- Call Mom\n- Thank Daniel for the reference',
+        morning,
+      ),
+      createRequest('surgery', {
+        personId: 'miriam',
+        text: 'Peace before Tuesday’s surgery',
+        notes: 'She checks in at 6. Bring soup on Thursday.',
+        ...morning,
+      }),
+      createRecord('blessing', 'rain', {
+        ...blessing,
+        text: 'Rain on the garden at last, and the first tomatoes',
+        ...morning,
+      }),
+    ],
+    [
+      createPerson('miriam', {name: 'Aunt Miriam'}),
+      createEntry(
+        1,
+        'They called at four. The second interview is on Monday, and I want to walk in thankful whatever comes of it.',
+        evening,
+      ),
+      createRequest('surgery', {
+        personId: 'miriam',
+        text: 'Steady hands for her surgeon on Tuesday',
+        ...evening,
+      }),
+      createRecord('blessing', 'rain', {
+        ...blessing,
+        ...evening,
+        deletedAt: evening.updatedAt,
+      }),
+    ],
+  ];
+}
+
+export function createDeletedRecords() {
+  const withPerson = {personId: 'tomas', deletedAt: getPastTimestamp(4)};
+  return [
+    createEntry(
+      4000,
+      'A slow morning. I kept coming back to “be still” and how little I want to be. Tomorrow I will leave the phone in the kitchen and try again.',
+      {deletedAt: getPastTimestamp(1)},
+    ),
+    createPerson('tomas', {name: 'Tomás', deletedAt: withPerson.deletedAt}),
+    createRequest('move', {text: 'A smooth move to Denver', ...withPerson}),
+    createRequest('church', {text: 'A church to call home', ...withPerson}),
+    createRecord('blessing', 'letter', {
+      text: 'A letter from an old friend',
+      date: getPastDate(40),
+      deletedAt: getPastTimestamp(30),
+    }),
+  ];
+}
