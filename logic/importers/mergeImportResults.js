@@ -1,0 +1,19 @@
+import {joinJournalSections} from './parseDayOneJournal';
+
+/** Combines the results of the files in one zip. */
+export function mergeImportResults(results) {
+  const concatenate = name => results.flatMap(result => result[name]);
+  return {
+    memoryVerses: concatenate('memoryVerses'),
+    people: concatenate('people'),
+    prayerRequests: concatenate('prayerRequests'),
+    journalEntries: joinJournalSections(
+      concatenate('journalEntries').flatMap(entry => entry.sections),
+    ),
+    skippedRows: concatenate('skippedRows'),
+    omittedMediaCount: results.reduce(
+      (count, result) => count + result.omittedMediaCount,
+      0,
+    ),
+  };
+}

@@ -1,0 +1,63 @@
+import {parseVerseText} from '../../../logic/importers/verses/parseVerseText';
+
+it.each([
+  ['lines', 'John 3:16\n1 John 1:9'],
+  ['semicolons', 'John 3:16; 1 John 1:9'],
+  ['commas', 'jn 3:16,1jn1.9'],
+  ['bullets', '• John 3:16\n- [x] 1 John 1:9'],
+  ['numbering', '1. John 3:16\n2) 1 John 1:9'],
+  ['a title', 'Verses to learn in 2027!\n\nJohn 3:16\n1 John 1:9'],
+  ['a header', '"Reference"\n"John 3:16"\n"1 John 1:9"'],
+])('reads references with %s', (_, text) => {
+  expect(parseVerseText(text)).toMatchObject({
+    memoryVerses: [
+      {reference: 'John 3:16', text: ''},
+      {reference: '1 John 1:9', text: ''},
+    ],
+    skippedRows: [],
+  });
+});
+
+it.each([
+  ['after the reference', 'John 11:35 KJV Jesus, then, wept.'],
+  ['after a comma', 'John 11:35 (KJV), Jesus, then, wept.'],
+  ['after a dash', 'John 11:35 (kjv) – Jesus, then, wept.'],
+  ['before the reference', 'Jesus, then, wept. — John 11:35 (KJV)'],
+  ['below the reference', 'John 11:35 KJV\nJesus, then,\nwept.'],
+  [
+    'above the reference',
+    'Jesus, then, wept.\n\u202d\u202dJohn\u202c \u202d11\u202c:\u202d35\u202c \u202dKJV',
+  ],
+])('keeps text that stands %s', (_, text) => {
+  expect(parseVerseText(text).memoryVerses).toMatchObject([
+    {reference: 'John 11:35', text: 'Jesus, then, wept.', translation: 'KJV'},
+  ]);
+});
+
+it('splits a range across chapters into a verse for each chapter', () => {
+  const {memoryVerses} = parseVerseText('John 3:35-4:2');
+
+  expect(memoryVerses.map(verse => verse.reference)).toEqual([
+    'John 3:35–36',
+    'John 4:1–2',
+  ]);
+});
+
+it('reports a heading between references instead of using it as text', () => {
+  expect(parseVerseText('John 3:16\n\nWeek two\nJohn 3:17')).toMatchObject({
+    memoryVerses: [{text: ''}, {text: ''}],
+    skippedRows: [{rowNumber: 3, label: 'Week two'}],
+  });
+});
+
+it('reports a mistyped reference on the first line', () => {
+  expect(parseVerseText('Hezekiah 3:1\nJohn 3:16').skippedRows).toMatchObject([
+    {rowNumber: 1, label: 'Hezekiah 3:1'},
+  ]);
+});
+
+it('rejects names, even those that are books of the Bible', () => {
+  expect(() => parseVerseText('John\nRuth\nMom')).toThrow(
+    expect.objectContaining({code: 'noReferences'}),
+  );
+});

@@ -1,0 +1,175 @@
+import {parseImportFile} from '../../../logic/importers/parseImportFile';
+import {createTextFile} from '../../factories/createFile';
+import {readFixture} from '../../fixtures/readFixture';
+
+function parseTable(text) {
+  return parseImportFile(createTextFile('verses.csv', text));
+}
+
+describe('a Bible Memory export', () => {
+  const {memoryVerses} = parseImportFile(
+    readFixture('imports/bible-memory.csv'),
+  );
+
+  it('keeps the wording and translation of a field that spans lines', () => {
+    expect(memoryVerses[1]).toMatchObject({
+      reference: 'Psalm 23:1–2',
+      book: 'Ps',
+      chapter: 23,
+      verseStart: 1,
+      verseEnd: 2,
+      translation: 'ASV',
+      text: 'Jehovah is my shepherd; I shall not want. He maketh me to lie down in green pastures; He leadeth me beside still waters.',
+    });
+  });
+
+  it('joins the collections of a repeated verse', () => {
+    expect(memoryVerses.map(verse => verse.collectionNames)).toEqual([
+      ['Comfort', 'Short verses'],
+      ['Comfort'],
+      [],
+      ['Short verses'],
+    ]);
+  });
+
+  it('keeps the review progress', () => {
+    expect(memoryVerses).toMatchObject([
+      {status: 'memorized', daysUntilReview: 3, intervalDays: 14},
+      {status: 'memorized', daysUntilReview: -2, intervalDays: 30},
+      {status: 'learning', daysUntilReview: null, intervalDays: null},
+      {status: 'memorized', daysUntilReview: 0, intervalDays: 1},
+    ]);
+  });
+});
+
+describe('an Anki export', () => {
+  const {memoryVerses} = parseImportFile(readFixture('imports/anki.txt'));
+
+  it('reads the text of HTML, cloze and sound fields', () => {
+    expect(memoryVerses).toMatchObject([
+      {
+        reference: 'Psalm 46:1',
+        text: 'God is our refuge and strength, A very present help in trouble.',
+      },
+      {reference: 'John 11:35', text: 'Jesus wept.', translation: 'KJV'},
+    ]);
+  });
+
+  it('turns decks and tags into collections', () => {
+    expect(memoryVerses.map(verse => verse.collectionNames)).toEqual([
+      ['Psalms', 'hard days'],
+      [],
+    ]);
+  });
+});
+
+it.each([
+  ['semicolons', 'Reference;Text;Version\nJohn 11:35;Jesus, then, wept.;KJV'],
+  ['tabs', 'Reference\tText\tVersion\nJohn 11:35\tJesus, then, wept.\tKJV'],
+  [
+    'spaces after commas',
+    'Reference, Text, Version\nJohn 11:35, "Jesus, then, wept.", KJV',
+  ],
+  [
+    'other letter case',
+    'REFERENCE,TEXT,VERSION\njohn 11:35,"Jesus, then, wept.",kjv',
+  ],
+  ['other headers', 'Bible,Verse,Passage\nKJV,"Jesus, then, wept.",Jn 11.35'],
+  ['unknown headers', 'Front,Back,Src\nJohn 11:35,"Jesus, then, wept.",KJV'],
+  ['no header', '1,John 11:35,"Jesus, then, wept.",KJV'],
+  [
+    'a title',
+    'John 11,,\nSaved 2024-05-01 10:30,,\n\nRef,Text,Version\nJohn 11:35,"Jesus, then, wept.",KJV',
+  ],
+  [
+    'empty rows',
+    '\r\nRef,Text,Version\r\n,,\r\nJohn 11:35,"Jesus, then, wept.",KJV\r\n\r\n',
+  ],
+  [
+    'a split reference',
+    'Book,Chapter,Verse,Text,Version\nJohn,11,35,"Jesus, then, wept.",KJV',
+  ],
+])('reads a table with %s', (_, text) => {
+  expect(parseTable(text)).toMatchObject({
+    memoryVerses: [
+      {reference: 'John 11:35', text: 'Jesus, then, wept.', translation: 'KJV'},
+    ],
+    skippedRows: [],
+  });
+});
+
+it.each([
+  ['notes', 'Reference,Notes\nJohn 11:35,Grandma taught me this one.'],
+  ['an unlabelled topic', 'John 11:35,Grief and loss'],
+])('does not take %s for the text of a verse', (_, text) => {
+  expect(parseTable(text).memoryVerses).toMatchObject([{text: ''}]);
+});
+
+it('keeps a quotation mark that starts a tab-separated text', () => {
+  const {memoryVerses} = parseTable(
+    'John 1:43\t"Follow me," he said.\nJohn 11:35\tJesus wept.',
+  );
+
+  expect(memoryVerses.map(verse => verse.text)).toEqual([
+    '"Follow me," he said.',
+    'Jesus wept.',
+  ]);
+});
+
+it('reads a column that marks verses as memorized', () => {
+  const {memoryVerses} = parseTable(
+    'Verse,Memorized?\nJohn 3:16,Yes\nJohn 3:17,No',
+  );
+
+  expect(memoryVerses.map(verse => verse.status)).toEqual([
+    'memorized',
+    'learning',
+  ]);
+});
+
+it.each(['14', '14.0', '14,0', '14 days'])(
+  'reads the interval %s',
+  interval => {
+    const {memoryVerses} = parseTable(
+      `Reference;Interval\nJohn 3:16;${interval}`,
+    );
+
+    expect(memoryVerses[0].intervalDays).toBe(14);
+  },
+);
+
+it.each([
+  ['John 3:16-99,,', 'John 3 has 36 verses.'],
+  ['Hezekiah 3:1,,', 'No Bible reference was recognized.'],
+  ['John 3:36-4:1,Some words.,', /several passages/],
+  ['John 3:16,,1.234', /“1.234” isn’t a clear number of days/],
+  [
+    'John 3:16,For God so loved, that he gave,7',
+    /more columns than the header/,
+  ],
+])('skips the row %s with its reason', (row, expectedReason) => {
+  expect(
+    parseTable(`Reference,Text,Interval\n${row}\nJude 20,,`),
+  ).toMatchObject({
+    memoryVerses: [{reference: 'Jude 1:20'}],
+    skippedRows: [
+      {rowNumber: 2, reason: expect.stringMatching(expectedReason)},
+    ],
+  });
+});
+
+it('rejects a quotation that would swallow the following rows', () => {
+  expect(() =>
+    parseTable('Reference,Text\nJohn 3:16,"For God\nJohn 3:17,For'),
+  ).toThrow(
+    expect.objectContaining({code: 'unbalancedQuote', details: {rowNumber: 2}}),
+  );
+});
+
+it('rejects a legacy code page instead of replacing its characters', () => {
+  const bytes = new Uint8Array(Buffer.from('Ps 24:1,the Lord\x92s', 'latin1'));
+
+  expect(() => parseImportFile({fileName: 'verses.csv', bytes})).toThrow(
+    expect.objectContaining({code: 'encoding'}),
+  );
+});
