@@ -1,7 +1,7 @@
 import {createMemorizedFields} from '../../logic/memorization/reviewSchedule';
 import {
   createMemoryVerseFields,
-  createMemoryVerseId,
+  getVerseId,
 } from '../../logic/verses/memoryVerses';
 import {createSettingEdit, getSetting, saveSetting} from './settings';
 
@@ -11,10 +11,7 @@ const PIN_SETTING_NAMES = ['pinnedVerseId', 'widgetPinnedVerseId'];
 export function createVerseEdit(passage, source) {
   return {
     type: 'memoryVerse',
-    id:
-      passage.type === 'memoryVerse'
-        ? passage.id
-        : createMemoryVerseId(passage),
+    id: getVerseId(passage),
     fields: savedVerse =>
       savedVerse ? null : createMemoryVerseFields(passage, source),
   };

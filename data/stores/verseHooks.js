@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import {isLiveRecord} from '../../logic/records/recordFields';
-import {selectMemoryVerse} from '../../logic/verses/memoryVerses';
+import {getVerseId, selectMemoryVerse} from '../../logic/verses/memoryVerses';
 import {useRecord, useRecordMap, useRecords} from './recordHooks';
 import {useSetting} from './settings';
 
@@ -55,4 +55,13 @@ export function useMemoryVerse(verseId) {
   return (
     verseRecord && getMemoryVerse(verseRecord, memorization, pinnedVerseId)
   );
+}
+
+/** Returns the saved verse of `passage`, which may be undefined, like useMemoryVerse. */
+export function useSavedPassage(passage) {
+  const verseId = useMemo(
+    () => (passage ? getVerseId(passage) : null),
+    [passage],
+  );
+  return useMemoryVerse(verseId);
 }

@@ -14,6 +14,13 @@ export function createMemoryVerseId(passage) {
   );
 }
 
+/** Like createMemoryVerseId, but a `passage` that is a saved verse keeps its id. */
+export function getVerseId(passage) {
+  return passage.type === 'memoryVerse'
+    ? passage.id
+    : createMemoryVerseId(passage);
+}
+
 // `passage.text` is the text of `verses` joined with single spaces.
 function calculateVerseBoundaries(verses) {
   let offset = 0;
