@@ -1,0 +1,13 @@
+import {refreshReminder} from './reminders/refreshReminder';
+import {getStores} from './stores/createStores';
+import {updateWidgets} from './widgets/updateWidgets';
+
+/** Android runs this at midnight, after a failed fetch, and twice a day. */
+export async function runBackgroundTask({services, getTheme}) {
+  const stores = await getStores(services);
+  try {
+    await updateWidgets({services, stores, getTheme});
+  } finally {
+    await refreshReminder(stores, services.reminders);
+  }
+}
