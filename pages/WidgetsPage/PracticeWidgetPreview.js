@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {layOutPracticeText} from '../../logic/widgets/widgetLayout';
+import {WIDGET_STYLES} from '../../styles/widgetStyles';
+import PreviewFrame from './PreviewFrame';
+import PreviewLine from './PreviewLine';
+import PreviewScripture from './PreviewScripture';
+
+export default function PracticeWidgetPreview({entry, palette, size}) {
+  const [stepIndex, setStepIndex] = useState(0);
+  const {heading, title, steps, buttonLabel} = entry.practice;
+  const {text, actionLabel} = steps[stepIndex % steps.length];
+  const color = palette.text;
+
+  return (
+    <PreviewFrame
+      testID="widgetsPage.practicePreview"
+      palette={palette}
+      size={size}
+      onPress={actionLabel ? () => setStepIndex(stepIndex + 1) : undefined}>
+      <View style={WIDGET_STYLES.practiceHeader}>
+        <PreviewLine
+          variant="title"
+          text={title}
+          color={color}
+          style={WIDGET_STYLES.flexible}
+        />
+        <PreviewLine variant="heading" text={heading} color={color} />
+      </View>
+      <PreviewScripture
+        fittedText={layOutPracticeText(text, size)}
+        color={color}
+      />
+      <View style={WIDGET_STYLES.practiceFooter}>
+        <PreviewLine
+          variant="label"
+          text={actionLabel}
+          color={color}
+          style={WIDGET_STYLES.flexible}
+        />
+        <View style={[WIDGET_STYLES.button, {backgroundColor: palette.accent}]}>
+          <PreviewLine
+            variant="label"
+            text={buttonLabel}
+            color={palette.onAccent}
+          />
+        </View>
+      </View>
+    </PreviewFrame>
+  );
+}
