@@ -1,16 +1,13 @@
+import {selectBibleSource} from '../../logic/bible/selectBibleSource';
 import {useServices} from '../AppContext';
 import {useSetting} from '../stores/settings';
 
 /**
  * Returns the source of `translationId`. Without one, as for a user's own
- * translation label, it returns the source chosen in Settings, or the default.
+ * translation label, it returns the source chosen in Settings.
  */
 export function useBibleSource(translationId) {
   const {bibleSources} = useServices();
   const preferredId = useSetting('translation');
-  const findSource = id =>
-    bibleSources.find(source => source.translation.id === id);
-  return (
-    findSource(translationId) ?? findSource(preferredId) ?? bibleSources[0]
-  );
+  return selectBibleSource(bibleSources, translationId, preferredId);
 }

@@ -17,9 +17,5 @@ export function usePassage(verseRange, translationId) {
     ],
     queryFn: () =>
       fetchPassage({bibleSource, cache: storage.cache}, verseRange),
-    // Offline, the query must read the cache or fail. By default it would pause.
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
   });
 }

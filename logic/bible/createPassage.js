@@ -1,8 +1,9 @@
 import {formatReference} from './formatReference';
+import {includesVerse} from './verseSelection';
 
 /** Verses are selected by `n`, because a translation can omit a number. */
-export function selectVerses(verses, {verseStart, verseEnd}) {
-  return verses.filter(({n}) => n >= verseStart && n <= verseEnd);
+export function selectVerses(verses, verseRange) {
+  return verses.filter(verse => includesVerse(verseRange, verse.n));
 }
 
 /** Builds the passage for `verseRange` from `verses`, which may hold the whole chapter. */
@@ -19,4 +20,14 @@ export function createPassage(verseRange, translation, verses) {
     text: selectedVerses.map(verse => verse.text).join(' '),
     verses: selectedVerses,
   };
+}
+
+/** Returns the verses `verseStart` to `verseEnd` of `passage` as a passage of their own. */
+export function slicePassage(passage, {verseStart, verseEnd}) {
+  const {book, chapter, translation, verses} = passage;
+  return createPassage(
+    {book, chapter, verseStart, verseEnd},
+    translation,
+    verses,
+  );
 }

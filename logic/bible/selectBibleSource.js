@@ -1,7 +1,7 @@
-/** Returns the source of `translationId`, or the default source if there is none. */
-export function selectBibleSource(bibleSources, translationId) {
-  return (
-    bibleSources.find(({translation}) => translation.id === translationId) ??
-    bibleSources[0]
+/** Returns the source of the first available of `translationIds`, else the default source. */
+export function selectBibleSource(bibleSources, ...translationIds) {
+  const matchingSources = translationIds.map(id =>
+    bibleSources.find(source => source.translation.id === id),
   );
+  return matchingSources.find(Boolean) ?? bibleSources[0];
 }

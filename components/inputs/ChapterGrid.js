@@ -1,0 +1,25 @@
+import {getBookName, getChapterCount} from '../../logic/bible/books';
+import {translate} from '../../logic/localization/translate';
+import StepHeading from '../layout/StepHeading';
+import NumberGrid from './NumberGrid';
+
+export default function ChapterGrid({book, onSelect, onBack}) {
+  const chapters = Array.from(
+    {length: getChapterCount(book)},
+    (_, index) => index + 1,
+  );
+  return (
+    <>
+      <StepHeading
+        title={getBookName(book)}
+        backLabel={translate('references.allBooks')}
+        onBack={onBack}
+      />
+      <NumberGrid
+        numbers={chapters}
+        getLabel={number => translate('references.chapter', {number})}
+        onPress={onSelect}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {useColumnPadding} from '../../styles/layoutHooks';
+import NumberTile, {TILE_MARGIN} from './NumberTile';
+
+const MIN_TILE_WIDTH = 56;
+
+/** A grid of buttons or, with `isSelected(number)`, of checkboxes. */
+export default function NumberGrid({numbers, getLabel, isSelected, onPress}) {
+  const gridWidth = useWindowDimensions().width - 2 * useColumnPadding();
+  const columnCount = Math.floor(gridWidth / MIN_TILE_WIDTH);
+  // Rounded down, because a rounding error would wrap the last tile of a row.
+  const tileWidth = `${Math.floor(1000 / columnCount) / 10}%`;
+
+  return (
+    <View style={styles.grid}>
+      {numbers.map(number => (
+        <NumberTile
+          key={number}
+          number={number}
+          label={getLabel(number)}
+          isChecked={isSelected?.(number)}
+          width={tileWidth}
+          onPress={() => onPress(number)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -TILE_MARGIN,
+  },
+});
