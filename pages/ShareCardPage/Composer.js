@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import PageFooter from '../../components/layout/PageFooter';
+import PageScrollView from '../../components/layout/PageScrollView';
+import {translate} from '../../logic/localization/translate';
+import {useIsLargeText} from '../../styles/layoutHooks';
+import {SPACING} from '../../styles/spacing';
+import {useTheme} from '../../styles/ThemeContext';
+import CardPreview from './CardPreview';
+import CardThemePicker from './CardThemePicker';
+import {useCardActions} from './useCardActions';
+
+// Below this width per font scale, the two footer buttons fit only without icons.
+const MIN_WIDTH_FOR_ICONS = 360;
+
+/** The card, its theme and its actions. `children` are the controls for its content. */
+export default function Composer({content, children}) {
+  const [cardTheme, setCardTheme] = useState(useTheme());
+  const {cardRef, saveImage, shareImage, shareText} = useCardActions(content);
+  const {width, fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+
+  const saveProps = {
+    variant: 'soft',
+    icon: hasIcons && 'download',
+    label: translate('shareCardPage.saveToPhotos'),
+    onPress: saveImage,
+  };
+
+  return (
+    <>
+      <PageScrollView>
+        <CardPreview cardRef={cardRef} content={content} theme={cardTheme} />
+        {children}
+        <CardThemePicker theme={cardTheme} onChange={setCardTheme} />
+        {isLargeText && <Button {...saveProps} />}
+        <Button
+          isCompact
+          variant="text"
+          icon="notes"
+          label={translate('shareCardPage.shareAsText')}
+          onPress={shareText}
+        />
+      </PageScrollView>
+      <PageFooter>
+        <View style={styles.row}>
+          {!isLargeText && <Button {...saveProps} style={styles.saveButton} />}
+          <Button
+            icon={hasIcons && 'ios-share'}
+            label={translate('actions.share')}
+            onPress={shareImage}
+            style={styles.shareButton}
+          />
+        </View>
+      </PageFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: SPACING.md},
+  saveButton: {flexGrow: 1, flexShrink: 1},
+  shareButton: {flexGrow: 2},
+});

@@ -1,0 +1,42 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import NumberTile from '../../components/inputs/NumberTile';
+import AppText from '../../components/text/AppText';
+import {includesVerse} from '../../logic/bible/verseSelection';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+
+/** One scrolling row, which keeps the card in view. `kind` is `verse` or `sentence`. */
+export default function SegmentPicker({kind, segments, selection, onPress}) {
+  return (
+    <View style={styles.picker}>
+      <AppText variant="caption" color="textMuted">
+        {translate(`shareCardPage.segments.${kind}.hint`)}
+      </AppText>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.stripContent}>
+        {segments.map(({n}) => (
+          <NumberTile
+            key={n}
+            number={n}
+            label={translate(`shareCardPage.segments.${kind}.label`, {
+              number: n,
+            })}
+            isChecked={includesVerse(selection, n)}
+            width={56}
+            onPress={() => onPress(n)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {gap: SPACING.xs},
+  strip: {marginHorizontal: -SPACING.xl},
+  stripContent: {paddingHorizontal: SPACING.lg},
+});
