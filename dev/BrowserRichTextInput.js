@@ -1,18 +1,15 @@
 import {useEffect, useRef} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import RichTextInput from '../services/RichTextInput';
 
-/** Adds what the editor's web build ignores: its label, test id and text size. */
+/** Adds what the editor's web build ignores: its label and test id. */
 export default function BrowserRichTextInput({
   'aria-label': label,
   testID,
-  style,
-  htmlStyle,
   ...inputProps
 }) {
   const containerRef = useRef(null);
-  const {fontScale} = useWindowDimensions();
 
   useEffect(() => {
     const container = containerRef.current;
@@ -29,18 +26,7 @@ export default function BrowserRichTextInput({
 
   return (
     <View ref={containerRef} testID={testID} style={styles.container}>
-      <RichTextInput
-        {...inputProps}
-        style={{
-          ...style,
-          fontSize: style.fontSize * fontScale,
-          lineHeight: style.lineHeight * fontScale,
-        }}
-        htmlStyle={{
-          ...htmlStyle,
-          h1: {...htmlStyle.h1, fontSize: htmlStyle.h1.fontSize * fontScale},
-        }}
-      />
+      <RichTextInput {...inputProps} />
     </View>
   );
 }

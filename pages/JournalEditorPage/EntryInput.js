@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {useServices} from '../../data/AppContext';
 import {translate} from '../../logic/localization/translate';
@@ -6,6 +6,9 @@ import {useColumnPadding} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import {useTheme, useThemedStyles} from '../../styles/ThemeContext';
 import {TEXT_STYLES} from '../../styles/typography';
+
+// iOS draws the caret in selectionColor, and lightens the highlight itself.
+const SELECTION_ALPHA = Platform.OS === 'ios' ? 'ff' : '40';
 
 /** The input scrolls its own text, which is what keeps the caret in view. */
 export default function EntryInput(inputProps) {
@@ -19,6 +22,7 @@ export default function EntryInput(inputProps) {
       testID="journalEditorPage.input"
       aria-label={translate('journalEditorPage.inputLabel')}
       cursorColor={colors.accent}
+      selectionColor={`${colors.accent}${SELECTION_ALPHA}`}
       placeholderTextColor={colors.textMuted}
       htmlStyle={htmlStyle}
       style={{...styles.input, color: colors.text, paddingHorizontal}}
@@ -30,8 +34,8 @@ export default function EntryInput(inputProps) {
 function createHtmlStyle({colors}) {
   const minorHeading = {bold: true, fontSize: TEXT_STYLES.section.fontSize};
   return {
-    h1: {bold: true, fontSize: 24},
-    h2: {bold: true, fontSize: TEXT_STYLES.headline.fontSize},
+    h1: {bold: true, fontSize: TEXT_STYLES.headline.fontSize},
+    h2: minorHeading,
     h3: minorHeading,
     h4: minorHeading,
     h5: minorHeading,
