@@ -10,6 +10,7 @@ import {
 import AppNavigator from './AppNavigator';
 import ErrorBoundary from './components/layout/ErrorBoundary';
 import {createQueryClient} from './data/queries/createQueryClient';
+import SyncProvider from './data/sync/SyncProvider';
 import LaunchGate from './pages/LaunchPage/LaunchGate';
 import ReduceMotionProvider from './styles/ReduceMotionProvider';
 
@@ -23,7 +24,9 @@ export default function App({services}) {
             <QueryClientProvider client={queryClient}>
               <LaunchGate services={services}>
                 <ErrorBoundary>
-                  <AppNavigator />
+                  <SyncProvider>
+                    <AppNavigator />
+                  </SyncProvider>
                 </ErrorBoundary>
               </LaunchGate>
             </QueryClientProvider>

@@ -4,6 +4,7 @@ import BrowserRichTextInput from './BrowserRichTextInput';
 import {createBrowserFiles} from './createBrowserFiles';
 import {createBrowserSharing} from './createBrowserSharing';
 import {createBrowserViewCapture} from './createBrowserViewCapture';
+import {createPreviewCloudSync} from './createPreviewCloudSync';
 import {createFakeAppLock} from './fakes/createFakeAppLock';
 import {createFakeLinks} from './fakes/createFakeLinks';
 import {createFakePhotoLibrary} from './fakes/createFakePhotoLibrary';
@@ -31,6 +32,7 @@ export async function createPreviewServices(query) {
     ...fakeServices,
     appLock: createFakeAppLock({result: query.unlock}),
     bibleSources: selectBibleSources(fakeServices.bibleSources, query.bible),
+    cloudSync: createPreviewCloudSync(query.cloud),
     DateTimeInput: BrowserDateTimeInput,
     files: createBrowserFiles(),
     links: createFakeLinks({initialUrl: query.link}),

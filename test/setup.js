@@ -1,4 +1,5 @@
 import {format} from 'node:util';
+import {Platform, ReactNativeVersion} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 // Each library's own Jest setup.
@@ -10,6 +11,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 setUpTests();
+
+// The preset reports version 1000, for which libraries choose other code paths.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 const consoleMessages = [];
 

@@ -1,3 +1,4 @@
+import {createSyncStore} from '../sync/syncStore';
 import {createClockStore} from './clockStore';
 import {createDeviceStore} from './deviceStore';
 import {createRecordStore} from './recordStore';
@@ -19,7 +20,12 @@ export async function createStores(services) {
     openRecordStore(services),
     createDeviceStore(services.storage.deviceState),
   ]);
-  return {recordStore, deviceStore, clockStore: createClockStore()};
+  const syncStore = createSyncStore({
+    cloudSync: services.cloudSync,
+    recordStore,
+    storage: services.storage.records,
+  });
+  return {recordStore, deviceStore, syncStore, clockStore: createClockStore()};
 }
 
 /**

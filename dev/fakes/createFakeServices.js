@@ -2,6 +2,7 @@ import {version} from '../../package.json';
 import {createBibleSources} from '../../services/bibleSources/createBibleSources';
 import {createFakeAppLock} from './createFakeAppLock';
 import {createFakeBackgroundTasks} from './createFakeBackgroundTasks';
+import {createFakeCloudSync} from './createFakeCloudSync';
 import {createFakeFiles} from './createFakeFiles';
 import {createFakeHaptics} from './createFakeHaptics';
 import {createFakeInstallation} from './createFakeInstallation';
@@ -22,6 +23,7 @@ export function createFakeServices() {
     appVersion: {getVersion: () => version},
     backgroundTasks: createFakeBackgroundTasks(),
     bibleSources: createBibleSources({csbFeedUrl: ''}),
+    cloudSync: createFakeCloudSync(),
     files: createFakeFiles(),
     haptics: createFakeHaptics(),
     installation: createFakeInstallation(),

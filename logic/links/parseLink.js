@@ -11,5 +11,7 @@ export function parseLink(url) {
   if (verseId) {
     return {name: 'VerseDetail', params: {verseId}};
   }
-  return {name: path === 'practice' ? 'Practice' : 'Today'};
+  return path === 'practice'
+    ? {name: 'Practice', params: {scope: 'due'}}
+    : {name: 'Today'};
 }

@@ -1,4 +1,5 @@
 import {createStores} from '../../data/stores/createStores';
+import {createFakeCloudSync} from '../../dev/fakes/createFakeCloudSync';
 import {createFakeInstallation} from '../../dev/fakes/createFakeInstallation';
 import {createTestStorage} from './createTestStorage';
 
@@ -6,9 +7,11 @@ export function createTestStores({
   records,
   deviceValues,
   installationId,
+  cloudSync = createFakeCloudSync(),
   storage = createTestStorage({records, deviceValues}),
 } = {}) {
   return createStores({
+    cloudSync,
     storage,
     installation: createFakeInstallation(installationId),
   });
