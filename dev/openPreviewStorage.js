@@ -5,8 +5,8 @@ import {serializeRecords} from '../data/storage/serializeRecords';
 import {serializeDeviceValues} from '../data/stores/deviceStore';
 import {getLocalDate} from '../logic/dates/localDates';
 import {createSampleRecords} from './sampleData/createSampleRecords';
+import {SAMPLE_YEAR_COUNTS} from './sampleSizes';
 
-const SAMPLE_YEAR_COUNTS = {'one-year': 1, 'ten-years': 10};
 const SEEDED_KEY = 'preview:isSeeded';
 
 async function seedStorage(storage, sample, seed) {
