@@ -1,4 +1,4 @@
-import {getRecordKey, parseRecordKey} from '../../logic/records/recordKeys';
+import {getRecordKeys, parseRecordKey} from '../../logic/records/recordKeys';
 import {RECORD_TYPES} from '../../logic/records/recordSchemas';
 import {groupKeysByBucket} from '../../logic/sync/buckets';
 
@@ -64,9 +64,7 @@ export function createKeyIndex({storage, onLoad}) {
 
   async function listKeys() {
     await loadKeys();
-    return RECORD_TYPES.flatMap(type =>
-      getIds(type).map(id => getRecordKey({type, id})),
-    );
+    return RECORD_TYPES.flatMap(type => getRecordKeys(type, getIds(type)));
   }
 
   return {addKey, getIds, listIds, listKeys, listKeysByBucket};

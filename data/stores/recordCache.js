@@ -87,7 +87,6 @@ export function createRecordCache() {
   return {
     getState,
     subscribe,
-    getStoredRecord,
     getRecord,
     getRecordMap,
     getRecords,

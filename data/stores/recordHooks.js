@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useState, useSyncExternalStore} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 
+import {getRecordKeys, parseRecordKey} from '../../logic/records/recordKeys';
 import {useStores} from '../AppContext';
 
 // Each hook loads on demand and returns undefined while it loads. A failed read
@@ -33,19 +34,25 @@ export function useRecord(type, id) {
   );
 }
 
-/** Returns the live record or null for each of `ids`, in the same order. */
-export function useRecordsById(type, ids) {
-  const serializedIds = JSON.stringify(ids);
+/** Returns the live record or null for each of `keys`, in the same order. */
+export function useRecordsByKey(keys) {
+  const serializedKeys = JSON.stringify(keys);
   return useLoadedValue(
     useShallow(store => {
-      const records = ids.map(id => store.getRecord(type, id));
+      const records = keys
+        .map(parseRecordKey)
+        .map(({type, id}) => store.getRecord(type, id));
       return records.includes(undefined) ? undefined : records;
     }),
     useCallback(
-      store => store.loadRecords(type, JSON.parse(serializedIds)),
-      [type, serializedIds],
+      store => store.loadRecordsByKey(JSON.parse(serializedKeys)),
+      [serializedKeys],
     ),
   );
+}
+
+export function useRecordsById(type, ids) {
+  return useRecordsByKey(getRecordKeys(type, ids));
 }
 
 function useTypeLoader(type) {

@@ -1,4 +1,8 @@
-import {getRecordKey} from '../../logic/records/recordKeys';
+import {
+  getRecordKey,
+  getRecordKeys,
+  parseRecordKey,
+} from '../../logic/records/recordKeys';
 import {createKeyIndex} from '../storage/createKeyIndex';
 import {createMarkerIndex} from '../storage/createMarkerIndex';
 import {openRecordDatabase} from '../storage/openRecordDatabase';
@@ -19,21 +23,25 @@ export async function createRecordStore({storage, installationId}) {
     },
   });
 
-  function getUnloadedKeys(type, ids) {
-    return ids
-      .filter(id => cache.getStoredRecord(type, id) === undefined)
-      .map(id => getRecordKey({type, id}));
+  function isUnloaded(key) {
+    const {type, id} = parseRecordKey(key);
+    return cache.getRecord(type, id) === undefined;
   }
 
-  async function loadRecords(type, ids) {
-    const keys = getUnloadedKeys(type, ids);
+  async function loadRecordsByKey(requestedKeys) {
+    const keys = requestedKeys.filter(isUnloaded);
     if (keys.length > 0) {
       cache.addLoadedRecords(await database.readRecords(keys), {keys});
     }
   }
 
+  function loadRecords(type, ids) {
+    return loadRecordsByKey(getRecordKeys(type, ids));
+  }
+
   async function readRecordType(type) {
-    const keys = getUnloadedKeys(type, await keyIndex.listIds(type));
+    const ids = await keyIndex.listIds(type);
+    const keys = getRecordKeys(type, ids).filter(isUnloaded);
     cache.addLoadedRecords(await database.readRecords(keys), {types: [type]});
   }
 
@@ -73,6 +81,7 @@ export async function createRecordStore({storage, installationId}) {
     getRecordIds: keyIndex.getIds,
     listRecordIds: keyIndex.listIds,
     loadRecords,
+    loadRecordsByKey,
     loadRecordTypes,
     readAllRecords,
     readRecords: database.readRecords,

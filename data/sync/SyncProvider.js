@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useServices, useStores} from '../AppContext';
 import {useAppStateChange} from '../useAppStateChange';
 import {startSyncTriggers} from './startSyncTriggers';
+import {useTombstonePurge} from './useTombstonePurge';
 
 export default function SyncProvider({children}) {
   const {cloudSync, network} = useServices();
@@ -14,6 +15,7 @@ export default function SyncProvider({children}) {
   );
   useAppStateChange('active', syncStore.syncNow);
   useAppStateChange('background', syncStore.syncNow);
+  useTombstonePurge();
 
   return children;
 }

@@ -1,7 +1,7 @@
 import {createJournalEntryFields} from '../journal/createJournalEntryFields';
 import {countCodePoints} from '../text/countCodePoints';
 import {createConflictCopy} from './conflictCopies';
-import {getRecordFields, hasSameTypedText} from './recordFields';
+import {hasSameTypedText} from './recordFields';
 import {createDeterministicId} from './recordIds';
 import {TEXT_LIMITS} from './textLimits';
 
@@ -9,22 +9,23 @@ import {TEXT_LIMITS} from './textLimits';
 // record that the copy belongs to, or null if that record is deleted.
 
 // A date has one entry and a request has one answer, so their texts are joined.
-const JOIN_FUNCTIONS = {
-  journalEntry(currentRecord, otherFields) {
-    const body = `${currentRecord.body}\n\n${otherFields.body}`;
-    const fields = createJournalEntryFields(currentRecord.date, body);
-    return countCodePoints(fields.plainText) > TEXT_LIMITS.journalEntry
-      ? null
-      : fields;
-  },
-  prayerAnswer(currentRecord, otherFields) {
-    const answerText =
-      `${currentRecord.answerText}\n\n${otherFields.answerText}`.trim();
-    return countCodePoints(answerText) > TEXT_LIMITS.answerText
-      ? null
-      : {answerText};
-  },
+const JOINED_TEXT_FIELDS = {
+  journalEntry: {name: 'plainText', limit: TEXT_LIMITS.journalEntry},
+  prayerAnswer: {name: 'answerText', limit: TEXT_LIMITS.answerText},
 };
+
+function joinTexts({conflictCopy, currentRecord}, fieldName) {
+  return [currentRecord[fieldName], conflictCopy.recordFields[fieldName]]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+function createJoinedFields(conflict) {
+  const {type, date} = conflict.currentRecord;
+  return type === 'journalEntry'
+    ? createJournalEntryFields(date, joinTexts(conflict, 'body'))
+    : {answerText: joinTexts(conflict, 'answerText')};
+}
 
 /** A copy needs no decision while its record has the same text. */
 export function isOpenConflict({conflictCopy, currentRecord}) {
@@ -34,8 +35,17 @@ export function isOpenConflict({conflictCopy, currentRecord}) {
   );
 }
 
-export function isJoinedType(recordType) {
-  return recordType in JOIN_FUNCTIONS;
+/** Returns `joined`, `separate` or `tooLong`, or null if there is only one text. */
+export function getKeepBothMode(conflict) {
+  if (!conflict.currentRecord) {
+    return null;
+  }
+  const textField = JOINED_TEXT_FIELDS[conflict.currentRecord.type];
+  if (!textField) {
+    return 'separate';
+  }
+  const joinedLength = countCodePoints(joinTexts(conflict, textField.name));
+  return joinedLength > textField.limit ? 'tooLong' : 'joined';
 }
 
 function createDeletionEdit({type, id}) {
@@ -67,27 +77,27 @@ export function createKeepOtherEdits({conflictCopy, currentRecord}) {
     {
       type: replacedCopy.type,
       id: replacedCopy.id,
-      fields: getRecordFields(replacedCopy),
+      fields: replacedCopy,
     },
     createDeletionEdit(replacedCopy),
   ];
 }
 
-/** Returns null if the joined text would exceed its limit. */
-export function createKeepBothEdits({conflictCopy, currentRecord}) {
-  const {recordType: type, recordId, recordFields} = conflictCopy;
-  const edit = isJoinedType(type)
+export function createKeepBothEdits(conflict) {
+  const {conflictCopy, currentRecord} = conflict;
+  const {type, id} = currentRecord;
+  const edit = JOINED_TEXT_FIELDS[type]
     ? {
         type,
-        id: recordId,
-        fields: JOIN_FUNCTIONS[type](currentRecord, recordFields),
+        id,
+        fields: createJoinedFields(conflict),
         baseRecord: currentRecord,
       }
     : {
         type,
         id: createDeterministicId(conflictCopy.id),
-        fields: recordFields,
+        fields: conflictCopy.recordFields,
         baseRecord: null,
       };
-  return edit.fields && [edit, ...createRemovalEdits(conflictCopy)];
+  return [edit, ...createRemovalEdits(conflictCopy)];
 }

@@ -2,6 +2,10 @@ export function getRecordKey({type, id}) {
   return `${type}:${id}`;
 }
 
+export function getRecordKeys(type, ids) {
+  return ids.map(id => getRecordKey({type, id}));
+}
+
 /** Splits at the first colon, because an id may contain colons. */
 export function parseRecordKey(key) {
   const separatorIndex = key.indexOf(':');

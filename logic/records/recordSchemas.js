@@ -58,11 +58,6 @@ const FIELDS_BY_TYPE = {
   blessing: {text: createTextSchema(TEXT_LIMITS.blessingText), date: localDate},
   collection: {name: createTextSchema(TEXT_LIMITS.collectionName)},
   collectionMembership: {collectionId: identifier, verseId: identifier},
-  conflictCopy: {
-    recordType: identifier,
-    recordId: identifier,
-    recordFields: v.looseObject({}),
-  },
   dailyVerse: {...PASSAGE_FIELDS, id: localDate, date: localDate},
   journalEntry: {
     id: localDate,
@@ -120,17 +115,31 @@ const FIELDS_BY_TYPE = {
   setting: {value: v.unknown()},
 };
 
-export const METADATA_FIELD_NAMES = Object.keys(METADATA_FIELDS);
-export const RECORD_TYPES = Object.keys(FIELDS_BY_TYPE);
-
 const METADATA_SCHEMA = v.looseObject(METADATA_FIELDS);
 const PURGED_SCHEMA = v.looseObject({...METADATA_FIELDS, deletedAt: timestamp});
-const SCHEMAS_BY_TYPE = new Map(
-  RECORD_TYPES.map(type => [
-    type,
-    v.looseObject({...METADATA_FIELDS, ...FIELDS_BY_TYPE[type]}),
-  ]),
+
+const CONFLICT_COPY_SCHEMA = v.variant(
+  'recordType',
+  Object.entries(FIELDS_BY_TYPE).map(([type, {id, ...fields}]) =>
+    v.looseObject({
+      ...METADATA_FIELDS,
+      recordType: v.literal(type),
+      recordId: id ?? identifier,
+      recordFields: v.looseObject(fields),
+    }),
+  ),
 );
+
+const SCHEMAS_BY_TYPE = new Map([
+  ...Object.entries(FIELDS_BY_TYPE).map(([type, fields]) => [
+    type,
+    v.looseObject({...METADATA_FIELDS, ...fields}),
+  ]),
+  ['conflictCopy', CONFLICT_COPY_SCHEMA],
+]);
+
+export const METADATA_FIELD_NAMES = Object.keys(METADATA_FIELDS);
+export const RECORD_TYPES = Array.from(SCHEMAS_BY_TYPE.keys()).sort();
 
 function getSchema(record) {
   if (record?.purgedAt) {
