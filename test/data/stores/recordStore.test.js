@@ -1,0 +1,264 @@
+import {NewerFormatError} from '../../../data/storage/migrateStorage';
+import {serializeRecords} from '../../../data/storage/serializeRecords';
+import {createRecordStore} from '../../../data/stores/recordStore';
+import {addDays} from '../../../logic/dates/localDates';
+import {createRecord} from '../../factories/createRecord';
+import {
+  createBlessingEdit,
+  createDeletionEdit,
+  createEntryEdit,
+  createEntryFields,
+  ENTRY_DATE,
+} from '../../factories/recordEdits';
+import {createFakeStorage} from '../../fakes/createFakeStorage';
+
+const RAIN = createRecord('blessing', 'rain', {text: 'Rain', date: ENTRY_DATE});
+const DISK_ERROR = new Error('disk I/O error');
+
+function openStore(storage) {
+  return createRecordStore({storage, installationId: 'phone'});
+}
+
+async function createStoreWithRain(extraValues) {
+  const storage = createFakeStorage({
+    ...serializeRecords([RAIN]),
+    ...extraValues,
+  });
+  return {storage, store: await openStore(storage)};
+}
+
+describe('loading', () => {
+  it('lists no keys and reads no record at launch', async () => {
+    const {storage} = await createStoreWithRain();
+    jest.spyOn(storage, 'getAllKeys');
+    jest.spyOn(storage, 'getMany');
+
+    await openStore(storage);
+
+    expect(storage.getAllKeys).not.toHaveBeenCalled();
+    expect(storage.getMany).not.toHaveBeenCalled();
+  });
+
+  it('tells a record that is not loaded from one that is absent', async () => {
+    const {store} = await createStoreWithRain();
+
+    await store.loadRecords('blessing', ['snow']);
+
+    expect(store.getRecord('blessing', 'rain')).toBeUndefined();
+    expect(store.getRecord('blessing', 'snow')).toBeNull();
+  });
+
+  it('loads a 5 MB journal', async () => {
+    const entries = Array.from({length: 3650}, (_, index) => {
+      const date = addDays(ENTRY_DATE, -index);
+      return createRecord(
+        'journalEntry',
+        date,
+        createEntryFields('a'.repeat(1400), date),
+      );
+    });
+    const store = await openStore(createFakeStorage(serializeRecords(entries)));
+
+    await store.loadRecordTypes(['journalEntry']);
+
+    expect(store.getRecords('journalEntry')).toHaveLength(3650);
+  });
+
+  it('reads again after a failed read', async () => {
+    const {storage, store} = await createStoreWithRain();
+    jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(DISK_ERROR);
+
+    await expect(store.loadRecordTypes(['blessing'])).rejects.toBe(DISK_ERROR);
+    await store.loadRecordTypes(['blessing']);
+
+    expect(store.getRecords('blessing')).toEqual([RAIN]);
+  });
+
+  it('keeps a write that overtakes a slow read', async () => {
+    const {storage, store} = await createStoreWithRain();
+    jest.spyOn(storage, 'getMany').mockImplementationOnce(async () => {
+      await store.writeRecords([createBlessingEdit('rain', 'More rain')]);
+      return serializeRecords([RAIN]);
+    });
+
+    await store.loadRecords('blessing', ['rain']);
+
+    expect(store.getRecord('blessing', 'rain').text).toBe('More rain');
+  });
+
+  it('returns the same array after a write of another type', async () => {
+    const {store} = await createStoreWithRain();
+    await store.loadRecordTypes(['blessing']);
+    const blessings = store.getRecords('blessing');
+
+    await store.writeRecords([createEntryEdit('Morning')]);
+
+    expect(store.getRecords('blessing')).toBe(blessings);
+  });
+
+  it('lists a new id in order', async () => {
+    const {store} = await createStoreWithRain();
+    await store.listRecordIds('blessing');
+
+    await store.writeRecords([createBlessingEdit('bread')]);
+
+    expect(store.getRecordIds('blessing')).toEqual(['bread', 'rain']);
+  });
+});
+
+describe('writing', () => {
+  it('writes only the record and its outbox marker, in one transaction', async () => {
+    const {storage, store} = await createStoreWithRain();
+    jest.spyOn(storage, 'setMany');
+
+    await store.writeRecords([createBlessingEdit('bread')]);
+
+    expect(storage.setMany.mock.calls).toEqual([
+      [
+        {
+          'blessing:bread': expect.any(String),
+          'outbox:blessing:bread': expect.any(String),
+        },
+      ],
+    ]);
+  });
+
+  it('applies unawaited writes in call order', async () => {
+    const {store} = await createStoreWithRain();
+    const appendText = suffix =>
+      store.writeRecords([
+        {
+          type: 'blessing',
+          id: 'rain',
+          fields: ({text}) => ({text: text + suffix}),
+        },
+      ]);
+
+    await Promise.all([appendText(' and'), appendText(' sun')]);
+
+    expect(store.getRecord('blessing', 'rain').text).toBe('Rain and sun');
+  });
+
+  it('keeps a deleted record as a tombstone', async () => {
+    const {store} = await createStoreWithRain();
+    await store.loadRecordTypes(['blessing']);
+
+    await store.writeRecords([createDeletionEdit('blessing', 'rain')]);
+
+    expect(store.getRecords('blessing')).toEqual([]);
+    expect(store.getRecordMap('blessing').get('rain').text).toBe('Rain');
+  });
+
+  it('shows no change after a failed write', async () => {
+    const {storage, store} = await createStoreWithRain();
+    await store.loadRecordTypes(['blessing']);
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(DISK_ERROR);
+
+    await expect(
+      store.writeRecords([createBlessingEdit('bread')]),
+    ).rejects.toBe(DISK_ERROR);
+
+    expect(store.getRecords('blessing')).toEqual([RAIN]);
+  });
+
+  it('accepts a write after a failed one', async () => {
+    const {storage, store} = await createStoreWithRain();
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(DISK_ERROR);
+
+    await Promise.allSettled([
+      store.writeRecords([createBlessingEdit('bread')]),
+    ]);
+    await store.writeRecords([createBlessingEdit('wine')]);
+
+    expect(store.getRecord('blessing', 'wine').text).toBe('wine');
+  });
+
+  it('writes none of the edits when one is invalid', async () => {
+    const {storage, store} = await createStoreWithRain();
+    const edits = [
+      createBlessingEdit('bread'),
+      createBlessingEdit('long', 'a'.repeat(501)),
+    ];
+
+    await expect(store.writeRecords(edits)).rejects.toThrow(
+      'Invalid text in record blessing:long',
+    );
+
+    expect(await storage.getItem('blessing:bread')).toBeNull();
+  });
+
+  it('does not write over a record that it failed to read', async () => {
+    const {storage, store} = await createStoreWithRain();
+    const snapshot = storage.getSnapshot();
+    jest.spyOn(storage, 'getMany').mockRejectedValue(DISK_ERROR);
+
+    await expect(
+      store.writeRecords([createBlessingEdit('rain', '')]),
+    ).rejects.toBe(DISK_ERROR);
+
+    expect(storage.getSnapshot()).toEqual(snapshot);
+  });
+});
+
+describe('unreadable records', () => {
+  it.each([
+    ['truncated JSON', '{"text":"Sno'],
+    ['a missing field', JSON.stringify(createRecord('blessing', 'snow'))],
+    ['another key’s record', JSON.stringify(RAIN)],
+  ])('reports %s and loads the other records', async (_, value) => {
+    const {store} = await createStoreWithRain({'blessing:snow': value});
+
+    await store.loadRecordTypes(['blessing']);
+
+    expect(store.getRecords('blessing')).toEqual([RAIN]);
+    expect(store.getState().unreadableKeys).toEqual(['blessing:snow']);
+  });
+
+  it('leaves the value untouched', async () => {
+    const {storage, store} = await createStoreWithRain({
+      'blessing:snow': '{"text":"Sno',
+    });
+
+    await store.loadRecordTypes(['blessing']);
+    await store.writeRecords([createBlessingEdit('bread')]);
+
+    expect(await storage.getItem('blessing:snow')).toBe('{"text":"Sno');
+  });
+
+  it('keeps the value under another key when a new record takes its key', async () => {
+    const {storage, store} = await createStoreWithRain({
+      'blessing:snow': '{"text":"Sno',
+    });
+
+    await store.writeRecords([createBlessingEdit('snow')]);
+
+    expect(await storage.getItem('unreadable:blessing:snow')).toBe(
+      '{"text":"Sno',
+    );
+  });
+});
+
+describe('format version', () => {
+  it('is stored on the first launch', async () => {
+    const {storage} = await createStoreWithRain();
+
+    expect(await storage.getItem('meta:formatVersion')).toBe('1');
+  });
+
+  it('refuses a newer format and writes nothing', async () => {
+    const storage = createFakeStorage({'meta:formatVersion': '2'});
+
+    await expect(openStore(storage)).rejects.toThrow(NewerFormatError);
+
+    expect(storage.getSnapshot()).toEqual({'meta:formatVersion': '2'});
+  });
+
+  it('writes nothing after a failed read at launch', async () => {
+    const storage = createFakeStorage(serializeRecords([RAIN]));
+    jest.spyOn(storage, 'getItem').mockRejectedValue(DISK_ERROR);
+
+    await expect(openStore(storage)).rejects.toBe(DISK_ERROR);
+
+    expect(storage.getSnapshot()).toEqual(serializeRecords([RAIN]));
+  });
+});
