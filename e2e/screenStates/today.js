@@ -1,0 +1,38 @@
+const {pressButton} = require('../fixtures');
+
+function waitForVerse(page) {
+  return page.getByTestId('todayPage.streakBadge').waitFor();
+}
+
+module.exports = [
+  {name: 'today.firstDay', query: 'sample=empty', open: waitForVerse},
+  {
+    name: 'today.filled',
+    query: 'sample=one-year',
+    hasTabletCapture: true,
+    open: page => page.getByText(/prayed today/).waitFor(),
+  },
+  {name: 'today.loading', query: 'sample=empty&bible=slow'},
+  {
+    name: 'today.error',
+    query: 'sample=empty&bible=offline',
+    open: waitForVerse,
+  },
+  {
+    name: 'today.pinned',
+    query: 'sample=empty',
+    async open(page) {
+      await pressButton(page, 'Pin');
+      await page.getByText('Pinned verse').waitFor();
+    },
+  },
+  {
+    name: 'today.memorizedWithReducedMotion',
+    query: 'sample=empty',
+    async open(page) {
+      await page.emulateMedia({reducedMotion: 'reduce'});
+      await pressButton(page, 'Mark Memorized');
+      await page.getByTestId('celebration').waitFor();
+    },
+  },
+];

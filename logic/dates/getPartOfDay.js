@@ -1,0 +1,6 @@
+export function getPartOfDay(localHour) {
+  if (localHour < 4 || localHour >= 17) {
+    return 'evening';
+  }
+  return localHour < 12 ? 'morning' : 'afternoon';
+}

@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+
+import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import AppText from '../../components/text/AppText';
+import {useLocalDate, useLocalHour} from '../../data/stores/clockStore';
+import {formatDate} from '../../logic/dates/formatDates';
+import {getPartOfDay} from '../../logic/dates/getPartOfDay';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+
+export default function TodayHeader({children}) {
+  const localDate = useLocalDate();
+  const partOfDay = getPartOfDay(useLocalHour());
+  return (
+    <AdaptiveRow style={styles.header}>
+      <View style={styles.greeting}>
+        <AppText variant="caption">
+          {formatDate(localDate, 'weekdayMonthDay')}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {translate(`todayPage.greetings.${partOfDay}`)}
+        </AppText>
+      </View>
+      {children}
+    </AdaptiveRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingTop: SPACING.md},
+  greeting: {flexGrow: 1, flexShrink: 1},
+});
