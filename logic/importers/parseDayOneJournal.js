@@ -20,6 +20,7 @@ const ENTRY_SCHEMA = v.object({
 
 function cleanMarkdown(text) {
   return normalizeLineBreaks(text)
+    .normalize('NFC')
     .replace(MEDIA_LINK, '')
     .replace(NEEDLESS_ESCAPE, '$1')
     .replace(/\n{3,}/g, '\n\n')

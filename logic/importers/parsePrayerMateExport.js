@@ -11,14 +11,15 @@ import {cleanText, normalizeLineBreaks} from './textLines';
 
 const WEEKDAY_SCHEDULING_MODE = 1;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)T((?:[01]\d|2[0-3]):[0-5]\d)/;
+const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d)/;
 
 const optionalText = v.fallback(v.string(), '');
+const optionalNumber = v.fallback(v.pipe(v.unknown(), v.toNumber()), 0);
 const CARD_SCHEMA = v.object({
   text: optionalText,
-  archived: v.fallback(v.pipe(v.unknown(), v.transform(Boolean)), false),
-  schedulingMode: v.fallback(v.number(), 0),
-  dayOfTheWeekMask: v.fallback(v.number(), 0),
+  archived: v.fallback(v.pipe(v.unknown(), v.toBoolean()), false),
+  schedulingMode: optionalNumber,
+  dayOfTheWeekMask: optionalNumber,
 });
 const SUBJECT_SCHEMA = v.object({
   name: v.pipe(optionalText, v.transform(cleanText)),
@@ -61,12 +62,24 @@ function createRequests(subject, person, card) {
   }));
 }
 
+function listOmissions({name, createdDate, lastPrayed}, archivedCards) {
+  return [
+    ...archivedCards.map(({text}) =>
+      createSkippedRow({label: `${name}: ${text}`}, 'archived'),
+    ),
+    ...[createdDate, lastPrayed]
+      .filter(value => value !== '' && !parseDateTime(value))
+      .map(value => createSkippedRow({label: name}, 'invalidDate', {value})),
+  ];
+}
+
 // Archived does not mean answered. A fully archived subject becomes a paused
 // person; an archived card of an active subject has no equivalent.
 function convertSubject(subject) {
   const allCards = subject.cards.length > 0 ? subject.cards : [EMPTY_CARD];
   const isPaused = allCards.every(card => card.archived);
   const cards = allCards.filter(card => isPaused || !card.archived);
+  const omittedCards = allCards.filter(card => !cards.includes(card));
   const person = {
     ...createImportedPerson(subject.name, subject.createdDate),
     weekdays: getWeekdays(cards),
@@ -75,11 +88,7 @@ function convertSubject(subject) {
   return {
     person,
     requests: cards.flatMap(card => createRequests(subject, person, card)),
-    skippedRows: allCards
-      .filter(card => !cards.includes(card))
-      .map(card =>
-        createSkippedRow({label: `${person.name}: ${card.text}`}, 'archived'),
-      ),
+    skippedRows: listOmissions(subject, omittedCards),
   };
 }
 

@@ -5,54 +5,58 @@ import {TEXT_LIMITS} from '../../records/textLimits';
 import {countCodePoints} from '../../text/countCodePoints';
 import {createMemoryVerseId} from '../../verses/memoryVerses';
 import {createSkippedRow} from '../importResult';
+import {shortenText} from '../textLines';
 import {isTranslationName} from './splitReferenceLine';
 
 // `1.234` and `1,234` do not match: each is either a fraction or a thousand.
 const DAY_COUNT =
-  /^([-−+]?\d{1,4}(?:[.,](?:\d{1,2}|\d{4,}))?)(?: ?d| ?days?)?$/i;
+  /^([-+]?\d{1,4}(?:[.,](?:\d{1,2}|\d{4,}))?)(?: ?d| ?days?)?$/i;
+const MAX_QUOTED_LENGTH = 20;
 const MEMORIZED_STATUS =
   /^(memori[sz]ed|learned|mastered|known|done|yes|y|true|1|x|✓|✔)$/i;
 
 /** Returns null for a cell with no number, and NaN for an unreadable one. */
 function parseDayCount(cell = '') {
-  if (!/\d/.test(cell)) {
+  const text = cell.normalize('NFKC').replace('−', '-');
+  if (!/\d/.test(text)) {
     return null;
   }
-  const number = DAY_COUNT.exec(cell)?.[1].replace(',', '.').replace('−', '-');
-  return Math.round(Number(number));
+  return Math.round(Number(DAY_COUNT.exec(text)?.[1].replace(',', '.')));
 }
 
-/** Returns the `[code, details]` of the first reason to skip `row`, or null. */
-function findRowIssue(row, {references, errors}) {
-  const {text = '', translation = '', collectionNames = []} = row;
-  const unreadableDays = [row.daysUntilReview, row.intervalDays].find(cell =>
-    Number.isNaN(parseDayCount(cell)),
-  );
-  const [longValue, limit] =
-    [
-      [text, TEXT_LIMITS.verseText],
-      [translation, TEXT_LIMITS.translationLabel],
-      ...collectionNames.map(name => [name, TEXT_LIMITS.collectionName]),
-    ].find(([value, maximum]) => countCodePoints(value) > maximum) ?? [];
-
-  if (row.hasExtraCells) {
-    return ['extraCells'];
-  }
-  if (errors.length > 0 && errors[0].code !== 'unrecognized') {
-    return ['invalidReference', {message: describeReferenceError(errors[0])}];
+// An issue is the `{code, details}` of a reason to skip a row.
+function findReferenceIssue({references, errors: [error]}, text) {
+  if (error && error.code !== 'unrecognized') {
+    const details = {message: describeReferenceError(error)};
+    return {code: 'invalidReference', details};
   }
   if (references.length === 0) {
-    return ['noReference'];
+    return {code: 'noReference'};
   }
-  if (references.length > 1 && text !== '') {
-    return ['severalPassages'];
+  return references.length > 1 && text ? {code: 'severalPassages'} : null;
+}
+
+function findDayCountIssue({daysUntilReview, intervalDays}) {
+  const value = [daysUntilReview, intervalDays].find(cell =>
+    Number.isNaN(parseDayCount(cell)),
+  );
+  return value ? {code: 'invalidDayCount', details: {value}} : null;
+}
+
+function findLengthIssue({text = '', translation = '', collectionNames = []}) {
+  const details = [
+    {value: text, limit: TEXT_LIMITS.verseText},
+    {value: translation, limit: TEXT_LIMITS.translationLabel},
+    ...collectionNames.map(value => ({
+      value,
+      limit: TEXT_LIMITS.collectionName,
+    })),
+  ].find(({value, limit}) => countCodePoints(value) > limit);
+  if (!details) {
+    return null;
   }
-  if (unreadableDays) {
-    return ['invalidDayCount', {value: unreadableDays}];
-  }
-  return longValue
-    ? ['valueTooLong', {start: longValue.slice(0, 20), limit}]
-    : null;
+  const value = shortenText(details.value, MAX_QUOTED_LENGTH);
+  return {code: 'valueTooLong', details: {...details, value}};
 }
 
 function readProgress(row) {
@@ -99,10 +103,16 @@ function createVerse(row, verseRange) {
  */
 export function convertVerseRow(row) {
   const parsedReferences = parseReferences(row.reference);
-  const issue = findRowIssue(row, parsedReferences);
+  const issue = row.issueCode
+    ? {code: row.issueCode}
+    : (findReferenceIssue(parsedReferences, row.text) ??
+      findDayCountIssue(row) ??
+      findLengthIssue(row));
   if (issue) {
-    const label = row.reference || row.text;
-    return {skippedRow: createSkippedRow({...row, label}, ...issue)};
+    const label = row.reference || row.text || '';
+    return {
+      skippedRow: createSkippedRow({...row, label}, issue.code, issue.details),
+    };
   }
   return {
     memoryVerses: parsedReferences.references.map(verseRange =>

@@ -1,54 +1,52 @@
-import Papa from 'papaparse';
-
 import {cleanText, hasLetter} from '../textLines';
-import {countColumnNames, SAMPLE_ROW_COUNT} from './readVerseTable';
-import {isReferenceOnly} from './splitReferenceLine';
+import {isReferenceOnly, isTranslationName} from './splitReferenceLine';
+import {parseDelimitedText} from './splitRows';
+import {countColumnNames, SAMPLE_ROW_COUNT} from './verseColumns';
 
-// The first of two that fit equally well wins. A quote opens a field only
-// directly after the delimiter, so a following space has to be part of it.
-const HEADER_DELIMITERS = ['\t', '; ', ';', ', ', ',', '|'];
-const HEADERLESS_DELIMITERS = ['\t', '|', ';', ','];
+const DELIMITERS = ['\t', '|', ';', ','];
 const PUNCTUATION_DELIMITERS = [';', ','];
 
-function readSampleRows(text, delimiter) {
-  const {data} = Papa.parse(text, {
-    delimiter,
-    newline: '\n',
-    preview: SAMPLE_ROW_COUNT,
-  });
-  return data.filter(cells => cells.length > 1);
-}
-
-function countHeaderNames(text, delimiter) {
-  const rows = readSampleRows(text, delimiter).map(row => row.map(cleanText));
-  const nameCount = Math.max(0, ...rows.map(countColumnNames));
-  // One name alone can be a word of a sentence.
-  return nameCount > 1 || rows.some(isVerseRow) ? nameCount : 0;
+function isOtherText(cell) {
+  return hasLetter(cell) && !isReferenceOnly(cell) && !isTranslationName(cell);
 }
 
 // `John 3:16, 17` and `John 3:16; Romans 8:28` are lines of a list.
-function isVerseRow(cells) {
+function isVerseRow({cells}) {
   const referenceIndex = cells.findIndex(isReferenceOnly);
-  const hasOtherText = cells.some(
-    cell => hasLetter(cell) && !isReferenceOnly(cell),
+  return (
+    referenceIndex > 0 || (referenceIndex === 0 && cells.some(isOtherText))
   );
-  return referenceIndex > 0 || (referenceIndex === 0 && hasOtherText);
 }
 
-function countVerseRows(text, delimiter) {
-  const rows = readSampleRows(text, delimiter).filter(cells =>
-    isVerseRow(cells.map(cleanText)),
+function isSplitSentence({cells, hasLeadingSpace}) {
+  return hasLeadingSpace && cells.filter(isOtherText).length > 1;
+}
+
+function readSampleRows(text, delimiter) {
+  return parseDelimitedText(text, {delimiter, preview: SAMPLE_ROW_COUNT})
+    .data.filter(cells => cells.length > 1)
+    .map(cells => ({
+      cells: cells.map(cleanText),
+      hasLeadingSpace: cells.slice(1).some(cell => /^ +\S/.test(cell)),
+    }));
+}
+
+/** A name in a header outweighs any number of rows that only look like a table. */
+function scoreDelimiter(text, delimiter) {
+  const rows = readSampleRows(text, delimiter);
+  const verseRows = rows.filter(isVerseRow);
+  const nameCount = Math.max(
+    0,
+    ...rows.map(row => countColumnNames(row.cells)),
   );
-  const splitsSentences =
+  // One name alone can be a word of a sentence.
+  if (nameCount > 1 || (nameCount === 1 && verseRows.length > 0)) {
+    return SAMPLE_ROW_COUNT + nameCount;
+  }
+  const isPunctuation =
     PUNCTUATION_DELIMITERS.includes(delimiter) &&
-    rows.some(cells => cells.slice(1).some(cell => /^ +\S/.test(cell)));
-  return splitsSentences ? 0 : rows.length;
-}
-
-function findBestDelimiter(delimiters, getScore) {
-  const scores = delimiters.map(getScore);
-  const bestScore = Math.max(...scores);
-  return bestScore > 0 ? delimiters[scores.indexOf(bestScore)] : null;
+    verseRows.some(isSplitSentence);
+  return isPunctuation ? 0 : verseRows.length;
 }
 
 /**
@@ -56,12 +54,7 @@ function findBestDelimiter(delimiters, getScore) {
  * Papa Parse's own guess counts commas, and verses are full of them.
  */
 export function findDelimiter(text) {
-  return (
-    findBestDelimiter(HEADER_DELIMITERS, delimiter =>
-      countHeaderNames(text, delimiter),
-    ) ??
-    findBestDelimiter(HEADERLESS_DELIMITERS, delimiter =>
-      countVerseRows(text, delimiter),
-    )
-  );
+  const scores = DELIMITERS.map(delimiter => scoreDelimiter(text, delimiter));
+  const bestScore = Math.max(...scores);
+  return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : null;
 }

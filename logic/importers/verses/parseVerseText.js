@@ -4,8 +4,9 @@ import {normalizeLineBreaks} from '../textLines';
 import {convertVerseRow} from './convertVerseRow';
 import {findDelimiter} from './findDelimiter';
 import {readVerseList} from './readVerseList';
-import {readVerseTable, splitRows} from './readVerseTable';
+import {readVerseTable} from './readVerseTable';
 import {isAnkiText, splitAnkiRows} from './splitAnkiRows';
+import {splitRows} from './splitRows';
 
 function readVerseRows(text) {
   if (isAnkiText(text)) {

@@ -1,43 +1,16 @@
-import Papa from 'papaparse';
-
-import {ImportError} from '../ImportError';
-import {cleanText, hasLetter} from '../textLines';
 import {
   hasChapterAndVerse,
   isReferenceOnly,
   splitReferenceLine,
 } from './splitReferenceLine';
-import {findVerseColumns, isColumnName} from './verseColumns';
+import {
+  countColumnNames,
+  findVerseColumns,
+  isVerseText,
+  SAMPLE_ROW_COUNT,
+} from './verseColumns';
 
-export const SAMPLE_ROW_COUNT = 30;
-
-/** Returns the non-empty rows of delimited `text` as `{rowNumber, cells}`. */
-export function splitRows(text, delimiter) {
-  let {data, errors} = Papa.parse(text, {delimiter, newline: '\n'});
-  if (errors.length > 0 && delimiter === '\t') {
-    // Plain tab-separated text does not quote, so a verse can start with one.
-    ({data, errors} = Papa.parse(text, {delimiter, fastMode: true}));
-  }
-  if (errors.length > 0) {
-    const rowNumber = errors[0].row + 1;
-    throw new ImportError(
-      'unbalancedQuote',
-      `rowNumber ${rowNumber}: ${errors[0].message}`,
-      {rowNumber},
-    );
-  }
-  return data
-    .map((cells, index) => ({
-      rowNumber: index + 1,
-      cells: cells.map(cleanText),
-    }))
-    .filter(row => row.cells.some(hasLetter));
-}
-
-export function countColumnNames(cells) {
-  const nameCount = cells.filter(isColumnName).length;
-  return nameCount > 0 && !cells.some(isReferenceOnly) ? nameCount : 0;
-}
+const CHAPTER_AND_VERSES = /^\d+(:\d[\d ,–-]*[a-c]?)?$/;
 
 function hasReference(cell) {
   return hasChapterAndVerse(cell) || isReferenceOnly(cell);
@@ -55,30 +28,50 @@ function splitHeader(rows) {
   }
   const headerIndex = nameCounts.indexOf(maxNameCount);
   const headerCells = rows[headerIndex].cells;
-  const dataRows = rows
-    .slice(headerIndex + 1)
-    .filter(row => row.cells.join() !== headerCells.join());
-  return {headerCells, dataRows};
+  // Sorting a spreadsheet can move its header below some of the verses.
+  const isDataRow = ({cells}, index) =>
+    index > headerIndex
+      ? cells.join() !== headerCells.join()
+      : cells.some(isReferenceOnly) && cells.filter(Boolean).length > 1;
+  return {headerCells, dataRows: rows.filter(isDataRow)};
 }
 
-function getReference(getCell) {
-  const verses = [getCell('verseNumbers'), getCell('lastVerseNumber')];
-  const numbers = [getCell('chapter'), verses.filter(Boolean).join('-')];
-  return (
-    getCell('reference') ||
-    `${getCell('book')} ${numbers.filter(Boolean).join(':')}`.trim()
-  );
+/** Joins the cells of separate book, chapter and verse columns. */
+function readSplitReference(getCell) {
+  const getNumbers = role => getCell(role).replace(/[.,]0+$/, '');
+  const verses = ['verseNumbers', 'lastVerseNumber'].map(getNumbers);
+  const verseRange = verses.filter(Boolean).join('-');
+  const numbers = getNumbers('chapter') + (verseRange && `:${verseRange}`);
+  return {
+    reference: `${getCell('book')} ${numbers}`.trim(),
+    issueCode: CHAPTER_AND_VERSES.test(numbers.normalize('NFKC'))
+      ? null
+      : 'invalidNumbers',
+  };
+}
+
+function readReference(getCell) {
+  const cell = getCell('reference');
+  const {
+    reference = cell,
+    translation,
+    text = '',
+  } = splitReferenceLine(cell) ?? {};
+  return {reference, translation, text: isVerseText(text) ? text : ''};
 }
 
 function createVerseRow({rowNumber, cells, collectionNames = []}, columns) {
   const getCell = role => cells[columns[role]] ?? '';
-  const reference = getReference(getCell);
-  const referenceParts = splitReferenceLine(reference);
+  const {reference, translation, text, issueCode} =
+    columns.book === undefined
+      ? readReference(getCell)
+      : readSplitReference(getCell);
   return {
     rowNumber,
-    reference: referenceParts?.reference ?? reference,
-    text: getCell('text'),
-    translation: getCell('translation') || referenceParts?.translation,
+    reference,
+    issueCode,
+    text: getCell('text') || text,
+    translation: getCell('translation') || translation,
     collectionNames: [...collectionNames, getCell('collection')].filter(
       Boolean,
     ),
@@ -88,18 +81,24 @@ function createVerseRow({rowNumber, cells, collectionNames = []}, columns) {
   };
 }
 
-/** Converts the result of splitRows to verse rows. */
+// An unquoted delimiter in the text shifts every later cell.
+function hasExtraCells({cells}, headerCells) {
+  return (
+    headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean)
+  );
+}
+
+/** Converts the result of splitRows to the rows that convertVerseRow takes. */
 export function readVerseTable(rows) {
   const {headerCells, dataRows} = splitHeader(rows);
   const columns = findVerseColumns(
     headerCells,
     dataRows.slice(0, SAMPLE_ROW_COUNT).map(row => row.cells),
   );
-  return dataRows.map(row => ({
-    ...createVerseRow(row, columns),
-    // An unquoted delimiter in the text shifts every later cell.
-    hasExtraCells:
-      headerCells.length > 0 &&
-      row.cells.slice(headerCells.length).some(Boolean),
-  }));
+  return dataRows.map(row => {
+    const verseRow = createVerseRow(row, columns);
+    return hasExtraCells(row, headerCells)
+      ? {...verseRow, issueCode: 'extraCells'}
+      : verseRow;
+  });
 }

@@ -1,7 +1,7 @@
 import {getLineText} from '../../journal/lines';
 import {parseHtml} from '../../journal/parseHtml';
 import {cleanText} from '../textLines';
-import {splitRows} from './readVerseTable';
+import {splitRows} from './splitRows';
 
 const DIRECTIVE_LINE =
   /^#(separator|html|columns|(?:tags|deck|notetype|guid)(?: column)?):(.*)$/gim;

@@ -1,5 +1,7 @@
 import {isReferenceOnly, isTranslationName} from './splitReferenceLine';
 
+export const SAMPLE_ROW_COUNT = 30;
+
 // Matched against the lower-case letters of a header cell. A name such as
 // "Verse" fits several roles, and the column's content decides between them.
 const NAME_PATTERNS = {
@@ -41,6 +43,11 @@ function hasRoleName(cell, role) {
 
 export function isColumnName(cell) {
   return Object.keys(NAME_PATTERNS).some(role => hasRoleName(cell, role));
+}
+
+export function countColumnNames(cells) {
+  const nameCount = cells.filter(isColumnName).length;
+  return nameCount > 0 && !cells.some(isReferenceOnly) ? nameCount : 0;
 }
 
 function countWords(text) {

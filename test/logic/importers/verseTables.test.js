@@ -76,6 +76,11 @@ it.each([
   ],
   ['other headers', 'Bible,Verse,Passage\nKJV,"Jesus, then, wept.",Jn 11.35'],
   ['unknown headers', 'Front,Back,Src\nJohn 11:35,"Jesus, then, wept.",KJV'],
+  [
+    'a header sorted to the end',
+    'John 11:35,"Jesus, then, wept.",KJV\nRef,Text,Version',
+  ],
+  ['spaces and no header', 'John 11:35, "Jesus, then, wept." , KJV'],
   ['no header', '1,John 11:35,"Jesus, then, wept.",KJV'],
   [
     'a title',
@@ -87,7 +92,7 @@ it.each([
   ],
   [
     'a split reference',
-    'Book,Chapter,Verse,Text,Version\nJohn,11,35,"Jesus, then, wept.",KJV',
+    'Book,Chapter,Verse,Text,Version\nJohn,11.0,35.0,"Jesus, then, wept.",KJV',
   ],
 ])('reads a table with %s', (_, text) => {
   expect(parseTable(text)).toMatchObject({
@@ -156,6 +161,12 @@ it.each([
       {rowNumber: 2, reason: expect.stringMatching(expectedReason)},
     ],
   });
+});
+
+it('does not read the verse number as the chapter when that cell is empty', () => {
+  expect(parseTable('Book,Chapter,Verse\nJohn,,16').skippedRows).toMatchObject([
+    {rowNumber: 2, reason: 'The chapter and verse should be whole numbers.'},
+  ]);
 });
 
 it('rejects a quotation that would swallow the following rows', () => {
