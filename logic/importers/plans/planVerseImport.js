@@ -1,0 +1,99 @@
+import {getLiveRecord} from '../../prayer/prayerRequests';
+import {createDeterministicId} from '../../records/recordIds';
+import {normalizeSearchText} from '../../text/normalizeSearchText';
+import {createMemoryVerseFields} from '../../verses/memoryVerses';
+import {createMemorizationEdits} from './createMemorizationEdits';
+import {findIdsByName} from './findIdsByName';
+import {
+  createMissingRecordEdit,
+  getImportChange,
+  joinPlans,
+} from './importChanges';
+
+function planCollections(verses, collectionMap, getCollectionId) {
+  const names = verses.flatMap(verse => verse.collectionNames);
+  // Reversed, so that the first spelling of a name is the one that is kept.
+  const namesById = new Map(
+    [...new Set(names)].reverse().map(name => [getCollectionId(name), name]),
+  );
+  return Array.from(namesById)
+    .filter(([id]) => !getLiveRecord(collectionMap, id))
+    .map(([id, name]) => ({
+      edits: [createMissingRecordEdit('collection', id, {name})],
+      changes: [
+        {type: 'collection', change: getImportChange(collectionMap.get(id))},
+      ],
+    }));
+}
+
+function needsMemorization(verse, recordMaps) {
+  const memorization = getLiveRecord(recordMaps.memorization, verse.id);
+  return verse.status === 'memorized' && memorization?.status !== 'memorized';
+}
+
+function createMembershipEdits(verseId, collectionIds, membershipMap) {
+  return collectionIds
+    .map(collectionId =>
+      createMissingRecordEdit(
+        'collectionMembership',
+        `${collectionId}:${verseId}`,
+        {collectionId, verseId},
+      ),
+    )
+    .filter(edit => !getLiveRecord(membershipMap, edit.id));
+}
+
+function planVerse(verse, recordMaps, getCollectionId) {
+  const membershipEdits = createMembershipEdits(
+    verse.id,
+    verse.collectionNames.map(getCollectionId),
+    recordMaps.collectionMembership,
+  );
+  const isUnchanged =
+    getLiveRecord(recordMaps.memoryVerse, verse.id) &&
+    membershipEdits.length === 0 &&
+    !needsMemorization(verse, recordMaps);
+  if (isUnchanged) {
+    return {};
+  }
+  const fields = createMemoryVerseFields(verse, verse.source);
+  return {
+    edits: [
+      createMissingRecordEdit('memoryVerse', verse.id, fields),
+      ...membershipEdits,
+    ],
+    changes: [
+      {
+        type: 'memoryVerse',
+        change: getImportChange(recordMaps.memoryVerse.get(verse.id)),
+        title: `${verse.reference} · ${verse.translation}`,
+        text: verse.text,
+      },
+    ],
+  };
+}
+
+/**
+ * Plans the import of `verses`, which all have text. `recordMaps` holds the
+ * stored records by type, and `clock` is `{localDate, timestamp}`.
+ */
+export function planVerseImport(verses, recordMaps, clock) {
+  const collectionIdsByName = findIdsByName(recordMaps.collection);
+
+  function getCollectionId(collectionName) {
+    const name = normalizeSearchText(collectionName);
+    return (
+      collectionIdsByName.get(name) ??
+      createDeterministicId(`collection:${name}`)
+    );
+  }
+
+  const memorizedVerses = verses.filter(verse =>
+    needsMemorization(verse, recordMaps),
+  );
+  return joinPlans([
+    ...planCollections(verses, recordMaps.collection, getCollectionId),
+    ...verses.map(verse => planVerse(verse, recordMaps, getCollectionId)),
+    {edits: createMemorizationEdits(memorizedVerses, clock)},
+  ]);
+}
