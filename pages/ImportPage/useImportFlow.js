@@ -1,0 +1,67 @@
+import {useRef, useState} from 'react';
+
+import {useAction} from '../../components/popups/useAction';
+import {useServices, useStores} from '../../data/AppContext';
+import {applyImport, planImport} from '../../data/backup/planImport';
+import {useBibleSource} from '../../data/queries/useBibleSource';
+import {translate} from '../../logic/localization/translate';
+
+const IDLE_STATE = {step: 'idle'};
+
+/**
+ * Runs one import. `state.step` goes from `idle` through `reading`, `preview`
+ * and `applying` to `done`, or from `reading` to `rejected`.
+ */
+export function useImportFlow() {
+  const stores = useStores();
+  const {bibleSources, storage} = useServices();
+  const defaultSource = useBibleSource();
+  const runAction = useAction();
+  const [state, setState] = useState(IDLE_STATE);
+  const latestRunId = useRef(0);
+
+  function cancelImport() {
+    latestRunId.current += 1;
+    setState(IDLE_STATE);
+  }
+
+  /** `readSource` resolves to a source for planImport, or to null to cancel. */
+  async function startImport(readSource) {
+    latestRunId.current += 1;
+    const runId = latestRunId.current;
+    function updateState(nextState) {
+      if (runId === latestRunId.current) {
+        setState(nextState);
+      }
+    }
+    const onProgress = progress => updateState({step: 'reading', progress});
+    const bible = {bibleSources, defaultSource, cache: storage.cache};
+
+    onProgress(0);
+    try {
+      const source = await readSource();
+      const plan =
+        source && (await planImport(stores, source, {bible, onProgress}));
+      updateState(plan ? {step: 'preview', plan} : IDLE_STATE);
+    } catch (error) {
+      updateState({step: 'rejected', error});
+    }
+  }
+
+  function setMarksMemorized(marksMemorized) {
+    setState({...state, marksMemorized});
+  }
+
+  async function confirmImport() {
+    const {plan, marksMemorized} = state;
+    const onProgress = progress => setState({step: 'applying', progress});
+    onProgress(0);
+    const isSaved = await runAction(
+      () => applyImport(stores, plan, {marksMemorized, onProgress}),
+      translate('importSteps.saveFailed'),
+    );
+    setState(isSaved ? {step: 'done', plan} : state);
+  }
+
+  return {state, startImport, setMarksMemorized, confirmImport, cancelImport};
+}
