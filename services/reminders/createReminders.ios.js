@@ -1,0 +1,38 @@
+import notifee, {RepeatFrequency, TriggerType} from '@notifee/react-native';
+
+import {getLocalTime} from '../../logic/dates/localDates';
+import {
+  createReminderNotification,
+  getPermissionStatus,
+  getReminderTimestamps,
+  requestPermission,
+} from './notifications';
+
+// iOS repeats on the timestamp's hour and minute, in whichever time zone it is in.
+async function scheduleReminder(localTime) {
+  // A clock change can skip localTime on one of the two days.
+  const timestamp = getReminderTimestamps(localTime, 2).find(
+    candidate => getLocalTime(candidate) === localTime,
+  );
+  await notifee.createTriggerNotification(
+    {
+      ...createReminderNotification(),
+      id: 'dailyReminder',
+      ios: {sound: 'default'},
+    },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      repeatFrequency: RepeatFrequency.DAILY,
+    },
+  );
+}
+
+export function createReminders() {
+  return {
+    requestPermission,
+    getPermissionStatus,
+    scheduleReminder,
+    cancelReminder: () => notifee.cancelTriggerNotifications(),
+  };
+}
