@@ -1,0 +1,5 @@
+import {getVersion} from 'react-native-device-info';
+
+export function createAppVersion() {
+  return {getVersion};
+}

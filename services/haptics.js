@@ -1,0 +1,8 @@
+import {trigger} from 'react-native-haptic-feedback';
+
+export function createHaptics() {
+  return {
+    playTap: () => trigger('impactLight'),
+    playSuccess: () => trigger('notificationSuccess'),
+  };
+}
