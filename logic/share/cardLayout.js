@@ -6,13 +6,20 @@ export const LINE_HEIGHT_RATIO = 1.4;
 const TEXT_WIDTH = CARD_SIZE.width - 2 * CARD_MARGIN;
 const SKY_TEXT_HEIGHT = 790;
 const MAX_FONT_SIZE = 112;
-const LABEL_HEIGHT = 100;
+const MIN_LABEL_SIZE = 26;
+const MAX_LABEL_SIZE = 38;
+// A label's line and the space around it, in ems of the label.
+const LABEL_HEIGHT = 2.8;
 // Literata's mean advance in ems, with an allowance for uneven line ends.
-const CHARACTER_WIDTH = 0.55;
+const CHARACTER_WIDTH = 0.52;
 
 // Longer text lowers the landscape, which leaves it more sky.
 const SHORT_TEXT_LENGTH = 240;
 const MAX_LANDSCAPE_OFFSET = 200;
+
+export function getLabelSize(fontSize) {
+  return Math.max(MIN_LABEL_SIZE, Math.min(MAX_LABEL_SIZE, fontSize * 0.6));
+}
 
 function estimateHeight({sections, caption}, fontSize) {
   const lineLength = TEXT_WIDTH / (fontSize * CHARACTER_WIDTH);
@@ -20,7 +27,10 @@ function estimateHeight({sections, caption}, fontSize) {
     .flatMap(section => section.text.split('\n'))
     .reduce((count, line) => count + Math.ceil(line.length / lineLength), 0);
   const labelCount = caption ? 1 : sections.length;
-  return lineCount * fontSize * LINE_HEIGHT_RATIO + labelCount * LABEL_HEIGHT;
+  return (
+    lineCount * fontSize * LINE_HEIGHT_RATIO +
+    labelCount * getLabelSize(fontSize) * LABEL_HEIGHT
+  );
 }
 
 /** Returns the card's layout. `fontSize` is an estimate, which shrinkFontSize corrects. */

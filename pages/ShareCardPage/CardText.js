@@ -1,17 +1,16 @@
 import {useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 
-import {LINE_HEIGHT_RATIO, shrinkFontSize} from '../../logic/share/cardLayout';
+import {
+  getLabelSize,
+  LINE_HEIGHT_RATIO,
+  shrinkFontSize,
+} from '../../logic/share/cardLayout';
 import {FONT_FAMILIES} from '../../styles/typography';
-
-const MAX_LABEL_SIZE = 38;
-const MIN_LABEL_SIZE = 26;
 
 function createSizeStyles(fontSize, pointsPerPixel) {
   const textSize = fontSize * pointsPerPixel;
-  const labelSize =
-    Math.max(MIN_LABEL_SIZE, Math.min(MAX_LABEL_SIZE, fontSize * 0.62)) *
-    pointsPerPixel;
+  const labelSize = getLabelSize(fontSize) * pointsPerPixel;
   return {
     content: {gap: labelSize * 1.4},
     section: {gap: labelSize * 0.6},

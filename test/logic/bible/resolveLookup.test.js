@@ -1,0 +1,74 @@
+import {BOOKS} from '../../../logic/bible/books';
+import {
+  formatChapter,
+  getReferenceBookName,
+} from '../../../logic/bible/formatReference';
+import {resolveLookup} from '../../../logic/bible/resolveLookup';
+
+it('offers every book for empty text', () => {
+  expect(resolveLookup('', 'WEB')).toEqual({step: 'book', books: BOOKS});
+});
+
+it.each([
+  ['phil', ['Phil', 'Phlm']],
+  ['tim', ['1Tim', '2Tim']],
+  ['2 t', ['2Thess', '2Tim']],
+])('narrows the books for %j to %j', (text, expectedIds) => {
+  expect(resolveLookup(text, 'WEB').books.map(book => book.id)).toEqual(
+    expectedIds,
+  );
+});
+
+it.each([
+  ['rom', 'Rom'],
+  ['jn', 'John'],
+  ['II Tim.', '2Tim'],
+])('offers the chapters for %j of %s', (text, book) => {
+  expect(resolveLookup(text, 'WEB')).toEqual({step: 'chapter', book});
+});
+
+it('leads from every book in the grid to its chapters', () => {
+  const lookups = BOOKS.map(({id}) =>
+    resolveLookup(`${getReferenceBookName(id)} `, 'WEB'),
+  );
+
+  expect(lookups).toEqual(BOOKS.map(({id}) => ({step: 'chapter', book: id})));
+});
+
+it('leads from chapter 1 of every book to its verses, with none selected', () => {
+  const lookups = BOOKS.map(({id}) =>
+    resolveLookup(formatChapter({book: id, chapter: 1}), 'WEB'),
+  );
+
+  expect(lookups).toMatchObject(
+    BOOKS.map(({id}) => ({verseRange: {book: id}, isChapterOnly: true})),
+  );
+});
+
+it.each(['John 3:16', 'Jude 20', 'Psalm 117:1-2'])(
+  'selects the verses of %j',
+  text => {
+    expect(resolveLookup(text, 'WEB')).toMatchObject({
+      step: 'verse',
+      isChapterOnly: false,
+    });
+  },
+);
+
+it('offers each passage of a range across chapters', () => {
+  expect(resolveLookup('John 3:35-4:2', 'WEB')).toMatchObject({
+    step: 'range',
+    verseRanges: [{chapter: 3}, {chapter: 4}],
+  });
+});
+
+it.each([
+  ['Hezekiah', 'unrecognized'],
+  ['3:16', 'unrecognized'],
+  ['John 3:16,99', 'verseOutOfRange'],
+])('reports %j as %s', (text, code) => {
+  expect(resolveLookup(text, 'WEB')).toMatchObject({
+    step: 'error',
+    error: {code},
+  });
+});
