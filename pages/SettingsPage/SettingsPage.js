@@ -6,6 +6,7 @@ import TabHeader from '../../components/layout/TabHeader';
 import {useSetting} from '../../data/stores/settings';
 import {translate} from '../../logic/localization/translate';
 import {getTheme} from '../../styles/themes';
+import ExportRow from '../ImportPage/ExportRow';
 import AppearanceRow from './AppearanceRow';
 import AppLockRow from './AppLockRow';
 import JournalPromptRow from './JournalPromptRow';
@@ -39,6 +40,7 @@ export default function SettingsPage({navigation}) {
         </ListGroup>
         <ListGroup title={translate('settingsPage.dataGroup')}>
           <AppLockRow />
+          <ExportRow />
           <ListRow
             icon="file-download"
             label={translate('settingsPage.import')}
