@@ -1,0 +1,55 @@
+import {useState} from 'react';
+
+import {validateForm} from '../../logic/forms/validateForm';
+import {useAction} from '../popups/useAction';
+import {useDiscardPrompt} from '../popups/useDiscardPrompt';
+
+/**
+ * Holds a form's values and asks before they are discarded. `submitForm` passes
+ * the valid values to `saveValues` and then to `navigateAfterSave`, or goes back
+ * without one. Errors appear after the first submit.
+ */
+export function useEditorForm({
+  formSchema,
+  initialValues,
+  saveValues,
+  discardTitle,
+  navigateAfterSave,
+}) {
+  const runAction = useAction();
+  const [openedValues] = useState(initialValues);
+  const [values, setValues] = useState(initialValues);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isDirty = JSON.stringify(values) !== JSON.stringify(openedValues);
+  const leaveScreen = useDiscardPrompt(isDirty, discardTitle);
+  const {validValues, errors} = validateForm(formSchema, values);
+  const visibleErrors = hasSubmitted ? errors : {};
+
+  function updateValues(changedValues) {
+    setValues(currentValues => ({...currentValues, ...changedValues}));
+  }
+
+  function getTextFieldProps(fieldName) {
+    return {
+      value: values[fieldName],
+      error: visibleErrors[fieldName],
+      onChangeText: text => updateValues({[fieldName]: text}),
+    };
+  }
+
+  async function submitForm() {
+    setHasSubmitted(true);
+    if (validValues && (await runAction(() => saveValues(validValues)))) {
+      leaveScreen(navigateAfterSave && (() => navigateAfterSave(validValues)));
+    }
+  }
+
+  return {
+    values,
+    errors: visibleErrors,
+    updateValues,
+    getTextFieldProps,
+    submitForm,
+    leaveScreen,
+  };
+}
