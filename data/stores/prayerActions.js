@@ -48,3 +48,20 @@ export async function undoPrayers(stores, requestIds) {
   }
   return recordStore.writeRecords(edits);
 }
+
+export async function saveCarouselState({deviceStore}, carouselState) {
+  const savedState = deviceStore.getValue('carouselState');
+  if (JSON.stringify(carouselState) !== JSON.stringify(savedState)) {
+    await deviceStore.saveValue('carouselState', carouselState);
+  }
+}
+
+/** Resolves to true for the first call on each date. */
+export async function claimDailyCelebration({clockStore, deviceStore}) {
+  const {localDate} = clockStore.getState();
+  if (deviceStore.getValue('prayerCelebrationDate') === localDate) {
+    return false;
+  }
+  await deviceStore.saveValue('prayerCelebrationDate', localDate);
+  return true;
+}

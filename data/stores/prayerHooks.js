@@ -1,7 +1,9 @@
 import {selectAnswers} from '../../logic/prayer/answeredPrayers';
 import {
   calculateDailyProgress,
+  getPersonLastPrayedDate,
   getPrayNowQueue,
+  getUnprayedRequestIds,
 } from '../../logic/prayer/dailyProgress';
 import {getPersonName, selectPrayerList} from '../../logic/prayer/people';
 import {
@@ -14,7 +16,7 @@ import {memoizeLastCall} from './memoizeLastCall';
 import {useRecordMap, useRecords} from './recordHooks';
 import {useSetting} from './settings';
 
-// Each hook returns undefined while its records load.
+// Unless noted, a hook returns undefined while its records load.
 
 const getCachedPrayerList = memoizeLastCall(
   (personMap, requestMap, answerMap, personOrder) =>
@@ -58,6 +60,24 @@ export function useDailyProgress() {
 /** Returns today's people who still have a request to pray for. */
 export function usePrayNowQueue() {
   return useDailySelector(getCachedPrayNowQueue);
+}
+
+/** Returns today's progress for one person. Nothing counts as prayed while it loads. */
+export function usePersonProgress(person) {
+  const activityMap = useRecordMap('prayerActivity') ?? new Map();
+  const localDate = useLocalDate();
+  const unprayedRequestIds = getUnprayedRequestIds(
+    person,
+    activityMap,
+    localDate,
+  );
+  const requestCount = person.openRequests.length;
+  return {
+    requestCount,
+    prayedCount: requestCount - unprayedRequestIds.length,
+    unprayedRequestIds,
+    lastPrayedDate: getPersonLastPrayedDate(person, activityMap),
+  };
 }
 
 /** Returns the prayerAnswer records, most recently answered first. */

@@ -69,3 +69,11 @@ export function createPrayerMaps(records) {
 export function createPrayerList(records, personOrder = []) {
   return selectPrayerList({...createPrayerMaps(records), personOrder});
 }
+
+export async function loadPrayerList({recordStore}) {
+  const types = ['person', 'prayerRequest', 'prayerAnswer'];
+  await recordStore.loadRecordTypes(types);
+  return createPrayerList(
+    types.flatMap(type => [...recordStore.getRecordMap(type).values()]),
+  );
+}

@@ -1,0 +1,36 @@
+import {formatRelativeDate} from '../dates/formatDates';
+import {countDaysBetween} from '../dates/localDates';
+import {translate} from '../localization/translate';
+import {describeSchedule, getScheduleKind} from './schedules';
+
+export function describeLastPrayed(lastPrayedDate, localDate) {
+  if (lastPrayedDate === null) {
+    return translate('prayer.lastPrayed.never');
+  }
+  const elapsedDays = countDaysBetween(lastPrayedDate, localDate);
+  if (elapsedDays === 0) {
+    return translate('prayer.prayedToday');
+  }
+  if (elapsedDays === 1) {
+    return translate('prayer.lastPrayed.yesterday');
+  }
+  const date = formatRelativeDate(lastPrayedDate, localDate);
+  return translate('prayer.lastPrayed.earlier', {date});
+}
+
+/** Returns the line under a name: the weekdays, the last prayer or a count. */
+export function describePerson(person, lastPrayedDate, localDate) {
+  const count = person.openRequests.length;
+  if (count > 0 && getScheduleKind(person) === 'weekly') {
+    return describeSchedule(person);
+  }
+  if (lastPrayedDate !== null && lastPrayedDate !== localDate) {
+    return describeLastPrayed(lastPrayedDate, localDate);
+  }
+  return translate('prayer.requestCount', {count});
+}
+
+export function getInitial(name) {
+  const [firstCharacter] = name.match(/[\p{L}\p{N}]/u) ?? name;
+  return firstCharacter.toUpperCase();
+}

@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+
+import Card from '../../components/cards/Card';
+import AppText from '../../components/text/AppText';
+import {formatDate} from '../../logic/dates/formatDates';
+import {getLocalDate} from '../../logic/dates/localDates';
+import {translate} from '../../logic/localization/translate';
+import {describePrayerDuration} from '../../logic/prayer/answeredPrayers';
+import {SPACING} from '../../styles/spacing';
+import ConflictNotice from '../ConflictPage/ConflictNotice';
+import RequestDetails from '../PrayerPage/RequestDetails';
+import SceneBanner from '../PrayerPage/SceneBanner';
+
+export default function AnswerDetails({request}) {
+  const askedDate = formatDate(getLocalDate(request.createdAt), 'shortDate');
+  const answeredDate = formatDate(request.answeredAt, 'shortDate');
+
+  return (
+    <>
+      <SceneBanner
+        title={request.personName}
+        caption={describePrayerDuration(request)}
+      />
+      <Card style={styles.card}>
+        <AppText variant="overline" color="textMuted">
+          {translate('answeredPrayerPage.askedOn', {date: askedDate})}
+        </AppText>
+        <RequestDetails request={request} />
+      </Card>
+      <Card variant="soft" style={styles.card}>
+        <AppText variant="overline" color="accent">
+          {translate('answeredPrayerPage.answeredOn', {date: answeredDate})}
+        </AppText>
+        {request.answerText !== '' && (
+          <AppText variant="reading">{request.answerText}</AppText>
+        )}
+      </Card>
+      <ConflictNotice type="prayerAnswer" id={request.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm},
+});

@@ -1,0 +1,68 @@
+import Button from '../../components/buttons/Button';
+import TextField from '../../components/inputs/TextField';
+import {useEditorForm} from '../../components/inputs/useEditorForm';
+import Form from '../../components/layout/Form';
+import {useStores} from '../../data/AppContext';
+import {savePerson} from '../../data/stores/personActions';
+import {translate} from '../../logic/localization/translate';
+import {PERSON_FORM_SCHEMA} from '../../logic/prayer/formSchemas';
+import {
+  createScheduleFields,
+  getScheduleKind,
+} from '../../logic/prayer/schedules';
+import {TEXT_LIMITS} from '../../logic/records/textLimits';
+import ScheduleField from './ScheduleField';
+
+export default function PersonForm({personId, baseRecord}) {
+  const stores = useStores();
+  const isNewPerson = !personId;
+  const form = useEditorForm({
+    formSchema: PERSON_FORM_SCHEMA,
+    initialValues: {
+      name: baseRecord?.name ?? '',
+      requestText: '',
+      scheduleKind: baseRecord ? getScheduleKind(baseRecord) : 'daily',
+      weekdays: baseRecord?.weekdays ?? [],
+    },
+    saveValues: ({name, requestText, scheduleKind, weekdays}) =>
+      savePerson(stores, {
+        id: personId,
+        fields: {name, ...createScheduleFields(scheduleKind, weekdays)},
+        baseRecord,
+        requestText,
+      }),
+  });
+
+  return (
+    <Form
+      footer={
+        <Button label={translate('actions.save')} onPress={form.submitForm} />
+      }>
+      <TextField
+        label={translate('personEditorPage.name')}
+        placeholder={translate('prayer.namePlaceholder')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={isNewPerson}
+        characterLimit={TEXT_LIMITS.personName}
+        {...form.getTextFieldProps('name')}
+      />
+      {isNewPerson && (
+        <TextField
+          multiline
+          variant="reading"
+          label={translate('personEditorPage.firstRequest')}
+          placeholder={translate('requestEditorPage.textPlaceholder')}
+          characterLimit={TEXT_LIMITS.requestText}
+          {...form.getTextFieldProps('requestText')}
+        />
+      )}
+      <ScheduleField
+        scheduleKind={form.values.scheduleKind}
+        weekdays={form.values.weekdays}
+        error={form.errors.weekdays}
+        onChange={form.updateValues}
+      />
+    </Form>
+  );
+}

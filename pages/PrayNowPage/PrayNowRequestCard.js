@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import Card from '../../components/cards/Card';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+import RequestDetails from '../PrayerPage/RequestDetails';
+
+export default function PrayNowRequestCard({request}) {
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.card}>
+      <RequestDetails request={request} />
+      <Button
+        isCompact
+        variant="text"
+        icon="task-alt"
+        label={translate('prayer.markAnswered')}
+        aria-label={translate('prayNowPage.markAnswered', {text: request.text})}
+        onPress={() =>
+          navigation.navigate('MarkAnswered', {requestId: request.id})
+        }
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {marginTop: SPACING.md, paddingBottom: SPACING.xs},
+  button: {alignSelf: 'flex-start', paddingHorizontal: 0},
+});

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import PageFooter from '../../components/layout/PageFooter';
+import PageList from '../../components/layout/PageList';
+import {useAnnouncement} from '../../components/text/useAnnouncement';
+import {useLocalDate} from '../../data/stores/clockStore';
+import {usePersonProgress} from '../../data/stores/prayerHooks';
+import {translate} from '../../logic/localization/translate';
+import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
+import {useIsLargeText} from '../../styles/layoutHooks';
+import {SPACING} from '../../styles/spacing';
+import SceneBanner from '../PrayerPage/SceneBanner';
+import {usePrayAction} from '../PrayerPage/usePrayAction';
+import PrayNowRequestCard from './PrayNowRequestCard';
+
+const getRequestKey = request => request.id;
+
+function renderRequest({item: request}) {
+  return <PrayNowRequestCard request={request} />;
+}
+
+export default function PrayNowStep({
+  person,
+  position,
+  personCount,
+  onAdvance,
+}) {
+  const navigation = useNavigation();
+  const localDate = useLocalDate();
+  const isLargeText = useIsLargeText();
+  const setPrayed = usePrayAction();
+  const {lastPrayedDate, unprayedRequestIds} = usePersonProgress(person);
+  const positionText = translate('prayer.position', {position, personCount});
+  useAnnouncement(`${person.name}, ${positionText}`);
+
+  async function prayAndAdvance() {
+    if (await setPrayed(unprayedRequestIds, true)) {
+      onAdvance();
+    }
+  }
+
+  const skipButton = (
+    <Button
+      variant="soft"
+      label={translate('actions.skip')}
+      aria-label={translate('prayNowPage.skipPerson', {name: person.name})}
+      onPress={onAdvance}
+      style={styles.skipButton}
+    />
+  );
+
+  return (
+    <>
+      <PageList
+        data={person.openRequests}
+        keyExtractor={getRequestKey}
+        renderItem={renderRequest}
+        ListHeaderComponent={
+          <SceneBanner
+            overline={positionText}
+            title={person.name}
+            caption={describeLastPrayed(lastPrayedDate, localDate)}
+          />
+        }
+        ListFooterComponent={
+          <View style={styles.listFooter}>
+            <Button
+              variant="text"
+              icon="add"
+              label={translate('prayer.addRequest')}
+              onPress={() =>
+                navigation.navigate('RequestEditor', {personId: person.id})
+              }
+            />
+            {isLargeText && skipButton}
+          </View>
+        }
+      />
+      <PageFooter>
+        <View style={styles.actions}>
+          {!isLargeText && skipButton}
+          <Button
+            icon="check"
+            label={translate('prayer.prayed')}
+            aria-label={translate('prayer.prayedFor', {name: person.name})}
+            onPress={prayAndAdvance}
+            style={styles.prayButton}
+          />
+        </View>
+      </PageFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  listFooter: {gap: SPACING.sm, paddingTop: SPACING.sm},
+  actions: {flexDirection: 'row', gap: SPACING.md},
+  skipButton: {flexGrow: 1},
+  prayButton: {flexGrow: 3},
+});

@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import Card from '../../components/cards/Card';
+import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import AppText from '../../components/text/AppText';
+import {useLocalDate} from '../../data/stores/clockStore';
+import {usePrayerRequest} from '../../data/stores/prayerHooks';
+import {formatRelativeDate} from '../../logic/dates/formatDates';
+import {describePrayerDuration} from '../../logic/prayer/answeredPrayers';
+import {SPACING} from '../../styles/spacing';
+import ConflictNotice from '../ConflictPage/ConflictNotice';
+
+export default function AnsweredCard({requestId}) {
+  const navigation = useNavigation();
+  const localDate = useLocalDate();
+  const request = usePrayerRequest(requestId);
+
+  if (request?.status !== 'answered') {
+    return null;
+  }
+  const duration = describePrayerDuration(request);
+  return (
+    <View testID="prayerPage.answeredCard" style={styles.item}>
+      <Card
+        onPress={() => navigation.navigate('AnsweredPrayer', {requestId})}
+        style={styles.card}>
+        <AdaptiveRow gap={SPACING.xs}>
+          <AppText variant="captionStrong" color="accent" style={styles.name}>
+            {request.personName}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatRelativeDate(request.answeredAt, localDate)}
+          </AppText>
+        </AdaptiveRow>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {request.text}
+        </AppText>
+        {request.answerText !== '' && (
+          <AppText variant="excerpt" numberOfLines={3}>
+            {request.answerText}
+          </AppText>
+        )}
+        {duration && (
+          <AppText variant="caption" color="textMuted">
+            {duration}
+          </AppText>
+        )}
+      </Card>
+      <ConflictNotice type="prayerAnswer" id={requestId} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {gap: SPACING.sm, paddingBottom: SPACING.md},
+  card: {gap: SPACING.xs},
+  name: {flexGrow: 1, flexShrink: 1},
+});

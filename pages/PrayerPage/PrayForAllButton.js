@@ -1,0 +1,41 @@
+import Button from '../../components/buttons/Button';
+import {usePopups} from '../../components/popups/PopupContext';
+import AppText from '../../components/text/AppText';
+import {usePersonProgress} from '../../data/stores/prayerHooks';
+import {translate} from '../../logic/localization/translate';
+import {usePrayAction} from './usePrayAction';
+
+export default function PrayForAllButton({person}) {
+  const {showToast} = usePopups();
+  const {unprayedRequestIds} = usePersonProgress(person);
+  const setPrayed = usePrayAction();
+
+  async function prayForAll() {
+    if (await setPrayed(unprayedRequestIds, true)) {
+      showToast({
+        message: translate('prayer.prayedFor', {name: person.name}),
+        action: {
+          label: translate('actions.undo'),
+          onPress: () => setPrayed(unprayedRequestIds, false),
+        },
+      });
+    }
+  }
+
+  if (unprayedRequestIds.length === 0) {
+    return (
+      <AppText variant="label" color="accent">
+        {translate('prayer.prayedToday')}
+      </AppText>
+    );
+  }
+  return (
+    <Button
+      isCompact
+      variant="soft"
+      label={translate('prayer.prayForAll')}
+      aria-label={translate('prayer.prayForAllOf', {name: person.name})}
+      onPress={prayForAll}
+    />
+  );
+}

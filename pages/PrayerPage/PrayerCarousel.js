@@ -1,0 +1,76 @@
+import {memo, useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+
+import {useColumnPadding} from '../../styles/layoutHooks';
+import {SPACING} from '../../styles/spacing';
+import BlessingSlide from './BlessingSlide';
+import RequestSlide from './RequestSlide';
+import {useSavedCarousel} from './useSavedCarousel';
+
+const CARD_GAP = SPACING.md;
+const NEXT_CARD_VISIBLE_WIDTH = 26;
+
+function PrayerCarousel() {
+  const {carouselState, saveIndex} = useSavedCarousel();
+  const columnWidth = useWindowDimensions().width - 2 * useColumnPadding();
+  const scrollViewRef = useRef(null);
+
+  if (!carouselState) {
+    return null;
+  }
+  const {date, index, requestIds, blessingIds} = carouselState;
+  const cardCount = requestIds.length + blessingIds.length;
+  if (cardCount === 0) {
+    return null;
+  }
+  const snapInterval = columnWidth - NEXT_CARD_VISIBLE_WIDTH;
+  const cardWidth = cardCount === 1 ? columnWidth : snapInterval - CARD_GAP;
+
+  function restorePosition() {
+    scrollViewRef.current.scrollTo({x: index * snapInterval, animated: false});
+  }
+
+  function savePosition({nativeEvent}) {
+    const nearestIndex = Math.round(nativeEvent.contentOffset.x / snapInterval);
+    saveIndex(Math.max(0, Math.min(nearestIndex, cardCount - 1)));
+  }
+
+  return (
+    <ScrollView
+      key={date}
+      ref={scrollViewRef}
+      testID="todayPage.prayerCarousel"
+      horizontal
+      decelerationRate="fast"
+      snapToInterval={snapInterval}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={50}
+      onContentSizeChange={restorePosition}
+      onScroll={savePosition}
+      style={styles.carousel}
+      contentContainerStyle={styles.cards}>
+      {requestIds.map(id => (
+        <RequestSlide key={id} requestId={id} width={cardWidth} />
+      ))}
+      {blessingIds.map(id => (
+        <BlessingSlide key={id} blessingId={id} width={cardWidth} />
+      ))}
+    </ScrollView>
+  );
+}
+
+export default memo(PrayerCarousel);
+
+const styles = StyleSheet.create({
+  // A scroll view clips, so it extends over its margins to fit the shadows.
+  carousel: {
+    marginBottom: -SPACING.md,
+    marginHorizontal: -SPACING.xl,
+    marginTop: -SPACING.md,
+  },
+  cards: {
+    gap: CARD_GAP,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+});

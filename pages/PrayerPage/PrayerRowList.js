@@ -1,0 +1,54 @@
+import {StyleSheet} from 'react-native';
+
+import CardSegment from '../../components/cards/CardSegment';
+import GroupHeading from '../../components/layout/GroupHeading';
+import PageList from '../../components/layout/PageList';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+import AnsweredCard from './AnsweredCard';
+import PersonRow from './PersonRow';
+import RequestRow from './RequestRow';
+
+const getRowKey = row => `${row.type}:${row.id}`;
+const getRowType = row => row.type;
+
+function renderRow({item: row}) {
+  switch (row.type) {
+    case 'heading':
+      return <GroupHeading title={translate(`prayerPage.groups.${row.id}`)} />;
+    case 'answer':
+      return <AnsweredCard requestId={row.id} />;
+    default:
+      return (
+        <CardSegment
+          isFirst={row.isFirst}
+          isLast={row.isLast}
+          style={row.isLast && styles.lastSegment}>
+          {row.type === 'person' ? (
+            <PersonRow person={row.person} />
+          ) : (
+            <RequestRow request={row.request} />
+          )}
+        </CardSegment>
+      );
+  }
+}
+
+/** `rows` come from logic/prayer/prayerRows. */
+export default function PrayerRowList({rows, ...listProps}) {
+  return (
+    <PageList
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      ListHeaderComponentStyle={styles.header}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: SPACING.md},
+  lastSegment: {marginBottom: SPACING.md},
+});

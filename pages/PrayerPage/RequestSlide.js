@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {usePrayerRequest} from '../../data/stores/prayerHooks';
+import QuickPrayButton from './QuickPrayButton';
+import Slide from './Slide';
+
+export default function RequestSlide({requestId, width}) {
+  const navigation = useNavigation();
+  const request = usePrayerRequest(requestId);
+
+  if (!request) {
+    return null;
+  }
+  return (
+    <Slide
+      caption={request.personName}
+      text={request.text}
+      width={width}
+      onPress={() => navigation.navigate('PrayerRequest', {requestId})}>
+      <QuickPrayButton request={request} isCompact />
+    </Slide>
+  );
+}
