@@ -96,7 +96,7 @@ export function scheduleReview(memorization, isCorrect, localDate) {
 }
 
 // A memorized verse with no dueDate has never been scheduled and is due at once.
-function isDue({status, dueDate}, localDate) {
+export function isDue({status, dueDate}, localDate) {
   return status === 'memorized' && (dueDate ?? localDate) <= localDate;
 }
 
