@@ -67,13 +67,17 @@ export function unmarkMemorized({recordStore}, verseId) {
   ]);
 }
 
+/** Returns the edits that move each pin on `previousId` to `verseId`, or to null. */
+export function createPinEdits(stores, previousId, verseId) {
+  return PIN_SETTING_NAMES.filter(
+    name => getSetting(stores, name) === previousId,
+  ).map(name => createSettingEdit(name, verseId));
+}
+
 /** Clears the verse's pins. Its progress and collections return if it is restored. */
 export function deleteMemoryVerse(stores, verseId) {
-  const pinEdits = PIN_SETTING_NAMES.filter(
-    name => getSetting(stores, name) === verseId,
-  ).map(name => createSettingEdit(name, null));
   return stores.recordStore.writeRecords([
     {type: 'memoryVerse', id: verseId, isDeleted: true},
-    ...pinEdits,
+    ...createPinEdits(stores, verseId, null),
   ]);
 }

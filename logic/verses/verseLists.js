@@ -50,3 +50,10 @@ export function countVersesByStatus(memoryVerses) {
   const memorizedCount = filterVersesByStatus(memoryVerses, 'memorized').length;
   return {memorizedCount, learningCount: memoryVerses.length - memorizedCount};
 }
+
+/** Returns whether `reference` is memorized in any translation. */
+export function isReferenceMemorized(memoryVerses, reference) {
+  return memoryVerses.some(
+    verse => verse.reference === reference && verse.status === 'memorized',
+  );
+}

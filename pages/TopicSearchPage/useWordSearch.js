@@ -1,0 +1,53 @@
+import {useMemo, useState} from 'react';
+
+import {useServices} from '../../data/AppContext';
+import {useBibleSource} from '../../data/queries/useBibleSource';
+import {createPassage} from '../../logic/bible/createPassage';
+import {searchBibleText} from '../../logic/topics/searchBibleText';
+
+const MIN_QUERY_LENGTH = 2;
+const PAGE_SIZE = 50;
+
+// A licensed translation is not on the device, so a built-in one is searched.
+function useSearchableSource() {
+  const {bibleSources} = useServices();
+  return [useBibleSource(), ...bibleSources].find(
+    source => source.translation.isBuiltIn,
+  );
+}
+
+function createMatchPassage({book, chapter, verse}, translationId) {
+  const verseRange = {book, chapter, verseStart: verse.n, verseEnd: verse.n};
+  return createPassage(verseRange, translationId, [verse]);
+}
+
+/** `testament` is `'all'`, `'old'` or `'new'`. `passages` grows a page at a time. */
+export function useWordSearch(query, testament) {
+  const bibleSource = useSearchableSource();
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const translationId = bibleSource.translation.id;
+  const hasQuery = query.length >= MIN_QUERY_LENGTH;
+
+  const matches = useMemo(
+    () =>
+      (hasQuery ? searchBibleText(query, bibleSource) : []).filter(
+        match => testament === 'all' || match.testament === testament,
+      ),
+    [bibleSource, hasQuery, query, testament],
+  );
+  const passages = useMemo(
+    () =>
+      matches
+        .slice(0, limit)
+        .map(match => createMatchPassage(match, translationId)),
+    [limit, matches, translationId],
+  );
+
+  return {
+    hasQuery,
+    translationId,
+    matchCount: matches.length,
+    passages,
+    loadNextPage: () => setLimit(passages.length + PAGE_SIZE),
+  };
+}

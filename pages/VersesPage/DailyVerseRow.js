@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+
+import {useLocalDate} from '../../data/stores/clockStore';
+import {formatRelativeDate} from '../../logic/dates/formatDates';
+import {translate} from '../../logic/localization/translate';
+import VerseIndicator from './VerseIndicator';
+import VerseRow from './VerseRow';
+
+function DailyVerseRow({dailyVerse, isMemorized}) {
+  const navigation = useNavigation();
+  const caption = formatRelativeDate(dailyVerse.date, useLocalDate());
+
+  return (
+    <VerseRow
+      testID="versesPage.dailyVerse"
+      passage={dailyVerse}
+      indicator={<VerseIndicator isMemorized={isMemorized} />}
+      caption={caption}
+      aria-label={translate(
+        isMemorized ? 'versesPage.memorizedRowLabel' : 'versesPage.rowLabel',
+        {reference: dailyVerse.reference, caption},
+      )}
+      onPress={() =>
+        navigation.navigate('VerseDetail', {
+          passage: dailyVerse,
+          source: 'daily',
+        })
+      }
+    />
+  );
+}
+
+export default memo(DailyVerseRow);

@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import Card from '../../components/cards/Card';
+import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import AppText from '../../components/text/AppText';
+import {translate} from '../../logic/localization/translate';
+import {countVersesByStatus} from '../../logic/verses/verseLists';
+import {SPACING} from '../../styles/spacing';
+
+export default function PracticeBanner({title, memoryVerses, onPractice}) {
+  return (
+    <Card variant="accent" style={styles.card}>
+      <AdaptiveRow gap={SPACING.md}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="headline" color="onAccent">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onAccent">
+            {translate(
+              'versesPage.statusCounts',
+              countVersesByStatus(memoryVerses),
+            )}
+          </AppText>
+        </View>
+        <Button
+          isCompact
+          variant="surface"
+          label={translate('versesPage.practice')}
+          onPress={onPractice}
+        />
+      </AdaptiveRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: SPACING.xl},
+  text: {flexGrow: 1, flexShrink: 1},
+});

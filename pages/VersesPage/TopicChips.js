@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+
+import Chip from '../../components/buttons/Chip';
+import ChipRow from '../../components/layout/ChipRow';
+import {translate} from '../../logic/localization/translate';
+
+// Names in topics.json, which stays unloaded until Topic Search opens.
+const FEATURED_TOPICS = [
+  'Anxiety',
+  'Hope',
+  'Forgiveness',
+  'Peace',
+  'Strength',
+  'Grief',
+  'Gratitude',
+];
+
+export default function TopicChips() {
+  const navigation = useNavigation();
+
+  return (
+    <ChipRow>
+      <Chip
+        isHighlighted
+        icon="explore"
+        label={translate('versesPage.topics')}
+        onPress={() => navigation.navigate('TopicSearch')}
+      />
+      <Chip
+        isHighlighted
+        icon="collections-bookmark"
+        label={translate('collectionsPage.title')}
+        onPress={() => navigation.navigate('Collections')}
+      />
+      {FEATURED_TOPICS.map(name => (
+        <Chip
+          key={name}
+          label={name}
+          onPress={() => navigation.navigate('TopicSearch', {query: name})}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import IconButton from '../../components/buttons/IconButton';
+import SegmentedControl from '../../components/inputs/SegmentedControl';
+import Page from '../../components/layout/Page';
+import PageScrollView from '../../components/layout/PageScrollView';
+import SkeletonCards from '../../components/layout/SkeletonCards';
+import TabHeader from '../../components/layout/TabHeader';
+import {useMemoryVerses} from '../../data/stores/verseHooks';
+import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+import DueBanner from './DueBanner';
+import TopicChips from './TopicChips';
+import VerseList from './VerseList';
+
+const STATUS_FILTERS = ['all', 'learning', 'memorized'];
+
+export default function VersesPage() {
+  const navigation = useNavigation();
+  const memoryVerses = useMemoryVerses();
+  const [statusFilter, setStatusFilter] = useState('all');
+
+  const header = (
+    <View style={styles.header}>
+      {memoryVerses?.length > 0 && (
+        <>
+          <DueBanner memoryVerses={memoryVerses} />
+          <TopicChips />
+        </>
+      )}
+      <SegmentedControl
+        options={STATUS_FILTERS.map(value => ({
+          value,
+          label: translate(`versesPage.filters.${value}`),
+        }))}
+        value={statusFilter}
+        onChange={setStatusFilter}
+      />
+    </View>
+  );
+
+  return (
+    <Page testID="versesPage">
+      <TabHeader title={translate('tabs.Verses')}>
+        <IconButton
+          icon="search"
+          variant="surface"
+          label={translate('actions.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+        <IconButton
+          icon="add"
+          variant="filled"
+          label={translate('versesPage.add')}
+          onPress={() => navigation.navigate('Lookup')}
+        />
+      </TabHeader>
+      {memoryVerses ? (
+        <VerseList
+          header={header}
+          memoryVerses={memoryVerses}
+          statusFilter={statusFilter}
+        />
+      ) : (
+        <PageScrollView>
+          <SkeletonCards />
+        </PageScrollView>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: SPACING.sm},
+});
