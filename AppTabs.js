@@ -45,7 +45,7 @@ function renderTabBar(tabBarProps) {
 export default function AppTabs() {
   return (
     <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
-      {TAB_NAMES.filter(name => getTabRoutes(name).length > 0).map(name => (
+      {TAB_NAMES.map(name => (
         <Tabs.Screen key={name} name={name} component={TabStack} />
       ))}
     </Tabs.Navigator>

@@ -7,6 +7,8 @@ import {useSetting} from '../../data/stores/settings';
 import {translate} from '../../logic/localization/translate';
 import {getTheme} from '../../styles/themes';
 import ExportRow from '../ImportPage/ExportRow';
+import EraseDataRow from '../SyncPage/EraseDataRow';
+import SyncSettingsRow from '../SyncPage/SyncSettingsRow';
 import AppearanceRow from './AppearanceRow';
 import AppLockRow from './AppLockRow';
 import JournalPromptRow from './JournalPromptRow';
@@ -39,6 +41,7 @@ export default function SettingsPage({navigation}) {
           <JournalPromptRow />
         </ListGroup>
         <ListGroup title={translate('settingsPage.dataGroup')}>
+          <SyncSettingsRow />
           <AppLockRow />
           <ExportRow />
           <ListRow
@@ -51,6 +54,7 @@ export default function SettingsPage({navigation}) {
             label={translate('settingsPage.recentlyDeleted')}
             onPress={() => navigation.navigate('RecentlyDeleted')}
           />
+          <EraseDataRow />
         </ListGroup>
         <ListGroup title={translate('appName')}>
           <ListRow

@@ -8,6 +8,7 @@ import {SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import TodayJournalCard from '../JournalPage/TodayJournalCard';
 import ReviewCard from '../PracticePage/ReviewCard';
+import TodayPrayerSection from '../PrayerPage/TodayPrayerSection';
 import VerseActionBar from '../VerseDetailPage/VerseActionBar';
 import DailyVerseLink from './DailyVerseLink';
 import LearnCard from './LearnCard';
@@ -43,6 +44,7 @@ export default function TodayPage() {
             <>
               <ReviewCard />
               {passage && <LearnCard passage={passage} />}
+              <TodayPrayerSection />
               <TodayJournalCard />
             </>
           )}
