@@ -25,3 +25,11 @@ export function createBlessingEdits(editCount) {
 export function createDeletionEdit(type, id) {
   return {type, id, isDeleted: true};
 }
+
+export function createAnswerEdit(requestId, answerText) {
+  return {
+    type: 'prayerAnswer',
+    id: requestId,
+    fields: {answerText, answeredAt: ENTRY_DATE},
+  };
+}
