@@ -33,6 +33,6 @@ export default function StepProgress({step, stepCount, progress = 0}) {
 }
 
 const styles = StyleSheet.create({
-  bars: {flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.xs},
+  bars: {flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.sm},
   bar: {flex: 1},
 });

@@ -8,5 +8,5 @@ export default function ExerciseCard({style, ...cardProps}) {
 }
 
 const styles = StyleSheet.create({
-  card: {minHeight: 120, padding: SPACING.xl},
+  card: {padding: SPACING.xl},
 });

@@ -57,7 +57,7 @@ export default function FirstLetterExercise({
           </AdaptiveRow>
         }>
         {header}
-        <ExerciseCard onLayout={cursorScroll.onCardLayout}>
+        <ExerciseCard onLayout={cursorScroll.onCardLayout} style={styles.card}>
           <PartialText
             words={words}
             position={attempt.position}
@@ -73,5 +73,6 @@ export default function FirstLetterExercise({
 }
 
 const styles = StyleSheet.create({
+  card: {minHeight: 124},
   count: {flexGrow: 1, flexShrink: 1},
 });

@@ -6,11 +6,13 @@ import {splitWords} from './splitWords';
 /**
  * `position` counts the revealed words. `optionalKeys` are the initials of the
  * rest of a hyphenated word: `self-control` is typed as `s` or as `sc`.
+ * `unmatchedKey` is the last key, if it was not the initial of its word.
  */
 export const EMPTY_ATTEMPT = {
   position: 0,
   missedPositions: [],
   optionalKeys: [],
+  unmatchedKey: null,
 };
 
 function getInitial(text) {
@@ -28,41 +30,56 @@ function getOptionalKeys(word) {
     .map(part => getInitial(part.normalizedText));
 }
 
-function advanceAttempt({position, missedPositions}, isCorrect, optionalKeys) {
+function isInitial(word, key) {
+  return word !== undefined && getExpectedKeys(word).includes(key);
+}
+
+function advanceAttempt({position, missedPositions}, isCorrect) {
   return {
+    ...EMPTY_ATTEMPT,
     position: position + 1,
     missedPositions: isCorrect
       ? missedPositions
       : [...missedPositions, position],
-    optionalKeys,
+  };
+}
+
+function answerWord(attempt, word, key) {
+  const isCorrect = getExpectedKeys(word).some(expectedKey =>
+    isSameOrAdjacentKey(expectedKey, key),
+  );
+  // In `self-control comes`, the key `c` fits both, so it may be typed again.
+  const repeatedKeys = key === attempt.optionalKeys[0] ? [key] : [];
+  return {
+    ...advanceAttempt(attempt, isCorrect),
+    optionalKeys: [...repeatedKeys, ...getOptionalKeys(word)],
+    unmatchedKey: isInitial(word, key) ? null : key,
   };
 }
 
 function applyKey(attempt, words, key) {
   const word = words[attempt.position];
+  const nextWord = words[attempt.position + 1];
   if (!word) {
     return attempt;
   }
-  const expectedKeys = getExpectedKeys(word);
-  const isOptionalKey = key === attempt.optionalKeys[0];
-  if (isOptionalKey && !expectedKeys.includes(key)) {
+  if (isInitial(word, key)) {
+    return answerWord(attempt, word, key);
+  }
+  if (key === attempt.optionalKeys[0]) {
     return {...attempt, optionalKeys: attempt.optionalKeys.slice(1)};
   }
-  const isCorrect = expectedKeys.some(expectedKey =>
-    isSameOrAdjacentKey(expectedKey, key),
-  );
-  // In `self-control comes`, the key `c` fits both, so it may be typed again.
-  const repeatedKeys = isOptionalKey ? [key] : [];
-  return advanceAttempt(attempt, isCorrect, [
-    ...repeatedKeys,
-    ...getOptionalKeys(word),
-  ]);
+  // After a word is left out the keys run one word ahead, which is one mistake.
+  if (isInitial(word, attempt.unmatchedKey) && isInitial(nextWord, key)) {
+    return answerWord(advanceAttempt(attempt, true), nextWord, key);
+  }
+  return answerWord(attempt, word, key);
 }
 
 // Several letters arrive at once from fast typing, or as a swiped or dictated word.
 function applyLetters(attempt, words, letters) {
   if (letters === words[attempt.position]?.normalizedText) {
-    return advanceAttempt(attempt, true, []);
+    return advanceAttempt(attempt, true);
   }
   return [...letters].reduce(
     (nextAttempt, key) => applyKey(nextAttempt, words, key),
@@ -81,8 +98,9 @@ export function applyInsertedText(attempt, words, insertedText) {
 
 /** Reveals the next word, which counts as missed. */
 export function applyHint(attempt, words) {
-  const word = words[attempt.position];
-  return word ? advanceAttempt(attempt, false, getOptionalKeys(word)) : attempt;
+  return attempt.position < words.length
+    ? advanceAttempt(attempt, false)
+    : attempt;
 }
 
 export function gradeAttempt(attempt, words) {

@@ -74,7 +74,7 @@ export default function LearnStep({
   // The last step ends by asking for the reference, so the title omits it.
   const title = nextPosition
     ? memoryVerse.reference
-    : translate('learnPage.fromMemory');
+    : translate('learnPage.title');
 
   return (
     <>

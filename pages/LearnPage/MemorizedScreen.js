@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 
 import Button from '../../components/buttons/Button';
-import EmptyState from '../../components/layout/EmptyState';
 import PageHeader from '../../components/layout/PageHeader';
-import PageScrollView from '../../components/layout/PageScrollView';
+import ExerciseCard from '../../components/recitation/ExerciseCard';
+import ExerciseLayout from '../../components/recitation/ExerciseLayout';
+import AppText from '../../components/text/AppText';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {addDays} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
+import SceneBanner from '../PrayerPage/SceneBanner';
 
 export default function MemorizedScreen({memoryVerse}) {
   const navigation = useNavigation();
@@ -16,20 +18,25 @@ export default function MemorizedScreen({memoryVerse}) {
   return (
     <>
       <PageHeader isModal title={memoryVerse.reference} />
-      <PageScrollView>
-        <EmptyState
-          title={translate('learnPage.memorized.title')}
-          message={translate(
-            isDueTomorrow
-              ? 'learnPage.memorized.dueTomorrow'
-              : 'learnPage.memorized.scheduled',
-          )}>
+      <ExerciseLayout
+        actions={
           <Button
             label={translate('actions.done')}
             onPress={navigation.goBack}
           />
-        </EmptyState>
-      </PageScrollView>
+        }>
+        <SceneBanner
+          title={translate('learnPage.memorized.title')}
+          caption={translate(
+            isDueTomorrow
+              ? 'learnPage.memorized.dueTomorrow'
+              : 'learnPage.memorized.scheduled',
+          )}
+        />
+        <ExerciseCard>
+          <AppText variant="heroLong">{memoryVerse.text}</AppText>
+        </ExerciseCard>
+      </ExerciseLayout>
     </>
   );
 }

@@ -87,7 +87,7 @@ export default function ReadStep({
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    card: {minHeight: 0, padding: SPACING.sm},
+    card: {padding: SPACING.sm},
     phrase: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
     current: {backgroundColor: colors.accentSoft, borderRadius: RADII.medium},
     controls: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},

@@ -46,6 +46,7 @@ export default function StepHeading({step, title, onBack, onSkip}) {
 
 const styles = StyleSheet.create({
   row: {
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.sm,
     flexDirection: 'row',

@@ -6,18 +6,15 @@ import CardSegment from '../../components/cards/CardSegment';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import PageFooter from '../../components/layout/PageFooter';
 import PageList from '../../components/layout/PageList';
-import Scene from '../../components/scenes/Scene';
-import AppText from '../../components/text/AppText';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
-import {useTheme} from '../../styles/ThemeContext';
-import {RADII, SPACING} from '../../styles/spacing';
+import {SPACING} from '../../styles/spacing';
+import SceneBanner from '../PrayerPage/SceneBanner';
 import AnswerRow from './AnswerRow';
 import CountTile from './CountTile';
 
 export default function PracticeSummary({answers, onRepeatMissed}) {
   const navigation = useNavigation();
-  const theme = useTheme();
   const correctCount = answers.filter(answer => answer.isCorrect).length;
   const missedCount = answers.length - correctCount;
   useAnnouncement(
@@ -26,11 +23,9 @@ export default function PracticeSummary({answers, onRepeatMissed}) {
 
   const header = (
     <View style={styles.header}>
-      <Scene theme={theme} style={styles.scene}>
-        <AppText role="heading" variant="headline" align="center">
-          {translate('practicePage.summary.title', {count: answers.length})}
-        </AppText>
-      </Scene>
+      <SceneBanner
+        title={translate('practicePage.summary.title', {count: answers.length})}
+      />
       <AdaptiveRow gap={SPACING.md}>
         <CountTile
           count={correctCount}
@@ -77,5 +72,4 @@ export default function PracticeSummary({answers, onRepeatMissed}) {
 
 const styles = StyleSheet.create({
   header: {gap: SPACING.md, paddingBottom: SPACING.md},
-  scene: {borderRadius: RADII.card, padding: SPACING.xxl, paddingBottom: '38%'},
 });

@@ -1,11 +1,10 @@
 import SegmentedControl from '../../components/inputs/SegmentedControl';
-import {useAction} from '../../components/popups/useAction';
 import AloudExercise from '../../components/recitation/AloudExercise';
 import FirstLetterExercise from '../../components/recitation/FirstLetterExercise';
 import WholeWordExercise from '../../components/recitation/WholeWordExercise';
-import {useStores} from '../../data/AppContext';
-import {saveSetting, useSetting} from '../../data/stores/settings';
+import {useSetting} from '../../data/stores/settings';
 import {translate} from '../../logic/localization/translate';
+import {useSaveSetting} from '../SettingsPage/useSaveSetting';
 
 const EXERCISES = {
   firstLetters: FirstLetterExercise,
@@ -15,8 +14,7 @@ const EXERCISES = {
 
 /** Returns the exercise of the remembered input mode, and the control that changes it. */
 export function useInputMode(inputModes = Object.keys(EXERCISES)) {
-  const stores = useStores();
-  const runAction = useAction();
+  const saveInputMode = useSaveSetting('practiceInputMode');
   const savedMode = useSetting('practiceInputMode');
   const inputMode = inputModes.includes(savedMode) ? savedMode : inputModes[0];
 
@@ -29,9 +27,7 @@ export function useInputMode(inputModes = Object.keys(EXERCISES)) {
           label: translate(`recitation.inputModes.${value}`),
         }))}
         value={inputMode}
-        onChange={value =>
-          runAction(() => saveSetting(stores, 'practiceInputMode', value))
-        }
+        onChange={saveInputMode}
       />
     ),
   };

@@ -9,4 +9,9 @@ export default [
     getComponent: () => require('../PracticePage/PracticePage').default,
     presentation: 'modal',
   },
+  {
+    name: 'QuietTime',
+    getComponent: () => require('../QuietTimePage/QuietTimePage').default,
+    presentation: 'modal',
+  },
 ];

@@ -39,6 +39,13 @@ it('reveals the word and counts one mistake for a wrong key', () => {
   });
 });
 
+it('counts one mistake when a word is left out and typing goes on', () => {
+  expect(typeInsertions('God so loved the world', [...'gltw'])).toMatchObject({
+    position: 5,
+    missedPositions: [1],
+  });
+});
+
 it.each([' ', '.', '’', '\n', '🙏'])('ignores the key %j', key => {
   expect(typeInsertions('day', [key])).toBe(EMPTY_ATTEMPT);
 });

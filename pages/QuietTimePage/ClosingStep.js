@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+
+import Button from '../../components/buttons/Button';
+import PageFooter from '../../components/layout/PageFooter';
+import PageScrollView from '../../components/layout/PageScrollView';
+import {formatDate} from '../../logic/dates/formatDates';
+import {translate} from '../../logic/localization/translate';
+import SceneBanner from '../PrayerPage/SceneBanner';
+import StreakSummary from '../ProgressPage/StreakSummary';
+
+export default function ClosingStep({localDate}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <PageScrollView>
+        <SceneBanner
+          overline={formatDate(localDate, 'weekdayMonthDay')}
+          title={translate('quietTimePage.closingTitle')}
+          caption={translate('quietTimePage.closingMessage')}
+        />
+        <StreakSummary />
+      </PageScrollView>
+      <PageFooter>
+        <Button label={translate('actions.done')} onPress={navigation.goBack} />
+      </PageFooter>
+    </>
+  );
+}
