@@ -28,17 +28,16 @@ export function isVerseRangeQuoted(journalEntry, verseRange) {
 }
 
 /**
- * Inserts a quote block and an empty paragraph after the line at `lineIndex`,
- * or after the quote block that contains it. An empty paragraph is replaced.
- * `caretLineIndex` is the index of the new empty paragraph.
+ * Inserts a quote block between empty paragraphs, after the line at `lineIndex`
+ * or the quote block that contains it. An empty line at `lineIndex` is reused.
+ * `caretLineIndex` is the index of the paragraph after the quote.
  */
 export function insertQuote(lines, {text, caption}, lineIndex) {
   const endIndex = findBlockEndIndex(lines, lineIndex);
   const isReplaced = lineIndex in lines && isEmptyParagraph(lines[lineIndex]);
   const precedingLines = lines.slice(0, isReplaced ? lineIndex : endIndex);
   const linesThroughQuote = [
-    ...precedingLines,
-    ...createSeparator(precedingLines),
+    ...endWithEmptyParagraph(precedingLines),
     ...text.split('\n').map(lineText => createLine('blockquote', lineText)),
     createLine('blockquote', caption.replace(/\s+/g, ' '), ['b']),
   ];
@@ -57,7 +56,9 @@ export function appendQuote(lines, quote) {
 
 /** Appends an empty paragraph to write in if `lines` ends with a quote block. */
 export function closeFinalQuote(lines) {
-  return [...lines, ...createSeparator(lines)];
+  return isQuoteLine(lines[lines.length - 1])
+    ? endWithEmptyParagraph(lines)
+    : lines;
 }
 
 function isQuoteLine(line) {
@@ -72,8 +73,9 @@ function findBlockEndIndex(lines, lineIndex) {
   return endIndex;
 }
 
-// The editor merges adjacent quote blocks, and continues a final one.
-function createSeparator(precedingLines) {
-  const lastLine = precedingLines[precedingLines.length - 1];
-  return isQuoteLine(lastLine) ? [createLine('p')] : [];
+// The editor has no paragraph spacing, and merges adjacent quote blocks.
+function endWithEmptyParagraph(lines) {
+  return lines.length === 0 || isEmptyParagraph(lines[lines.length - 1])
+    ? lines
+    : [...lines, createLine('p')];
 }

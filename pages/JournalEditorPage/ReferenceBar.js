@@ -4,10 +4,12 @@ import {useStore} from 'zustand';
 
 import {useColumnPadding} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import {useThemedStyles} from '../../styles/ThemeContext';
 import ReferenceChip from './ReferenceChip';
 
 /** The entry's references. They give their space to the text during typing. */
 export default function ReferenceBar({draft}) {
+  const styles = useThemedStyles(createStyles);
   const references = useStore(draft, state => state.savedEntry?.insertedRefs);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const paddingHorizontal = useColumnPadding();
@@ -28,7 +30,14 @@ export default function ReferenceBar({draft}) {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: {flexGrow: 0, flexShrink: 0},
-  content: {gap: SPACING.sm, paddingVertical: SPACING.xs},
-});
+function createStyles({colors}) {
+  return StyleSheet.create({
+    bar: {
+      borderTopColor: colors.border,
+      borderTopWidth: 1,
+      flexGrow: 0,
+      flexShrink: 0,
+    },
+    content: {gap: SPACING.sm, paddingVertical: SPACING.xs},
+  });
+}

@@ -58,6 +58,7 @@ export function useEditorInput(draft, quote) {
     const html = createInputHtml(lines);
     const nextCaretOffset = getLineStartOffset(lines, caretLineIndex);
     inputRef.current.setValue(html);
+    inputRef.current.focus();
     inputRef.current.setSelection(nextCaretOffset, nextCaretOffset);
     draft.setLines(parseHtml(html));
     draft.saveDraft();

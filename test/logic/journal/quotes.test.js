@@ -20,11 +20,13 @@ function insertIntoMarkdown(markdown, lineIndex) {
 }
 
 it('inserts after the given paragraph', () => {
-  expect(insertIntoMarkdown('a\n\nb', 0)).toBe(`a\n\n${QUOTE_MARKDOWN}\n\nb`);
+  expect(insertIntoMarkdown('a\n\nb', 0)).toBe(
+    `a\n\n<br>\n\n${QUOTE_MARKDOWN}\n\nb`,
+  );
 });
 
 it('appends when lineIndex is past the last line', () => {
-  expect(insertIntoMarkdown('a', 1)).toBe(`a\n\n${QUOTE_MARKDOWN}`);
+  expect(insertIntoMarkdown('a', 1)).toBe(`a\n\n<br>\n\n${QUOTE_MARKDOWN}`);
 });
 
 it('replaces an empty paragraph', () => {
@@ -42,7 +44,7 @@ it('stays apart from a quote block that ends the entry', () => {
 });
 
 it('puts the caret on the line after the quote', () => {
-  expect(insertQuote(parseMarkdown('a\n\nb'), QUOTE, 0).caretLineIndex).toBe(3);
+  expect(insertQuote(parseMarkdown('a\n\nb'), QUOTE, 0).caretLineIndex).toBe(4);
 });
 
 it('does not append a quote that the entry already holds', () => {
