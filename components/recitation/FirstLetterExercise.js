@@ -65,6 +65,11 @@ export default function FirstLetterExercise({
             showsBlanks={showsBlanks}
             onCursorLayout={cursorScroll.onCursorLayout}
           />
+          {!showsBlanks && attempt.position === 0 && (
+            <AppText variant="caption" color="textMuted">
+              {translate('recitation.firstLetterPrompt')}
+            </AppText>
+          )}
           <KeyCaptureInput onInsertText={insertText} />
         </ExerciseCard>
       </ExerciseLayout>

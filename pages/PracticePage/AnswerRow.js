@@ -13,6 +13,9 @@ export default function AnswerRow({answer}) {
       <ListRow
         icon={answer.isCorrect ? 'check' : 'replay'}
         label={memoryVerse.reference}
+        value={translate(
+          answer.isCorrect ? 'practicePage.gotIt' : 'practicePage.missed',
+        )}
         description={
           memoryVerse.dueDate &&
           translate('practicePage.summary.nextReview', {

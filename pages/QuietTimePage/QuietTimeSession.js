@@ -37,7 +37,7 @@ export default function QuietTimeSession({localDate, dueVerses, workload}) {
     runAction(() => deviceStore.saveValue('quietTime', nextPosition));
   }
 
-  async function finishWriting() {
+  async function leaveStep() {
     const canLeave = (await editorRef.current?.finishEditing()) ?? true;
     if (canLeave) {
       advanceStep();
@@ -47,17 +47,11 @@ export default function QuietTimeSession({localDate, dueVerses, workload}) {
   return (
     <>
       <PageHeader isModal title={title}>
-        {(step === 'review' || step === 'prayer') && (
-          <HeaderButton
-            label={translate('actions.skip')}
-            aria-label={translate('quietTimePage.skipStep')}
-            onPress={advanceStep}
-          />
-        )}
-        {step === 'journal' && (
+        {step !== 'verse' && step !== 'closing' && (
           <HeaderButton
             label={translate('actions.next')}
-            onPress={finishWriting}
+            aria-label={translate('quietTimePage.nextStep')}
+            onPress={leaveStep}
           />
         )}
       </PageHeader>
