@@ -2,7 +2,7 @@ import {translate} from '../localization/translate';
 import {TODAY_URL, getVerseUrl} from './widgetLinks';
 import {getWidgetText} from './widgetText';
 
-function formatCaption({reference, translation}) {
+export function formatCaption({reference, translation}) {
   return translate('widgets.verse.caption', {reference, translation});
 }
 

@@ -7,7 +7,7 @@ const MIN_FONT_SIZE = 11;
 const CHARACTER_WIDTH = 0.54;
 const LINE_HEIGHT = 1.35;
 
-function truncateAtWord(text, maxLength) {
+export function truncateAtWord(text, maxLength) {
   if (text.length <= maxLength) {
     return text;
   }
