@@ -1,6 +1,6 @@
 import {parseDayOneJournal} from '../../../logic/importers/parseDayOneJournal';
 import {parseImportFile} from '../../../logic/importers/parseImportFile';
-import {readFixture} from '../../fixtures/readFixture';
+import {readFixture} from '../../readFixture';
 
 const result = parseImportFile(readFixture('imports/day-one.json'));
 

@@ -1,6 +1,6 @@
 import {parseImportFile} from '../../../logic/importers/parseImportFile';
 import {parsePrayerMateExport} from '../../../logic/importers/parsePrayerMateExport';
-import {readFixture} from '../../fixtures/readFixture';
+import {readFixture} from '../../readFixture';
 
 const file = readFixture('imports/prayermate.json');
 const result = parseImportFile(file);

@@ -1,6 +1,6 @@
 import {parseImportFile} from '../../../logic/importers/parseImportFile';
 import {createTextFile} from '../../factories/createFile';
-import {readFixture} from '../../fixtures/readFixture';
+import {readFixture} from '../../readFixture';
 
 function parseTable(text) {
   return parseImportFile(createTextFile('verses.csv', text));
