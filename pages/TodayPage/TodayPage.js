@@ -9,6 +9,7 @@ import {useThemedStyles} from '../../styles/ThemeContext';
 import TodayJournalCard from '../JournalPage/TodayJournalCard';
 import ReviewCard from '../PracticePage/ReviewCard';
 import TodayPrayerSection from '../PrayerPage/TodayPrayerSection';
+import QuietTimeCard from '../QuietTimePage/QuietTimeCard';
 import VerseActionBar from '../VerseDetailPage/VerseActionBar';
 import DailyVerseLink from './DailyVerseLink';
 import LearnCard from './LearnCard';
@@ -42,6 +43,7 @@ export default function TodayPage() {
           {isPinned && <DailyVerseLink todayVerse={todayVerse} />}
           {canLoadLists && (
             <>
+              <QuietTimeCard />
               <ReviewCard />
               {passage && <LearnCard passage={passage} />}
               <TodayPrayerSection />
