@@ -10,8 +10,7 @@ const FRAMEWORK_RESTRICTION = {
   message: 'logic/ holds pure functions.',
 };
 
-function restrictImports(directories, packageRestrictions) {
-  const prefixes = ['.', '..', '../..', '../../..'];
+function restrictImports(prefixes, directories, packageRestrictions) {
   const directoryRestriction = {
     group: [...directories, ...TOOLING_DIRECTORIES].flatMap(directory =>
       prefixes.map(prefix => `${prefix}/${directory}/*`),
@@ -27,7 +26,10 @@ function restrictImports(directories, packageRestrictions) {
 }
 
 function defineLayer(files, directories, packages = [MOMENT_RESTRICTION]) {
-  return {files, rules: restrictImports(directories, packages)};
+  const prefixes = files[0].startsWith('./')
+    ? ['.']
+    : ['..', '../..', '../../..'];
+  return {files, rules: restrictImports(prefixes, directories, packages)};
 }
 
 const ABOVE_PAGES = ['services', 'widgets'];
@@ -84,7 +86,8 @@ module.exports = {
       rules: PHONE_RUNTIME_RULES,
     },
     defineLayer(['./index.js'], []),
-    defineLayer(['./App*.js', 'pages/**'], ABOVE_PAGES),
+    defineLayer(['./App*.js'], ABOVE_PAGES),
+    defineLayer(['pages/**'], ABOVE_PAGES),
     defineLayer(['services/**', 'widgets/**'], ['pages', 'components']),
     defineLayer(['components/**'], ABOVE_COMPONENTS),
     defineLayer(['styles/**'], [...ABOVE_COMPONENTS, 'components']),
