@@ -1,8 +1,9 @@
 import {getEpochDay} from '../dates/localDates';
+import {TODAY_LINK} from '../links/parseLink';
 import {translate} from '../localization/translate';
 import {getFirstLetters} from '../memorization/getFirstLetters';
 import {getDueVerses} from '../memorization/reviewSchedule';
-import {PRACTICE_URL, TODAY_URL} from './widgetLinks';
+import {PRACTICE_LINK} from './widgetLinks';
 import {getWidgetText} from './widgetText';
 
 function translatePractice(name, values) {
@@ -16,7 +17,7 @@ function describeState(stateName) {
     title: translatePractice(`${stateName}Title`),
     steps: [{text, actionLabel: null}],
     buttonLabel: translate('widgets.openApp'),
-    url: TODAY_URL,
+    url: TODAY_LINK,
   };
 }
 
@@ -35,7 +36,7 @@ function describeVerse(memoryVerse, heading) {
       createStep(text, 'hideText'),
     ],
     buttonLabel: translatePractice('open'),
-    url: PRACTICE_URL,
+    url: PRACTICE_LINK,
   };
 }
 

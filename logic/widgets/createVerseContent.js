@@ -1,16 +1,14 @@
+import {formatCitation} from '../bible/formatCitation';
+import {TODAY_LINK} from '../links/parseLink';
 import {translate} from '../localization/translate';
-import {TODAY_URL, getVerseUrl} from './widgetLinks';
+import {getVerseLink} from './widgetLinks';
 import {getWidgetText} from './widgetText';
-
-export function formatCaption({reference, translation}) {
-  return translate('widgets.verse.caption', {reference, translation});
-}
 
 function describePassage(passage, headingName, url) {
   return {
     heading: translate(`widgets.verse.${headingName}`),
     text: getWidgetText(passage),
-    caption: formatCaption(passage),
+    caption: formatCitation(passage),
     url,
   };
 }
@@ -21,14 +19,14 @@ export function createMessageContent(text) {
     heading: translate('widgets.appName'),
     text,
     caption: translate('widgets.openApp'),
-    url: TODAY_URL,
+    url: TODAY_LINK,
   };
 }
 
 function createPendingVerse(dailyVerse) {
   return {
     heading: translate('widgets.verse.daily'),
-    caption: formatCaption(dailyVerse),
+    caption: formatCitation(dailyVerse),
     feedUrl: dailyVerse.feedUrl,
   };
 }
@@ -39,13 +37,13 @@ export function createVerseContent(
   dayIndex,
 ) {
   if (pinnedVerse) {
-    const url = getVerseUrl(pinnedVerse.id);
+    const url = getVerseLink(pinnedVerse.id);
     const verse = describePassage(pinnedVerse, 'pinned', url);
     return {verse, pendingVerse: null};
   }
   const dailyVerse = dailyVerses[dayIndex];
   if (dailyVerse?.text) {
-    const verse = describePassage(dailyVerse, 'daily', TODAY_URL);
+    const verse = describePassage(dailyVerse, 'daily', TODAY_LINK);
     return {verse, pendingVerse: null};
   }
   const recentVerse =
@@ -53,7 +51,7 @@ export function createVerseContent(
     lastCachedVerse;
   return {
     verse: recentVerse
-      ? describePassage(recentVerse, 'recent', TODAY_URL)
+      ? describePassage(recentVerse, 'recent', TODAY_LINK)
       : createMessageContent(translate('widgets.verse.unavailable')),
     pendingVerse: dailyVerse?.feedUrl ? createPendingVerse(dailyVerse) : null,
   };

@@ -1,6 +1,5 @@
-export const TODAY_URL = 'lamplit://today';
-export const PRACTICE_URL = 'lamplit://practice';
+export const PRACTICE_LINK = 'lamplit://practice';
 
-export function getVerseUrl(verseId) {
+export function getVerseLink(verseId) {
   return `lamplit://verse/${verseId}`;
 }

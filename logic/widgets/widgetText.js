@@ -1,4 +1,5 @@
 import {balanceQuotationMarks} from '../bible/balanceQuotationMarks';
+import {truncateAtWord} from '../text/truncateAtWord';
 
 // About what the largest widget holds at MIN_FONT_SIZE.
 const MAX_TEXT_LENGTH = 1000;
@@ -6,13 +7,6 @@ const MIN_FONT_SIZE = 11;
 // Literata's mean advance in ems, with an allowance for the ragged right edge.
 const CHARACTER_WIDTH = 0.54;
 const LINE_HEIGHT = 1.35;
-
-export function truncateAtWord(text, maxLength) {
-  if (text.length <= maxLength) {
-    return text;
-  }
-  return `${text.slice(0, maxLength).replace(/[,;:.]?\s+\S*$/, '')}…`;
-}
 
 export function getWidgetText(passage) {
   return truncateAtWord(balanceQuotationMarks(passage.text), MAX_TEXT_LENGTH);

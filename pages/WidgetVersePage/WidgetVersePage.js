@@ -13,10 +13,10 @@ import {useAction} from '../../components/popups/useAction';
 import {useStores} from '../../data/AppContext';
 import {useRecord, useRecords} from '../../data/stores/recordHooks';
 import {saveSetting, useSetting} from '../../data/stores/settings';
+import {formatCitation} from '../../logic/bible/formatCitation';
 import {translate} from '../../logic/localization/translate';
+import {truncateAtWord} from '../../logic/text/truncateAtWord';
 import {filterVersesByText, sortVerses} from '../../logic/verses/verseLists';
-import {formatCaption} from '../../logic/widgets/createVerseContent';
-import {truncateAtWord} from '../../logic/widgets/widgetText';
 import {SPACING} from '../../styles/spacing';
 import NoVerses from './NoVerses';
 
@@ -55,7 +55,7 @@ export default function WidgetVersePage({navigation}) {
         isFirst={index === 0}
         isLast={index === matchingVerses.length - 1}>
         <OptionRow
-          label={formatCaption(verse)}
+          label={formatCitation(verse)}
           description={truncateAtWord(verse.text, EXCERPT_LENGTH)}
           isSelected={verse.id === pinnedVerseId}
           onPress={() => selectVerse(verse.id)}

@@ -13,17 +13,10 @@ import {getTheme} from '../../../styles/themes';
 import {createRecord} from '../../factories/createRecord';
 import {createTestStorage} from '../../factories/createTestStorage';
 import {createTestStores} from '../../factories/createTestStores';
+import {readWebPassage} from '../../factories/readWebPassage';
 import {createFakeBibleSource} from '../../fakes/createFakeBibleSource';
 
-const PASSAGE = {
-  reference: 'John 11:35',
-  book: 'John',
-  chapter: 11,
-  verseStart: 35,
-  verseEnd: 35,
-  translation: 'WEB',
-  text: 'Jesus wept.',
-};
+const PASSAGE = readWebPassage('John 11:35');
 
 async function createContext({errorCode, records} = {}) {
   const storage = createTestStorage({records});
