@@ -1,28 +1,18 @@
 import {usePopups} from '../../components/popups/PopupContext';
 import {useAction} from '../../components/popups/useAction';
-import {useServices, useStores} from '../../data/AppContext';
-import {markMemorized, unmarkMemorized} from '../../data/stores/verseActions';
+import {useStores} from '../../data/AppContext';
+import {unmarkMemorized} from '../../data/stores/verseActions';
 import {useSavedPassage} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
+import {useMarkMemorized} from './useMarkMemorized';
 
 /** Returns a function that marks `passage` as memorized, or unmarks it. */
 export function useMemorizedToggle(passage, source) {
   const stores = useStores();
-  const {haptics} = useServices();
-  const {confirmAction, showCelebration, showToast} = usePopups();
+  const {confirmAction, showToast} = usePopups();
   const runAction = useAction();
   const memoryVerse = useSavedPassage(passage);
-
-  async function markVerse() {
-    if (await runAction(() => markMemorized(stores, passage, source))) {
-      haptics.playSuccess();
-      showCelebration({
-        message: translate('verseActions.memorizedMessage', {
-          reference: passage.reference,
-        }),
-      });
-    }
-  }
+  const markVerse = useMarkMemorized(passage, source);
 
   function confirmScheduleReset() {
     return confirmAction({
