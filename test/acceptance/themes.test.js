@@ -16,16 +16,19 @@ async function renderWithPrayerTheme7AndAppTheme2() {
 }
 
 describe('acceptance check 12: a tab theme and an app theme', () => {
-  it.each([['Settings', 2]])(
-    'draws the %s tab in theme %i',
-    async (tabName, themeId) => {
-      const app = await renderWithPrayerTheme7AndAppTheme2();
+  it.each([
+    ['Prayer', 7],
+    ['Today', 2],
+    ['Verses', 2],
+    ['Journal', 2],
+    ['Settings', 2],
+  ])('draws the %s tab in theme %i', async (tabName, themeId) => {
+    const app = await renderWithPrayerTheme7AndAppTheme2();
 
-      await app.openTab(tabName);
+    await app.openTab(tabName);
 
-      expect(screen.getAllByRole('heading')[0]).toHaveStyle({
-        color: getTheme(themeId, 'light').colors.text,
-      });
-    },
-  );
+    expect(screen.getAllByRole('heading')[0]).toHaveStyle({
+      color: getTheme(themeId, 'light').colors.text,
+    });
+  });
 });
