@@ -40,7 +40,6 @@ function createEntry(context, {daysAgo, opening, hasQuote}) {
   const passages = hasQuote ? [context.getDailyPassage(date)] : [];
   const hasList = context.getRandomNumber() < LIST_PROBABILITY;
   const blocks = [
-    {markdown: `# ${opening.title}`, plainText: opening.title},
     createParagraph(opening.text),
     ...passages.map(createQuote),
     ...pickItems(context, journalText.paragraphs, PARAGRAPH_COUNT).map(
@@ -49,14 +48,16 @@ function createEntry(context, {daysAgo, opening, hasQuote}) {
     ...(hasList ? [createList(context)] : []),
     createParagraph(context.pickItem(journalText.closings)),
   ];
+  const markdown = blocks.map(block => block.markdown).join('\n\n<br>\n\n');
+  const plainText = blocks.map(block => block.plainText).join('\n\n');
   return context.createRecord(
     {type: 'journalEntry', id: date, daysAgo},
     {
       date,
-      body: blocks.map(block => block.markdown).join('\n\n'),
+      body: `# ${opening.title}\n\n${markdown}`,
       insertedRefs: passages.map(passage => passage.reference),
       isDraft: false,
-      plainText: blocks.map(block => block.plainText).join('\n'),
+      plainText: `${opening.title}\n${plainText}`,
     },
   );
 }

@@ -1,5 +1,5 @@
 import {translate} from '../localization/translate';
-import {shortenText} from '../importers/textLines';
+import {truncateAtWord} from '../text/truncateAtWord';
 
 const LABEL_FIELD_NAMES = ['reference', 'name', 'text', 'answerText', 'date'];
 const MAX_LABEL_LENGTH = 40;
@@ -21,7 +21,7 @@ export function describeInvalidRecord(record, index, issue) {
     item: translate(`invalidRecord.${label ? 'labelledItem' : 'item'}`, {
       kind: translate(`invalidRecord.kinds.${record.type}`),
       position: index + 1,
-      label: shortenText(label ?? '', MAX_LABEL_LENGTH),
+      label: truncateAtWord(label ?? '', MAX_LABEL_LENGTH),
     }),
     problem: translate(`invalidRecord.${getProblem(record, issue)}`, {
       field: issue.field,

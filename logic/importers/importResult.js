@@ -1,5 +1,6 @@
 import {translate} from '../localization/translate';
-import {shortenText} from './textLines';
+import {truncateAtWord} from '../text/truncateAtWord';
+import {cleanText} from './textLines';
 
 const MAX_LABEL_LENGTH = 80;
 
@@ -23,7 +24,7 @@ export function createImportResult(parts) {
 export function createSkippedRow({rowNumber = null, label}, code, details) {
   return {
     rowNumber,
-    label: shortenText(label, MAX_LABEL_LENGTH),
+    label: truncateAtWord(cleanText(label), MAX_LABEL_LENGTH),
     reason: translate(`skipReasons.${code}`, details),
   };
 }

@@ -30,11 +30,3 @@ export function splitListLines(text) {
     }))
     .filter(line => /[\p{L}\p{N}]/u.test(line.text));
 }
-
-/** Returns one line of at most `maxLength` code points, plus an ellipsis if cut. */
-export function shortenText(text, maxLength) {
-  const characters = Array.from(cleanText(text.slice(0, 4 * maxLength)));
-  return characters.length > maxLength
-    ? `${characters.slice(0, maxLength).join('').trimEnd()}…`
-    : characters.join('');
-}

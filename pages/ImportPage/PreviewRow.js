@@ -3,7 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import CardSegment from '../../components/cards/CardSegment';
 import GroupHeading from '../../components/layout/GroupHeading';
 import AppText from '../../components/text/AppText';
-import {shortenText} from '../../logic/importers/textLines';
+import {joinTextLines} from '../../logic/text/joinTextLines';
+import {truncateAtWord} from '../../logic/text/truncateAtWord';
 import {SPACING} from '../../styles/spacing';
 
 const MAX_EXCERPT_LENGTH = 160;
@@ -23,7 +24,10 @@ export default function PreviewRow({row}) {
             </AppText>
           ) : (
             <AppText variant="excerpt" color="textMuted">
-              {shortenText(text, MAX_EXCERPT_LENGTH)}
+              {truncateAtWord(
+                joinTextLines(text.split('\n')),
+                MAX_EXCERPT_LENGTH,
+              )}
             </AppText>
           )}
         </View>

@@ -1,9 +1,12 @@
 import {formatDate} from '../../dates/formatDates';
 import {createJournalEntryFields} from '../../journal/createJournalEntryFields';
+import {markEmptyLines} from '../../journal/markEmptyLines';
 import {TEXT_LIMITS} from '../../records/textLimits';
 import {countCodePoints} from '../../text/countCodePoints';
 import {createSkippedRow} from '../importResult';
 import {getImportChange} from './importChanges';
+
+const EMPTY_LINE = '\n\n<br>\n\n';
 
 /** Surrounds each line with single line breaks, so that only whole lines match. */
 function delimitLines(plainText) {
@@ -21,12 +24,13 @@ function holdsText(entryFields, sectionFields) {
 }
 
 /** Returns `entryFields` itself if it holds the section, and null if it is full. */
-function appendSection(entryFields, {date, markdown}) {
+function appendSection(entryFields, {date, markdown: sourceMarkdown}) {
+  const markdown = markEmptyLines(sourceMarkdown);
   const sectionFields = createJournalEntryFields(date, markdown);
   if (entryFields && holdsText(entryFields, sectionFields)) {
     return entryFields;
   }
-  const body = [entryFields?.body, markdown].filter(Boolean).join('\n\n');
+  const body = [entryFields?.body, markdown].filter(Boolean).join(EMPTY_LINE);
   if (countCodePoints(body) > TEXT_LIMITS.journalEntry) {
     return null;
   }

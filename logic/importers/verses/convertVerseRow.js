@@ -3,9 +3,9 @@ import {formatReference} from '../../bible/formatReference';
 import {parseReferences} from '../../bible/parseReferences';
 import {TEXT_LIMITS} from '../../records/textLimits';
 import {countCodePoints} from '../../text/countCodePoints';
+import {truncateAtWord} from '../../text/truncateAtWord';
 import {createMemoryVerseId} from '../../verses/memoryVerses';
 import {createSkippedRow} from '../importResult';
-import {shortenText} from '../textLines';
 import {isTranslationName} from './splitReferenceLine';
 
 // `1.234` and `1,234` do not match: each is either a fraction or a thousand.
@@ -55,7 +55,7 @@ function findLengthIssue({text = '', translation = '', collectionNames = []}) {
   if (!details) {
     return null;
   }
-  const value = shortenText(details.value, MAX_QUOTED_LENGTH);
+  const value = truncateAtWord(details.value, MAX_QUOTED_LENGTH);
   return {code: 'valueTooLong', details: {...details, value}};
 }
 

@@ -195,7 +195,7 @@ describe('Day One', () => {
     const {readRecords} = await importIntoStores(file);
 
     expect(await readRecords('journalEntry')).toMatchObject([
-      {plainText: 'One\nTwo\nThree\nFour\nFive'},
+      {plainText: 'One\n\nTwo\n\nThree\n\nFour\n\nFive'},
     ]);
   });
 
@@ -212,7 +212,7 @@ describe('Day One', () => {
     const {readRecords} = await importOverEntry('Tired but glad', 'Tired');
 
     expect(await readRecords('journalEntry')).toMatchObject([
-      {body: 'Tired but glad\n\nTired'},
+      {body: 'Tired but glad\n\n<br>\n\nTired'},
     ]);
   });
 
