@@ -5,6 +5,7 @@ import Column from '../../components/layout/Column';
 import {useJournalPrompt} from '../../data/stores/journalHooks';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
+import ConflictNotice from '../ConflictPage/ConflictNotice';
 import {useVersePicker} from '../LookupPage/useVersePicker';
 import EditorToolbar from './EditorToolbar';
 import EntryInput from './EntryInput';
@@ -27,6 +28,7 @@ export default function DraftEditor({ref, draft, quote}) {
       <ScrollView alwaysBounceVertical={false} style={styles.noticeArea}>
         <Column style={styles.notices}>
           <SaveErrorNotice draft={draft} />
+          <ConflictNotice type="journalEntry" id={draft.localDate} />
         </Column>
       </ScrollView>
       <EntryInput

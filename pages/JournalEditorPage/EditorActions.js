@@ -8,7 +8,7 @@ import {useStore} from 'zustand';
 
 import IconButton from '../../components/buttons/IconButton';
 import {usePopups} from '../../components/popups/PopupContext';
-import {useAction} from '../../components/popups/useAction';
+import {useConfirmedDeletion} from '../../components/popups/useConfirmedDeletion';
 import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
 import {MAX_FONT_SCALES} from '../../styles/typography';
@@ -16,20 +16,19 @@ import {MAX_FONT_SCALES} from '../../styles/typography';
 /** The end of the header: the save status, then Hide keyboard or Delete. */
 export default function EditorActions({draft}) {
   const navigation = useNavigation();
-  const {confirmAction, showToast} = usePopups();
-  const runAction = useAction();
+  const {showToast} = usePopups();
+  const confirmDeletion = useConfirmedDeletion();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const hasEntry = useStore(draft, state => state.savedEntry !== null);
   const hasUnsavedChanges = useStore(draft, state => state.hasUnsavedChanges);
   const isSaved = hasEntry && !hasUnsavedChanges;
 
   async function handleDelete() {
-    const isConfirmed = await confirmAction({
+    const isDeleted = await confirmDeletion({
       title: translate('journalEditorPage.deleteTitle'),
-      message: translate('journalEditorPage.deleteMessage'),
-      confirmLabel: translate('actions.delete'),
+      deleteItem: draft.deleteEntry,
     });
-    if (isConfirmed && (await runAction(draft.deleteEntry))) {
+    if (isDeleted) {
       showToast({message: translate('journalEditorPage.deleted')});
       navigation.goBack();
     }
@@ -38,6 +37,7 @@ export default function EditorActions({draft}) {
   return (
     <>
       <AppText
+        testID="journalEditorPage.status"
         aria-hidden={!isSaved}
         variant="caption"
         color="textMuted"

@@ -9,6 +9,7 @@ import {formatDate} from '../../logic/dates/formatDates';
 import {getEntryExcerpt} from '../../logic/journal/entryText';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import ConflictNotice from '../ConflictPage/ConflictNotice';
 import ReferenceChip from '../JournalEditorPage/ReferenceChip';
 
 const DATE_WIDTH = 48;
@@ -58,6 +59,11 @@ function EntryCard({journalEntry}) {
             ))}
         </View>
       )}
+      <ConflictNotice
+        type="journalEntry"
+        id={localDate}
+        style={styles.conflictNotice}
+      />
     </Card>
   );
 }
@@ -79,5 +85,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  conflictNotice: {margin: SPACING.lg, marginTop: 0},
   indented: {paddingLeft: DATE_WIDTH + 2 * SPACING.sm},
 });

@@ -1,7 +1,7 @@
+import {createSearchSources} from '../../../dev/sampleData/createSearchSources';
 import {createRecordSearch} from '../../../logic/search/createRecordSearch';
 import {createJournalEntry} from '../../factories/createJournalEntry';
 import {createRecord} from '../../factories/createRecord';
-import {createSearchSources} from '../../factories/createSearchSources';
 
 const PERSON = createRecord('person', 'p1', {name: 'Ana'});
 

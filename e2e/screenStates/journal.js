@@ -1,0 +1,139 @@
+const {openTab, pressButton} = require('../fixtures');
+const {
+  getEntryInput,
+  openTodayEntry,
+  searchRecords,
+} = require('../journalSteps');
+
+const EMPTY = 'sample=empty';
+const ONE_YEAR = 'sample=one-year';
+
+async function openJournal(page) {
+  await openTab(page, 'Journal');
+  await page.getByTestId('journalPage.entryCard').first().waitFor();
+}
+
+async function openMonth(page) {
+  await openTab(page, 'Journal');
+  await pressButton(page, 'January 2027');
+}
+
+async function openPreviousMonth(page) {
+  await openMonth(page);
+  await pressButton(page, 'Previous month');
+}
+
+async function openSampleEntry(page) {
+  await searchRecords(page, 'psalm WEB thank');
+  await page.getByTestId('recordRow').last().click();
+  await page
+    .getByTestId('journalEditorPage')
+    .locator('blockquote')
+    .first()
+    .waitFor();
+}
+
+async function openFailedSave(page) {
+  await openTodayEntry(page);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await getEntryInput(page).fill('A lamp only shows the next few feet.');
+  await page.getByRole('button', {name: 'Try Again'}).waitFor();
+}
+
+async function writeOnThreeDays(page) {
+  for (const day of ['08', '09', '10']) {
+    await page.clock.setSystemTime(new Date(`2027-01-${day}T07:05:00-05:00`));
+    await page.reload();
+    await openTodayEntry(page);
+    await getEntryInput(page).fill('Thankful for a quiet start.');
+    await pressButton(page, 'Back');
+    await page.getByTestId('journalEditorPage').waitFor({state: 'detached'});
+  }
+}
+
+module.exports = [
+  {
+    name: 'journal.empty',
+    query: EMPTY,
+    async open(page) {
+      await openTab(page, 'Journal');
+      await page.getByText('Write your first entry.').waitFor();
+    },
+  },
+  {
+    name: 'journal.filled',
+    query: ONE_YEAR,
+    hasTabletCapture: true,
+    open: openJournal,
+  },
+  {
+    name: 'journal.month',
+    query: ONE_YEAR,
+    open: openPreviousMonth,
+  },
+  {
+    name: 'journal.monthBeforeEntries',
+    query: EMPTY,
+    open: openPreviousMonth,
+  },
+  {
+    name: 'journal.yearJump',
+    query: ONE_YEAR,
+    async open(page) {
+      await openMonth(page);
+      await pressButton(page, 'Jump to a year');
+    },
+  },
+  {name: 'journal.milestone', query: EMPTY, open: writeOnThreeDays},
+  {
+    name: 'journal.onThisDay',
+    query: ONE_YEAR,
+    async open(page) {
+      await openTab(page, 'Journal');
+      await pressButton(page, /^On this day/);
+      await page.getByTestId('recordRow').first().waitFor();
+    },
+  },
+  {name: 'journalEditor.new', query: EMPTY, open: openTodayEntry},
+  {name: 'journalEditor.filled', query: ONE_YEAR, open: openSampleEntry},
+  {
+    name: 'journalEditor.deletePrompt',
+    query: EMPTY,
+    async open(page) {
+      await openTodayEntry(page);
+      await getEntryInput(page).fill('Thankful for a quiet start.');
+      await pressButton(page, 'Delete entry');
+    },
+  },
+  {name: 'journalEditor.saveFailed', query: EMPTY, open: openFailedSave},
+  {
+    name: 'journalEditor.leavePrompt',
+    query: EMPTY,
+    async open(page) {
+      await openFailedSave(page);
+      await pressButton(page, 'Back');
+      await page.getByText('Leave without saving?').waitFor();
+    },
+  },
+  {name: 'search.start', query: EMPTY, open: page => searchRecords(page, '')},
+  {
+    name: 'search.results',
+    query: ONE_YEAR,
+    async open(page) {
+      await searchRecords(page, 'peace');
+      await page.getByTestId('recordRow').first().waitFor();
+    },
+  },
+  {
+    name: 'search.noResults',
+    query: EMPTY,
+    async open(page) {
+      await searchRecords(page, 'shepherd');
+      await page.getByText('Nothing found.').waitFor();
+    },
+  },
+];
