@@ -41,7 +41,9 @@ export async function createPreviewServices(query) {
     RichTextInput: BrowserRichTextInput,
     sharing: createBrowserSharing(),
     splashScreen: {
-      hideSplashScreen: () => document.getElementById('loading')?.remove(),
+      hideSplashScreen: () => {
+        document.getElementById('loading').hidden = true;
+      },
     },
     storage: await openPreviewStorage(query),
     topicAI: createFakeTopicAI({status: query.ai}),

@@ -50,7 +50,7 @@
       #root {
         display: flex;
       }
-      #loading {
+      #loading:not([hidden]) {
         color: #50625f;
         display: grid;
         font: 16px system-ui;

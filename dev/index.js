@@ -5,14 +5,23 @@ import {name as appName} from '../app.json';
 import {createPreviewServices} from './createPreviewServices';
 import {simulateFontScale} from './simulateFontScale';
 
-async function runPreview() {
-  const query = Object.fromEntries(new URLSearchParams(window.location.search));
-  simulateFontScale(Number(query.fontScale ?? 1));
-  AppRegistry.registerComponent(appName, () => App);
-  AppRegistry.runApplication(appName, {
-    initialProps: {services: await createPreviewServices(query)},
+let application = null;
+
+function readQuery() {
+  return Object.fromEntries(new URLSearchParams(window.location.search));
+}
+
+async function launchApp() {
+  application?.unmount();
+  document.getElementById('loading').hidden = false;
+  application = AppRegistry.runApplication(appName, {
+    initialProps: {services: await createPreviewServices(readQuery())},
     rootTag: document.getElementById('root'),
   });
 }
 
-runPreview();
+simulateFontScale(Number(readQuery().fontScale ?? 1));
+AppRegistry.registerComponent(appName, () => App);
+// Applies new query parameters without loading the bundle again.
+window.addEventListener('popstate', launchApp);
+launchApp();

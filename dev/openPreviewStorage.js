@@ -4,6 +4,7 @@ import {splitIntoBatches} from '../data/storage/batches';
 import {serializeRecords} from '../data/storage/serializeRecords';
 import {serializeDeviceValues} from '../data/stores/deviceStore';
 import {getLocalDate} from '../logic/dates/localDates';
+import {createFakeStorage} from '../test/fakes/createFakeStorage';
 import {createSampleRecords} from './sampleData/createSampleRecords';
 import {SAMPLE_YEAR_COUNTS} from './sampleSizes';
 
@@ -25,12 +26,18 @@ async function seedStorage(storage, sample, seed) {
 }
 
 /** Each sample has its own databases, which are filled once and then kept. */
-export async function openPreviewStorage({sample, seed = '1'}) {
+export async function openPreviewStorage({
+  sample,
+  seed = '1',
+  storage: storageKind,
+}) {
+  const createInstance =
+    storageKind === 'memory' ? () => createFakeStorage() : createAsyncStorage;
   const prefix = sample ? `${sample}-${seed}-` : '';
   const storage = {
-    records: createAsyncStorage(`${prefix}records`),
-    cache: createAsyncStorage(`${prefix}cache`),
-    deviceState: createAsyncStorage(`${prefix}deviceState`),
+    records: createInstance(`${prefix}records`),
+    cache: createInstance(`${prefix}cache`),
+    deviceState: createInstance(`${prefix}deviceState`),
   };
   if (sample && !(await storage.deviceState.getItem(SEEDED_KEY))) {
     await seedStorage(storage, sample, Number(seed));

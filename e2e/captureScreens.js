@@ -1,56 +1,32 @@
 const path = require('node:path');
 
-const {test} = require('./fixtures');
+const {LARGE_TEXT_PHONE, PHONE, SMALL_PHONE, TABLET} = require('./devices');
 const {
+  defineStateTest,
   loadScreenStates,
-  openScreenState,
   waitUntilStable,
-} = require('./loadScreenStates');
+} = require('./screenStateTests');
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 
-const PHONE = {
-  viewport: {width: 390, height: 844},
-  insets: {top: 47, bottom: 28},
-  fontScale: 1,
-};
-const DEVICES = {
-  phone: PHONE,
-  small: {...PHONE, viewport: {width: 320, height: 568}, insets: {top: 20}},
-  largeText: {...PHONE, fontScale: 3.1},
-  tablet: {
-    ...PHONE,
-    viewport: {width: 834, height: 1194},
-    insets: {top: 24, bottom: 20},
-  },
-};
-
-async function captureState(page, state, deviceName) {
-  const {viewport, insets, fontScale} = DEVICES[deviceName];
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-  await page.setViewportSize(viewport);
-  await openScreenState(page, state, fontScale);
-
+async function captureColorSchemes(page, basePath) {
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({colorScheme});
     await waitUntilStable(page);
-    await page.screenshot({
-      path: path.join(
-        OUTPUT_DIRECTORY,
-        deviceName,
-        `${state.name}.${colorScheme}.png`,
-      ),
-    });
+    await page.screenshot({path: `${basePath}.${colorScheme}.png`});
   }
 }
 
-for (const state of loadScreenStates()) {
-  const deviceNames = Object.keys(DEVICES).filter(
-    name => name !== 'tablet' || state.hasTabletCapture,
+for (const device of [PHONE, SMALL_PHONE, TABLET, LARGE_TEXT_PHONE]) {
+  const states = loadScreenStates().filter(
+    state => device !== TABLET || state.hasTabletCapture,
   );
-  for (const deviceName of deviceNames) {
-    test(`${state.name} @${deviceName}`, ({page}) =>
-      captureState(page, state, deviceName));
+  for (const state of states) {
+    defineStateTest(state, device, page =>
+      captureColorSchemes(
+        page,
+        path.join(OUTPUT_DIRECTORY, device.name, state.name),
+      ),
+    );
   }
 }

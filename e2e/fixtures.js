@@ -35,18 +35,31 @@ function collectProblems(page, baseURL) {
 }
 
 /** Starts the clock at START_TIME, and fails on console output or an outside request. */
+async function runMonitoredTest(page, baseURL, runTest) {
+  const problems = collectProblems(page, baseURL);
+  await page.clock.setSystemTime(START_TIME);
+  await runTest(page);
+  ['pageerror', 'console', 'request'].forEach(eventName =>
+    page.removeAllListeners(eventName),
+  );
+  expect(problems).toEqual([]);
+}
+
 const test = playwright.test.extend({
-  page: async ({page, baseURL}, runTest) => {
-    const problems = collectProblems(page, baseURL);
-    await page.clock.setSystemTime(START_TIME);
-    await runTest(page);
-    expect(problems).toEqual([]);
-  },
+  page: ({page, baseURL}, runTest) => runMonitoredTest(page, baseURL, runTest),
 });
+
+function waitForLaunch(page) {
+  return page.waitForFunction(
+    () => document.getElementById('loading').hidden,
+    null,
+    {timeout: 90_000},
+  );
+}
 
 async function openApp(page, query = '') {
   await page.goto(`/?${query}`);
-  await page.locator('#loading').waitFor({state: 'detached', timeout: 90_000});
+  await waitForLaunch(page);
 }
 
 function pressButton(page, name) {
@@ -57,4 +70,12 @@ function openTab(page, name) {
   return page.getByRole('tab', {name, exact: true}).click();
 }
 
-module.exports = {expect, openApp, openTab, pressButton, test};
+module.exports = {
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  runMonitoredTest,
+  test,
+  waitForLaunch,
+};

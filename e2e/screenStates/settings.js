@@ -71,6 +71,16 @@ module.exports = [
     },
   },
   {name: 'settings.about', query, open: page => openSettingsRow(page, 'About')},
-  {name: 'lock.default', query, open: page => openLockPage(page, 'cancelled')},
-  {name: 'lock.failed', query, open: page => openLockPage(page, 'failed')},
+  {
+    name: 'lock.default',
+    needsOwnPage: true,
+    query,
+    open: page => openLockPage(page, 'cancelled'),
+  },
+  {
+    name: 'lock.failed',
+    needsOwnPage: true,
+    query,
+    open: page => openLockPage(page, 'failed'),
+  },
 ];
