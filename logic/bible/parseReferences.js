@@ -36,6 +36,10 @@ function lacksBookNumber({namesBook, start, text}) {
 
 function findMatchError(match, line) {
   const {start, end} = match;
+  // A number after an unclosed bracket, as in `Psalm 23(1`, has no book.
+  if (!start.book) {
+    return {code: 'unrecognized'};
+  }
   if (lacksBookNumber(match)) {
     return {code: 'missingBookNumber', book: start.book};
   }

@@ -109,6 +109,12 @@ it('reports an unknown book among valid references', () => {
   ]);
 });
 
+it('reports a number after an unclosed bracket', () => {
+  expect(parseReferences('Psalm 23(1').errors).toEqual([
+    {code: 'unrecognized', text: '1'},
+  ]);
+});
+
 it.each(['3 John 15 KJV', '2 Cor 13:14 CSB', 'Romans 14:26'])(
   'accepts %j, which only some translations number',
   text => {
@@ -129,7 +135,7 @@ it('returns nothing for blank text', () => {
 it('returns only valid verse ranges for any typed text', () => {
   const token = fc.oneof(
     fc.constantFrom('John', 'Ps', 'Jude', 'Tim', 'ff', 'title', 'v', 'KJV'),
-    fc.constantFrom(' ', ':', '-', ',', ';', '.'),
+    fc.constantFrom(' ', ':', '-', ',', ';', '.', '(', ')', '[', '&'),
     fc.nat(40).map(String),
   );
 
