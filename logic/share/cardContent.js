@@ -1,4 +1,5 @@
 import {balanceQuotationMarks} from '../bible/balanceQuotationMarks';
+import {formatCitation} from '../bible/formatCitation';
 import {formatDate} from '../dates/formatDates';
 import {translate} from '../localization/translate';
 
@@ -15,10 +16,10 @@ function compactLines(text) {
   return lines.join(lines.length > MAX_LINE_COUNT ? ' ' : '\n');
 }
 
-export function createPassageContent({reference, translation, text}) {
+export function createPassageContent(passage) {
   return {
-    sections: [{text: balanceQuotationMarks(text)}],
-    caption: `${reference} · ${translation}`,
+    sections: [{text: balanceQuotationMarks(passage.text)}],
+    caption: formatCitation(passage),
   };
 }
 

@@ -17,6 +17,17 @@ import {usePassageActions} from './usePassageActions';
 const MIN_WIDTH_FOR_LONG_LABEL = 360;
 const ENTRY_OFFSET = 48;
 
+// An editor that is already open receives the passage as from useVersePicker.
+// A second editor on the same entry would overwrite the first one's text.
+function quoteInJournal(navigation, passage) {
+  const {routes} = navigation.getState();
+  if (routes.some(route => route.name === 'JournalEditor')) {
+    navigation.popTo('JournalEditor', {pickedPassage: passage}, {merge: true});
+  } else {
+    navigation.navigate('JournalEditor', {passage});
+  }
+}
+
 export default function SelectionBar({passage, onClose}) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
@@ -73,7 +84,7 @@ export default function SelectionBar({passage, onClose}) {
               icon="edit-note"
               variant="soft"
               label={translate('readerPage.writeAboutVerse')}
-              onPress={() => navigation.navigate('JournalEditor', {passage})}
+              onPress={() => quoteInJournal(navigation, passage)}
             />
             <IconButton
               icon="ios-share"
