@@ -1,0 +1,140 @@
+const {pressButton} = require('../fixtures');
+const {
+  getVerseRow,
+  openLookup,
+  openPassageCard,
+  openReader,
+  openRequestCard,
+} = require('../scriptureSteps');
+
+const query = 'sample=empty';
+
+function createLookupState(name, text, extraQuery = '') {
+  return {
+    name: `lookup.${name}`,
+    query: query + extraQuery,
+    open: page => openLookup(page, text),
+  };
+}
+
+async function selectTranslation(page, name) {
+  await pressButton(page, /^Translation/);
+  await page.getByRole('radio', {name}).click();
+}
+
+/** The preview's KJV stays built in when its WEB is remote. */
+async function openRemoteChapter(page) {
+  await openLookup(page, 'John 3:16');
+  await selectTranslation(page, 'King James Version');
+  await pressButton(page, 'Read Chapter');
+  await getVerseRow(page, 16).waitFor();
+  await selectTranslation(page, 'World English Bible');
+}
+
+module.exports = [
+  {
+    name: 'reader.poetry',
+    query,
+    open: page => openReader(page, 'Psalm 119:105'),
+  },
+  {name: 'reader.prose', query, open: page => openReader(page, 'John 11:35')},
+  {
+    name: 'reader.shortChapter',
+    query,
+    open: page => openReader(page, 'Psalm 134'),
+  },
+  {
+    name: 'reader.selection',
+    query,
+    hasTabletCapture: true,
+    async open(page) {
+      await openReader(page, 'Matthew 5:5');
+      await getVerseRow(page, 5).click();
+    },
+  },
+  {
+    name: 'reader.pinned',
+    query,
+    async open(page) {
+      await openReader(page, '1 Thessalonians 5:16');
+      await getVerseRow(page, 16).click();
+      await getVerseRow(page, 17).click();
+      await pressButton(page, 'Pin');
+      await page.getByRole('button', {name: 'Unpin'}).waitFor();
+    },
+  },
+  {
+    name: 'reader.loading',
+    query: `${query}&bible=slow`,
+    open: openRemoteChapter,
+  },
+  {
+    name: 'reader.error',
+    query: `${query}&bible=offline`,
+    open: openRemoteChapter,
+  },
+  {
+    name: 'reader.translationMenu',
+    query,
+    async open(page) {
+      await pressButton(page, 'Read Chapter');
+      await pressButton(page, /^Translation/);
+    },
+  },
+  {
+    name: 'reader.chapterPicker',
+    query,
+    async open(page) {
+      await pressButton(page, 'Read Chapter');
+      await pressButton(page, 'Go to chapter');
+    },
+  },
+  createLookupState('books', ''),
+  createLookupState('chapters', '1 Corinthians'),
+  createLookupState('wholeChapter', 'Romans 8'),
+  createLookupState('verse', 'jn 3 16'),
+  createLookupState('severalPassages', 'John 3:35-4:2'),
+  createLookupState('omittedVerse', 'Acts 8:37'),
+  createLookupState('invalid', 'John 3:16-99'),
+  createLookupState('loading', 'John 3:16', '&bible=slow'),
+  createLookupState('error', 'John 3:16', '&bible=offline'),
+  {
+    name: 'shareCard.verse',
+    query,
+    hasTabletCapture: true,
+    open: page => pressButton(page, 'Share'),
+  },
+  {
+    name: 'shareCard.longPassage',
+    query,
+    open: page => openPassageCard(page, 'Esther 8:9', [8, 9, 10, 11]),
+  },
+  {
+    name: 'shareCard.request',
+    query,
+    open: page =>
+      openRequestCard(page, {
+        name: 'Mom',
+        text: 'Peace before Tuesday’s surgery',
+      }),
+  },
+  {
+    name: 'shareCard.answer',
+    query,
+    open: page =>
+      openRequestCard(page, {
+        name: 'Mom',
+        text: 'Peace before Tuesday’s surgery',
+        answerText: 'She slept through the night, and the surgery went well.',
+      }),
+  },
+  {
+    name: 'shareCard.denied',
+    query: `${query}&permissions=denied`,
+    async open(page) {
+      await pressButton(page, 'Share');
+      await pressButton(page, 'Save to photos');
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+];
