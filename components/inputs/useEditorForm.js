@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {validateForm} from '../../logic/forms/validateForm';
 import {useAction} from '../popups/useAction';
@@ -17,6 +17,7 @@ export function useEditorForm({
   navigateAfterSave,
 }) {
   const runAction = useAction();
+  const inputsByFieldName = useRef({});
   const [openedValues] = useState(initialValues);
   const [values, setValues] = useState(initialValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -31,6 +32,9 @@ export function useEditorForm({
 
   function getTextFieldProps(fieldName) {
     return {
+      ref: input => {
+        inputsByFieldName.current[fieldName] = input;
+      },
       value: values[fieldName],
       error: visibleErrors[fieldName],
       onChangeText: text => updateValues({[fieldName]: text}),
@@ -39,7 +43,13 @@ export function useEditorForm({
 
   async function submitForm() {
     setHasSubmitted(true);
-    if (validValues && (await runAction(() => saveValues(validValues)))) {
+    if (!validValues) {
+      // Focus scrolls the field and its error into view.
+      const [firstInvalidFieldName] = Object.keys(errors);
+      inputsByFieldName.current[firstInvalidFieldName]?.focus();
+      return;
+    }
+    if (await runAction(() => saveValues(validValues))) {
       leaveScreen(navigateAfterSave && (() => navigateAfterSave(validValues)));
     }
   }

@@ -2,6 +2,7 @@ import Button from '../../components/buttons/Button';
 import TextField from '../../components/inputs/TextField';
 import {useEditorForm} from '../../components/inputs/useEditorForm';
 import Form from '../../components/layout/Form';
+import {usePopups} from '../../components/popups/PopupContext';
 import {useStores} from '../../data/AppContext';
 import {savePerson} from '../../data/stores/personActions';
 import {translate} from '../../logic/localization/translate';
@@ -15,7 +16,17 @@ import ScheduleField from './ScheduleField';
 
 export default function PersonForm({personId, baseRecord}) {
   const stores = useStores();
+  const {showToast} = usePopups();
   const isNewPerson = !personId;
+
+  async function saveValues({name, requestText, scheduleKind, weekdays}) {
+    const fields = {name, ...createScheduleFields(scheduleKind, weekdays)};
+    await savePerson(stores, {id: personId, fields, baseRecord, requestText});
+    if (isNewPerson) {
+      showToast({message: translate('personEditorPage.added', {name})});
+    }
+  }
+
   const form = useEditorForm({
     formSchema: PERSON_FORM_SCHEMA,
     initialValues: {
@@ -24,13 +35,7 @@ export default function PersonForm({personId, baseRecord}) {
       scheduleKind: baseRecord ? getScheduleKind(baseRecord) : 'daily',
       weekdays: baseRecord?.weekdays ?? [],
     },
-    saveValues: ({name, requestText, scheduleKind, weekdays}) =>
-      savePerson(stores, {
-        id: personId,
-        fields: {name, ...createScheduleFields(scheduleKind, weekdays)},
-        baseRecord,
-        requestText,
-      }),
+    saveValues,
   });
 
   return (

@@ -7,16 +7,19 @@ import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageList from '../../components/layout/PageList';
 import {useAction} from '../../components/popups/useAction';
+import Icon from '../../components/text/Icon';
 import {useStores} from '../../data/AppContext';
 import {usePrayerList} from '../../data/stores/prayerHooks';
 import {saveSetting} from '../../data/stores/settings';
 import {translate} from '../../logic/localization/translate';
 import {movePerson} from '../../logic/prayer/people';
+import {useTheme} from '../../styles/ThemeContext';
 import MoveButtons from './MoveButtons';
 
 const getPersonKey = person => person.id;
 
 export default function ReorderPeoplePage({route}) {
+  const {colors} = useTheme();
   const stores = useStores();
   const runAction = useAction();
   const people = usePrayerList();
@@ -38,11 +41,16 @@ export default function ReorderPeoplePage({route}) {
   }
 
   function renderPerson({item: person, index}) {
+    const isSelected = person.id === selectedId;
     return (
-      <CardSegment isFirst={index === 0} isLast={index === people.length - 1}>
+      <CardSegment
+        isFirst={index === 0}
+        isLast={index === people.length - 1}
+        style={isSelected && {backgroundColor: colors.accentSoft}}>
         <OptionRow
           label={person.name}
-          isSelected={person.id === selectedId}
+          isSelected={isSelected}
+          trailing={isSelected && <Icon name="swap-vert" />}
           onPress={() => setSelectedId(person.id)}
         />
       </CardSegment>

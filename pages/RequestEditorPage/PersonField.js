@@ -14,7 +14,7 @@ const MAX_SUGGESTION_COUNT = 6;
 export default function PersonField({
   people,
   personId,
-  personName,
+  value: personName,
   onChange,
   ...fieldProps
 }) {
@@ -37,6 +37,7 @@ export default function PersonField({
   return (
     <View>
       <TextField
+        {...fieldProps}
         label={translate('requestEditorPage.person')}
         placeholder={translate('prayer.namePlaceholder')}
         hint={isNewPerson && translate('requestEditorPage.newPersonHint')}
@@ -45,7 +46,6 @@ export default function PersonField({
         characterLimit={TEXT_LIMITS.personName}
         value={personName}
         onChangeText={handleChangeText}
-        {...fieldProps}
       />
       {suggestedPeople.length > 0 && (
         <View style={styles.suggestions}>

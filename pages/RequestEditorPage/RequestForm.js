@@ -2,6 +2,7 @@ import Button from '../../components/buttons/Button';
 import TextField from '../../components/inputs/TextField';
 import {useEditorForm} from '../../components/inputs/useEditorForm';
 import Form from '../../components/layout/Form';
+import {usePopups} from '../../components/popups/PopupContext';
 import {useConfirmedDeletion} from '../../components/popups/useConfirmedDeletion';
 import {useStores} from '../../data/AppContext';
 import {
@@ -16,8 +17,24 @@ import PersonField from './PersonField';
 
 export default function RequestForm({baseRecord, people, initialPersonId}) {
   const stores = useStores();
+  const {showToast} = usePopups();
   const confirmDeletion = useConfirmedDeletion();
   const initialPerson = people.find(person => person.id === initialPersonId);
+
+  async function saveValues({personName, notes, ...fields}) {
+    await saveRequest(stores, {
+      id: baseRecord?.id,
+      fields: {...fields, notes: notes || null},
+      baseRecord,
+      personName,
+    });
+    if (!baseRecord) {
+      showToast({
+        message: translate('requestEditorPage.added', {name: personName}),
+      });
+    }
+  }
+
   const form = useEditorForm({
     formSchema: REQUEST_FORM_SCHEMA,
     initialValues: {
@@ -27,13 +44,7 @@ export default function RequestForm({baseRecord, people, initialPersonId}) {
       notes: baseRecord?.notes ?? '',
       passage: baseRecord?.passage ?? null,
     },
-    saveValues: ({personName, notes, ...fields}) =>
-      saveRequest(stores, {
-        id: baseRecord?.id,
-        fields: {...fields, notes: notes || null},
-        baseRecord,
-        personName,
-      }),
+    saveValues,
   });
 
   async function handleDelete() {
@@ -54,8 +65,7 @@ export default function RequestForm({baseRecord, people, initialPersonId}) {
       <PersonField
         people={people}
         personId={form.values.personId}
-        personName={form.values.personName}
-        error={form.errors.personName}
+        {...form.getTextFieldProps('personName')}
         autoFocus={!initialPerson}
         onChange={form.updateValues}
       />
