@@ -6,6 +6,7 @@ export default function PreviewScripture({fittedText, color}) {
   const {text, fontSize, lineHeight} = fittedText;
   return (
     <Text
+      adjustsFontSizeToFit
       allowFontScaling={false}
       style={[
         WIDGET_TEXT_STYLES.scripture,
