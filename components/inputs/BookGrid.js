@@ -7,52 +7,52 @@ import {useThemedStyles} from '../../styles/ThemeContext';
 import Touchable from '../buttons/Touchable';
 import GroupHeading from '../layout/GroupHeading';
 import AppText from '../text/AppText';
-import {TILE_MARGIN} from './NumberTile';
 
-/** `books` are items of BOOKS. `onSelect` receives a book's id. */
+/** A column of `books` (items of BOOKS) for each testament. `onSelect` receives an id. */
 export default function BookGrid({books, onSelect}) {
   const styles = useThemedStyles(createStyles);
-  const widthStyle = useIsLargeText() ? styles.fullWidth : styles.halfWidth;
+  const isLargeText = useIsLargeText();
   const testaments = [...new Set(books.map(book => book.testament))];
 
-  return testaments.map(testament => (
-    <View key={testament}>
-      <GroupHeading title={translate(`references.testaments.${testament}`)} />
-      <View style={styles.grid}>
-        {books
-          .filter(book => book.testament === testament)
-          .map(({id, name}) => (
-            <Touchable
-              key={id}
-              aria-label={name}
-              onPress={() => onSelect(id)}
-              style={[styles.cell, widthStyle]}>
-              <View style={styles.tile}>
-                <AppText variant="excerpt">{name}</AppText>
-              </View>
-            </Touchable>
-          ))}
-      </View>
+  function renderBook({id, name}) {
+    return (
+      <Touchable
+        key={id}
+        aria-label={name}
+        onPress={() => onSelect(id)}
+        style={styles.book}>
+        <AppText variant="excerpt">{name}</AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.grid, !isLargeText && styles.row]}>
+      {testaments.map(testament => (
+        <View
+          key={testament}
+          style={[styles.testament, !isLargeText && styles.equalWidth]}>
+          <GroupHeading
+            title={translate(`references.testaments.${testament}`)}
+          />
+          {books.filter(book => book.testament === testament).map(renderBook)}
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    grid: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      marginHorizontal: -TILE_MARGIN,
-    },
-    cell: {padding: TILE_MARGIN},
-    halfWidth: {width: '50%'},
-    fullWidth: {width: '100%'},
-    tile: {
+    grid: {gap: SPACING.sm},
+    row: {flexDirection: 'row'},
+    testament: {gap: 6},
+    equalWidth: {flex: 1},
+    book: {
       backgroundColor: colors.surface,
       borderRadius: RADII.medium,
-      flexGrow: 1,
       justifyContent: 'center',
-      minHeight: 50,
+      minHeight: 48,
       paddingLeft: SPACING.md,
       paddingVertical: SPACING.xs,
     },

@@ -12,6 +12,7 @@ export default function ChapterGrid({book, onSelect, onBack}) {
     <>
       <StepHeading
         title={getBookName(book)}
+        hint={translate('references.chooseChapter')}
         backLabel={translate('references.allBooks')}
         onBack={onBack}
       />

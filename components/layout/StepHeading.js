@@ -1,28 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../styles/spacing';
 import Chip from '../buttons/Chip';
 import AppText from '../text/AppText';
+import AdaptiveRow from './AdaptiveRow';
 
 /** The title of a picker's step, with a chip that returns to the step before it. */
-export default function StepHeading({title, backLabel, onBack}) {
+export default function StepHeading({title, hint, backLabel, onBack}) {
   return (
-    <View style={styles.heading}>
-      <AppText role="heading" variant="section" style={styles.title}>
-        {title}
-      </AppText>
+    <AdaptiveRow>
+      <View style={styles.text}>
+        <AppText role="heading" variant="section">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {hint}
+        </AppText>
+      </View>
       <Chip icon="chevron-left" label={backLabel} onPress={onBack} />
-    </View>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
-  title: {flexShrink: 1},
+  text: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,8 +1,5 @@
-import {View} from 'react-native';
-
 import NumberGrid from '../../components/inputs/NumberGrid';
 import StepHeading from '../../components/layout/StepHeading';
-import AppText from '../../components/text/AppText';
 import {getChapterRange} from '../../logic/bible/books';
 import {
   formatChapter,
@@ -34,16 +31,13 @@ export default function VerseGrid({lookup, translationId, onChoose}) {
 
   return (
     <>
-      <View>
-        <StepHeading
-          title={translate('lookupPage.chooseVerses')}
-          backLabel={translate('lookupPage.chapters')}
-          onBack={() => onChoose(`${getReferenceBookName(verseRange.book)} `)}
-        />
-        <AppText variant="caption" color="textMuted">
-          {translate('lookupPage.rangeHint')}
-        </AppText>
-      </View>
+      <StepHeading
+        title={translate('lookupPage.chooseVerses')}
+        hint={translate('lookupPage.rangeHint')}
+        backLabel={translate('lookupPage.chapters')}
+        onBack={() => onChoose(`${getReferenceBookName(verseRange.book)} `)}
+      />
+
       <NumberGrid
         numbers={verseNumbers}
         getLabel={number => translate('references.verse', {number})}

@@ -1,15 +1,11 @@
 import {useRef, useState} from 'react';
 
-import PageScrollView from '../../components/layout/PageScrollView';
-import SkeletonLines from '../../components/layout/SkeletonLines';
 import {useChapter} from '../../data/queries/useChapter';
 import {slicePassage} from '../../logic/bible/createPassage';
 import ChapterBar from './ChapterBar';
-import PassageError from './PassageError';
+import ChapterPlaceholder from './ChapterPlaceholder';
 import SelectionBar from './SelectionBar';
 import VerseList from './VerseList';
-
-const SKELETON_LINE_COUNTS = [3, 5, 2, 4, 3];
 
 /** One chapter. The selection and the scroll position outlast a change of translation. */
 export default function ChapterView({
@@ -27,26 +23,7 @@ export default function ChapterView({
 
   return (
     <>
-      {query.isPending && (
-        <PageScrollView>
-          {SKELETON_LINE_COUNTS.map((lineCount, index) => (
-            <SkeletonLines
-              key={index}
-              variant="reading"
-              lineCount={lineCount}
-            />
-          ))}
-        </PageScrollView>
-      )}
-      {query.isError && (
-        <PageScrollView>
-          <PassageError
-            query={query}
-            onSelectTranslation={onSelectTranslation}
-          />
-        </PageScrollView>
-      )}
-      {query.isSuccess && (
+      {query.isSuccess ? (
         <VerseList
           key={translationId}
           chapterPassage={query.data}
@@ -54,6 +31,11 @@ export default function ChapterView({
           selection={selection}
           scrollVerseRef={scrollVerseRef}
           onChangeSelection={setSelection}
+        />
+      ) : (
+        <ChapterPlaceholder
+          query={query}
+          onSelectTranslation={onSelectTranslation}
         />
       )}
       {selectedPassage?.text ? (

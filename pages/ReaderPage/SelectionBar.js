@@ -111,8 +111,8 @@ function createStyles({colors}) {
       alignItems: 'center',
       flexDirection: 'row',
       justifyContent: 'space-between',
-      paddingBottom: SPACING.xs,
-      paddingTop: SPACING.sm,
+      paddingBottom: SPACING.sm,
+      paddingTop: SPACING.md,
     },
     closeButton: {marginRight: -SPACING.sm},
     actions: {

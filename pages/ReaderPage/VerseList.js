@@ -4,10 +4,12 @@ import {useState} from 'react';
 import {useScrollProps} from '../../components/layout/useScrollProps';
 import {slicePassage} from '../../logic/bible/createPassage';
 import {includesVerse, toggleVerse} from '../../logic/bible/verseSelection';
+import {SPACING} from '../../styles/spacing';
 import ChapterFooter from './ChapterFooter';
 import {useQuickSave} from './useQuickSave';
 import VerseRow from './VerseRow';
 
+const CONTENT_STYLE = {paddingTop: SPACING.lg};
 // Leaves the end of the preceding verse in view.
 const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
 
@@ -20,7 +22,7 @@ export default function VerseList({
   onChangeSelection,
 }) {
   const {verses} = chapterPassage;
-  const scrollProps = useScrollProps();
+  const scrollProps = useScrollProps(CONTENT_STYLE);
   const savePassage = useQuickSave();
   const verseNumbers = verses.map(verse => verse.n);
   const [initialIndex] = useState(() =>

@@ -95,7 +95,7 @@ function createStyles({colors}) {
     },
     row: {alignItems: 'baseline', flexDirection: 'row', gap: NUMBER_GAP},
     highlighted: {backgroundColor: colors.accentSoft},
-    highlightedNumber: {fontWeight: '700', textDecorationLine: 'underline'},
+    highlightedNumber: {fontWeight: '800'},
     lines: {flex: 1},
     indented: {paddingLeft: 14},
   });
