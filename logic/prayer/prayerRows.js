@@ -14,8 +14,10 @@ function getGroupName(person, scheduledPeople) {
   return scheduledPeople.has(person) ? 'today' : 'otherDays';
 }
 
-function addHeading(groupName, rows) {
-  return rows.length > 0 ? [{type: 'heading', id: groupName}, ...rows] : [];
+/** A prayerAnswer or blessing record serves as its own row. */
+export function addHeading(groupName, rows) {
+  const heading = {type: 'heading', id: groupName, count: rows.length};
+  return rows.length > 0 ? [heading, ...rows] : [];
 }
 
 function createRequestRows({openRequests}, {startsCard}) {
@@ -51,11 +53,9 @@ export function createPeopleRows(people, localDate) {
 /** Returns the open requests of `person`, then those of `answers` that are theirs. */
 export function createPersonDetailRows(person, answers) {
   const requestIds = new Set(person.requestIds);
-  const answerRows = answers
-    .filter(({id}) => requestIds.has(id))
-    .map(({id}) => ({type: 'answer', id}));
+  const answerRows = answers.filter(({id}) => requestIds.has(id));
   return [
     ...addHeading('open', createRequestRows(person, {startsCard: true})),
-    ...addHeading('answered', answerRows),
+    ...addHeading('answers', answerRows),
   ];
 }

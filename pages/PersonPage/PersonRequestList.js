@@ -13,9 +13,6 @@ export default function PersonRequestList({person}) {
     [answers, person],
   );
   return (
-    <PrayerRowList
-      rows={rows}
-      ListHeaderComponent={<PersonSummary person={person} />}
-    />
+    <PrayerRowList rows={rows} header={<PersonSummary person={person} />} />
   );
 }

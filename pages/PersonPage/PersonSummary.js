@@ -43,5 +43,5 @@ export default function PersonSummary({person}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: SPACING.md},
+  summary: {gap: SPACING.md, paddingBottom: SPACING.md},
 });

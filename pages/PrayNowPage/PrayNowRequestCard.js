@@ -14,7 +14,7 @@ export default function PrayNowRequestCard({request}) {
       <RequestDetails request={request} />
       <Button
         isCompact
-        variant="text"
+        variant="soft"
         icon="task-alt"
         label={translate('prayer.markAnswered')}
         aria-label={translate('prayNowPage.markAnswered', {text: request.text})}
@@ -28,6 +28,6 @@ export default function PrayNowRequestCard({request}) {
 }
 
 const styles = StyleSheet.create({
-  card: {marginTop: SPACING.md, paddingBottom: SPACING.xs},
-  button: {alignSelf: 'flex-start', paddingHorizontal: 0},
+  card: {gap: SPACING.md, marginTop: SPACING.md},
+  button: {alignSelf: 'flex-start'},
 });

@@ -6,9 +6,9 @@ import {usePrayNowSession} from './usePrayNowSession';
 
 /** Shows today's people one at a time, and calls `onFinish` after the last. */
 export default function PrayNowSession({onFinish}) {
-  const {isFinished, person, position, personCount, advanceSession} =
-    usePrayNowSession();
+  const session = usePrayNowSession();
   const finishSession = useEffectEvent(onFinish);
+  const isFinished = session?.isFinished;
 
   useEffect(() => {
     if (isFinished) {
@@ -18,14 +18,8 @@ export default function PrayNowSession({onFinish}) {
 
   return (
     <>
-      {person && (
-        <PrayNowStep
-          key={person.id}
-          person={person}
-          position={position}
-          personCount={personCount}
-          onAdvance={advanceSession}
-        />
+      {session?.person && (
+        <PrayNowStep key={session.person.id} session={session} />
       )}
       <PrayerCelebration />
     </>

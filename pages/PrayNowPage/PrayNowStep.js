@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
+import IconButton from '../../components/buttons/IconButton';
 import PageFooter from '../../components/layout/PageFooter';
 import PageList from '../../components/layout/PageList';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
@@ -12,7 +13,6 @@ import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import SceneBanner from '../PrayerPage/SceneBanner';
-import {usePrayAction} from '../PrayerPage/usePrayAction';
 import PrayNowRequestCard from './PrayNowRequestCard';
 
 const getRequestKey = request => request.id;
@@ -21,34 +21,33 @@ function renderRequest({item: request}) {
   return <PrayNowRequestCard request={request} />;
 }
 
-export default function PrayNowStep({
-  person,
-  position,
-  personCount,
-  onAdvance,
-}) {
+export default function PrayNowStep({session}) {
+  const {person, position, personCount} = session;
   const navigation = useNavigation();
   const localDate = useLocalDate();
   const isLargeText = useIsLargeText();
-  const setPrayed = usePrayAction();
   const {lastPrayedDate, unprayedRequestIds} = usePersonProgress(person);
   const positionText = translate('prayer.position', {position, personCount});
   useAnnouncement(`${person.name}, ${positionText}`);
 
-  async function prayAndAdvance() {
-    if (await setPrayed(unprayedRequestIds, true)) {
-      onAdvance();
-    }
-  }
-
-  const skipButton = (
-    <Button
-      variant="soft"
-      label={translate('actions.skip')}
-      aria-label={translate('prayNowPage.skipPerson', {name: person.name})}
-      onPress={onAdvance}
-      style={styles.skipButton}
-    />
+  const secondaryButtons = (
+    <>
+      <IconButton
+        icon="undo"
+        variant="soft"
+        label={translate('prayNowPage.undoStep')}
+        disabled={position === 1}
+        onPress={session.undoLastStep}
+        style={styles.undoButton}
+      />
+      <Button
+        variant="soft"
+        label={translate('actions.skip')}
+        aria-label={translate('prayNowPage.skipPerson', {name: person.name})}
+        onPress={session.skipPerson}
+        style={styles.skipButton}
+      />
+    </>
   );
 
   return (
@@ -74,18 +73,20 @@ export default function PrayNowStep({
                 navigation.navigate('RequestEditor', {personId: person.id})
               }
             />
-            {isLargeText && skipButton}
+            {isLargeText && (
+              <View style={styles.actions}>{secondaryButtons}</View>
+            )}
           </View>
         }
       />
       <PageFooter>
         <View style={styles.actions}>
-          {!isLargeText && skipButton}
+          {!isLargeText && secondaryButtons}
           <Button
             icon="check"
             label={translate('prayer.prayed')}
             aria-label={translate('prayer.prayedFor', {name: person.name})}
-            onPress={prayAndAdvance}
+            onPress={() => session.prayAndAdvance(unprayedRequestIds)}
             style={styles.prayButton}
           />
         </View>
@@ -96,7 +97,8 @@ export default function PrayNowStep({
 
 const styles = StyleSheet.create({
   listFooter: {gap: SPACING.sm, paddingTop: SPACING.sm},
-  actions: {flexDirection: 'row', gap: SPACING.md},
+  actions: {flexDirection: 'row', gap: SPACING.sm},
+  undoButton: {width: 52},
   skipButton: {flexGrow: 1},
   prayButton: {flexGrow: 3},
 });

@@ -1,19 +1,18 @@
+import {useMemo} from 'react';
+
 import Button from '../../components/buttons/Button';
-import GroupHeading from '../../components/layout/GroupHeading';
-import PageList from '../../components/layout/PageList';
 import {useAnswers} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
-import AnsweredCard from './AnsweredCard';
+import {addHeading} from '../../logic/prayer/prayerRows';
 import ListPlaceholder from './ListPlaceholder';
-
-const getAnswerKey = answer => answer.id;
-
-function renderAnswer({item: answer}) {
-  return <AnsweredCard requestId={answer.id} />;
-}
+import PrayerRowList from './PrayerRowList';
 
 export default function AnsweredList({header, onShowPeople}) {
   const answers = useAnswers();
+  const rows = useMemo(
+    () => answers && addHeading('answers', answers),
+    [answers],
+  );
 
   if (!answers?.length) {
     return (
@@ -25,19 +24,5 @@ export default function AnsweredList({header, onShowPeople}) {
       </ListPlaceholder>
     );
   }
-  return (
-    <PageList
-      data={answers}
-      keyExtractor={getAnswerKey}
-      renderItem={renderAnswer}
-      ListHeaderComponent={
-        <>
-          {header}
-          <GroupHeading
-            title={translate('prayer.answeredCount', {count: answers.length})}
-          />
-        </>
-      }
-    />
-  );
+  return <PrayerRowList rows={rows} header={header} />;
 }

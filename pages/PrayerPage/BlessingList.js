@@ -2,25 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 
 import Button from '../../components/buttons/Button';
-import GroupHeading from '../../components/layout/GroupHeading';
-import PageList from '../../components/layout/PageList';
 import {useRecords} from '../../data/stores/recordHooks';
 import {translate} from '../../logic/localization/translate';
+import {addHeading} from '../../logic/prayer/prayerRows';
 import {sortBlessings} from '../../logic/prayer/sortBlessings';
-import BlessingCard from './BlessingCard';
 import ListPlaceholder from './ListPlaceholder';
-
-const getBlessingKey = blessing => blessing.id;
-
-function renderBlessing({item: blessing}) {
-  return <BlessingCard blessing={blessing} />;
-}
+import PrayerRowList from './PrayerRowList';
 
 export default function BlessingList({header}) {
   const navigation = useNavigation();
   const blessings = useRecords('blessing');
-  const sortedBlessings = useMemo(
-    () => blessings && sortBlessings(blessings),
+  const rows = useMemo(
+    () => blessings && addHeading('blessings', sortBlessings(blessings)),
     [blessings],
   );
 
@@ -37,21 +30,5 @@ export default function BlessingList({header}) {
       </ListPlaceholder>
     );
   }
-  return (
-    <PageList
-      data={sortedBlessings}
-      keyExtractor={getBlessingKey}
-      renderItem={renderBlessing}
-      ListHeaderComponent={
-        <>
-          {header}
-          <GroupHeading
-            title={translate('prayerPage.blessingCount', {
-              count: blessings.length,
-            })}
-          />
-        </>
-      }
-    />
-  );
+  return <PrayerRowList rows={rows} header={header} />;
 }

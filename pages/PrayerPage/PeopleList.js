@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePrayerList} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 import {createPeopleRows} from '../../logic/prayer/prayerRows';
+import {SPACING} from '../../styles/spacing';
 import DailyProgressRow from './DailyProgressRow';
 import ListPlaceholder from './ListPlaceholder';
 import PrayerRowList from './PrayerRowList';
@@ -39,14 +41,14 @@ export default function PeopleList({header}) {
   return (
     <PrayerRowList
       rows={rows}
-      ListHeaderComponent={
-        <>
+      header={
+        <View style={styles.header}>
           {header}
           <DailyProgressRow />
           <WeeklyScheduleOffer people={people} />
-        </>
+        </View>
       }
-      ListFooterComponent={
+      footer={
         people.length > 1 && (
           <Button
             isCompact
@@ -60,3 +62,7 @@ export default function PeopleList({header}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: SPACING.md},
+});

@@ -1,33 +1,43 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import IconButton from '../../components/buttons/IconButton';
 import Touchable from '../../components/buttons/Touchable';
-import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import ProgressRing from '../../components/layout/ProgressRing';
 import AppText from '../../components/text/AppText';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePersonProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
-import {describePerson} from '../../logic/prayer/prayerLabels';
+import {describePerson, getInitial} from '../../logic/prayer/prayerLabels';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import {FONT_FAMILIES} from '../../styles/typography';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
-import PersonRing from './PersonRing';
 import PrayForAllButton from './PrayForAllButton';
+
+// Beyond these limits a name has no room beside the button.
+const MIN_INLINE_WINDOW_WIDTH = 360;
+const MAX_INLINE_NAME_LENGTH = 28;
 
 /** The top of a person's card: the ring, the name and the main action. */
 export default function PersonRow({person}) {
   const navigation = useNavigation();
   const localDate = useLocalDate();
   const isLargeText = useIsLargeText();
+  const {width} = useWindowDimensions();
   const {lastPrayedDate, prayedCount, requestCount} = usePersonProgress(person);
+  const {id: personId, name} = person;
   const description = describePerson(person, lastPrayedDate, localDate);
+  const isInline =
+    !isLargeText &&
+    width >= MIN_INLINE_WINDOW_WIDTH &&
+    name.length <= MAX_INLINE_NAME_LENGTH;
 
   return (
-    <View testID="prayerPage.personRow">
-      <AdaptiveRow style={styles.row}>
+    <View testID="prayerPage.personRow" style={styles.container}>
+      <View style={[styles.content, isInline && styles.row]}>
         <Touchable
-          aria-label={`${person.name}, ${description}`}
+          aria-label={`${name}, ${description}`}
           accessibilityHint={
             requestCount > 0
               ? translate('prayerPage.personProgress', {
@@ -36,11 +46,17 @@ export default function PersonRow({person}) {
                 })
               : undefined
           }
-          onPress={() => navigation.navigate('Person', {personId: person.id})}
-          style={[styles.summary, !isLargeText && styles.inlineSummary]}>
-          <PersonRing key={person.id} person={person} />
+          onPress={() => navigation.navigate('Person', {personId})}
+          style={[styles.summary, !isLargeText && styles.row]}>
+          <ProgressRing
+            key={personId}
+            progress={requestCount > 0 ? prayedCount / requestCount : 0}>
+            <AppText variant="gridLabel" color="accent" style={styles.initial}>
+              {getInitial(name)}
+            </AppText>
+          </ProgressRing>
           <View style={styles.text}>
-            <AppText variant="bodyStrong">{person.name}</AppText>
+            <AppText variant="bodyStrong">{name}</AppText>
             <AppText variant="caption" color="textMuted">
               {description}
             </AppText>
@@ -52,26 +68,25 @@ export default function PersonRow({person}) {
           <IconButton
             icon="add"
             variant="soft"
-            label={translate('prayer.addRequestFor', {name: person.name})}
-            onPress={() =>
-              navigation.navigate('RequestEditor', {personId: person.id})
-            }
+            label={translate('prayer.addRequestFor', {name})}
+            onPress={() => navigation.navigate('RequestEditor', {personId})}
           />
         )}
-      </AdaptiveRow>
-      <ConflictNotice type="person" id={person.id} style={styles.notice} />
+      </View>
+      <ConflictNotice type="person" id={personId} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    paddingBottom: SPACING.md,
+  container: {
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingVertical: SPACING.md,
   },
+  content: {gap: SPACING.sm},
+  row: {alignItems: 'center', flexDirection: 'row'},
   summary: {flexGrow: 1, flexShrink: 1, gap: SPACING.md},
-  inlineSummary: {alignItems: 'center', flexDirection: 'row'},
+  initial: {fontFamily: FONT_FAMILIES.serifSemiBold, fontWeight: 'normal'},
   text: {flexShrink: 1},
-  notice: {marginBottom: SPACING.md, marginHorizontal: SPACING.lg},
 });

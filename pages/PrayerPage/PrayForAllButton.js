@@ -1,8 +1,11 @@
+import {StyleSheet, View} from 'react-native';
+
 import Button from '../../components/buttons/Button';
 import {usePopups} from '../../components/popups/PopupContext';
 import AppText from '../../components/text/AppText';
 import {usePersonProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
+import {MIN_TARGET_SIZE} from '../../styles/spacing';
 import {usePrayAction} from './usePrayAction';
 
 export default function PrayForAllButton({person}) {
@@ -24,9 +27,11 @@ export default function PrayForAllButton({person}) {
 
   if (unprayedRequestIds.length === 0) {
     return (
-      <AppText variant="label" color="accent">
-        {translate('prayer.prayedToday')}
-      </AppText>
+      <View style={styles.status}>
+        <AppText variant="label" color="accent" align="center">
+          {translate('prayer.prayedToday')}
+        </AppText>
+      </View>
     );
   }
   return (
@@ -39,3 +44,7 @@ export default function PrayForAllButton({person}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  status: {justifyContent: 'center', minHeight: MIN_TARGET_SIZE},
+});

@@ -1,3 +1,5 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import CardSegment from '../../components/cards/CardSegment';
@@ -6,6 +8,7 @@ import PageList from '../../components/layout/PageList';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import AnsweredCard from './AnsweredCard';
+import BlessingCard from './BlessingCard';
 import PersonRow from './PersonRow';
 import RequestRow from './RequestRow';
 
@@ -15,9 +18,15 @@ const getRowType = row => row.type;
 function renderRow({item: row}) {
   switch (row.type) {
     case 'heading':
-      return <GroupHeading title={translate(`prayerPage.groups.${row.id}`)} />;
-    case 'answer':
+      return (
+        <GroupHeading
+          title={translate(`prayerPage.groups.${row.id}`, {count: row.count})}
+        />
+      );
+    case 'prayerAnswer':
       return <AnsweredCard requestId={row.id} />;
+    case 'blessing':
+      return <BlessingCard blessing={row} />;
     default:
       return (
         <CardSegment
@@ -35,20 +44,23 @@ function renderRow({item: row}) {
 }
 
 /** `rows` come from logic/prayer/prayerRows. */
-export default function PrayerRowList({rows, ...listProps}) {
+export default function PrayerRowList({rows, header, footer}) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
   return (
     <PageList
+      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
-      ListHeaderComponentStyle={styles.header}
-      {...listProps}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: SPACING.md},
   lastSegment: {marginBottom: SPACING.md},
 });

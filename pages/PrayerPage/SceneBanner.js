@@ -6,6 +6,8 @@ import AppText from '../../components/text/AppText';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useTheme} from '../../styles/ThemeContext';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 /** A title on the theme's sky, above a strip of its landscape. */
 export default function SceneBanner({overline, title, caption}) {
   const theme = useTheme();
@@ -14,7 +16,11 @@ export default function SceneBanner({overline, title, caption}) {
       <Sky theme={theme} />
       <View style={styles.text}>
         {Boolean(overline) && <AppText variant="overline">{overline}</AppText>}
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={
+            title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'
+          }>
           {title}
         </AppText>
         {Boolean(caption) && <AppText variant="label">{caption}</AppText>}

@@ -8,7 +8,7 @@ import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import ChartCard from './ChartCard';
 
-const BADGE_SIZE = 40;
+const BADGE_SIZE = 38;
 
 export default function JournalMilestonesCard() {
   const styles = useThemedStyles(createStyles);
