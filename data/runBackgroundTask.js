@@ -2,7 +2,7 @@ import {refreshReminder} from './reminders/refreshReminder';
 import {getStores} from './stores/createStores';
 import {updateWidgets} from './widgets/updateWidgets';
 
-/** Android runs this at midnight, after a failed fetch, and twice a day. */
+/** Android runs this at midnight, after a failed fetch or a clock change, and twice a day. */
 export async function runBackgroundTask({services, getTheme}) {
   const stores = await getStores(services);
   try {

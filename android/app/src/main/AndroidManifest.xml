@@ -53,6 +53,15 @@
         </activity>
 
         <receiver
+            android:name=".ClockChangeReceiver"
+            android:exported="false">
+            <intent-filter>
+                <action android:name="android.intent.action.TIME_SET" />
+                <action android:name="android.intent.action.TIMEZONE_CHANGED" />
+            </intent-filter>
+        </receiver>
+
+        <receiver
             android:name=".widgets.VerseWidget"
             android:exported="false"
             android:label="@string/verse_widget_name">
