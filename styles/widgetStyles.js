@@ -18,7 +18,7 @@ export const WIDGET_STYLES = {
   frame: {borderRadius: WIDGET_RADIUS, overflow: 'hidden'},
   content: {paddingHorizontal: WIDGET_PADDING, paddingTop: WIDGET_PADDING},
   verseHeader: {height: VERSE_HEADER_HEIGHT},
-  verseFooter: {height: VERSE_FOOTER_HEIGHT + WIDGET_PADDING},
+  verseFooter: {height: VERSE_FOOTER_HEIGHT + WIDGET_PADDING, paddingTop: 4},
   practiceHeader: {...row, height: PRACTICE_HEADER_HEIGHT, paddingBottom: 2},
   practiceFooter: {...row, height: PRACTICE_FOOTER_HEIGHT, paddingBottom: 8},
   buttonTarget: {...row, height: 48},

@@ -14,7 +14,7 @@ async function openLoadedWidgets(page) {
 
 async function openVersePicker(page) {
   await openWidgets(page);
-  await pressButton(page, /^Verse to show/);
+  await pressButton(page, /^Showing/);
 }
 
 module.exports = [

@@ -13,7 +13,7 @@ function translatePractice(name, values) {
 function describeState(stateName) {
   const text = translatePractice(`${stateName}Message`);
   return {
-    heading: translatePractice('heading'),
+    heading: '',
     title: translatePractice(`${stateName}Title`),
     steps: [{text, actionLabel: null}],
     buttonLabel: translate('widgets.openApp'),
@@ -57,5 +57,5 @@ export function createPracticeContent(
     return describeVerse(dueVerses[0], heading);
   }
   const index = getEpochDay(localDate) % memorizedVerses.length;
-  return describeVerse(memorizedVerses[index], translatePractice('caughtUp'));
+  return describeVerse(memorizedVerses[index], translatePractice('noneDue'));
 }

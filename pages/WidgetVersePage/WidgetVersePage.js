@@ -90,6 +90,7 @@ export default function WidgetVersePage({navigation}) {
                 />
                 <SearchField
                   label={translate('widgetVersePage.search')}
+                  placeholder={translate('actions.search')}
                   value={query}
                   onChangeText={setQuery}
                 />

@@ -41,7 +41,7 @@ it('publishes no timeline during launch', async () => {
 it('previews the verse that the user picks', async () => {
   const app = await renderWidgetsPage();
 
-  await app.pressButton(/^Verse to show/);
+  await app.pressButton(/^Showing/);
   await app.pressControl('radio', 'John 11:35 · WEB');
 
   expect(await screen.findByText('PINNED VERSE')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ it('previews the verse that the user picks', async () => {
 
 it('publishes the picked verse as soon as the user leaves the app', async () => {
   const app = await renderWidgetsPage();
-  await app.pressButton(/^Verse to show/);
+  await app.pressButton(/^Showing/);
   await app.pressControl('radio', 'John 11:35 · WEB');
 
   await app.device.setAppState('background');
@@ -59,7 +59,7 @@ it('publishes the picked verse as soon as the user leaves the app', async () => 
 
 it('lists only the saved verses that match a search', async () => {
   const app = await renderWidgetsPage();
-  await app.pressButton(/^Verse to show/);
+  await app.pressButton(/^Showing/);
 
   await app.user.paste(screen.getByLabelText('Search saved verses'), 'wept');
 

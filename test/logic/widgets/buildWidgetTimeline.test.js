@@ -112,8 +112,8 @@ describe('practice widget', () => {
     });
 
     expect(entries.map(entry => entry.practice.heading)).toEqual([
-      'All caught up',
-      'All caught up',
+      'None due',
+      'None due',
       '1 due',
     ]);
   });
