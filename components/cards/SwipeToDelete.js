@@ -14,7 +14,7 @@ const NO_ANIMATION = {reduceMotion: ReduceMotion.Always};
  * Calls `onDelete`, which asks for confirmation, after a swipe to the left. The
  * row closes at once, so a recycled list cell never starts open.
  */
-export default function SwipeToDelete({onDelete, testID, children}) {
+export default function SwipeToDelete({onDelete, children}) {
   const styles = useThemedStyles(createStyles);
   const swipeableRef = useRef(null);
   const isMotionReduced = useReduceMotion();
@@ -35,7 +35,6 @@ export default function SwipeToDelete({onDelete, testID, children}) {
   return (
     <Swipeable
       ref={swipeableRef}
-      testID={testID}
       animationOptions={isMotionReduced ? NO_ANIMATION : undefined}
       childrenContainerStyle={styles.content}
       overshootRight={false}

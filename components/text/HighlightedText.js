@@ -3,19 +3,30 @@ import {StyleSheet, Text} from 'react-native';
 
 import {findMatchRanges} from '../../logic/text/findMatchRanges';
 import {useThemedStyles} from '../../styles/ThemeContext';
+import {FONT_FAMILIES, TEXT_STYLES} from '../../styles/typography';
 import AppText from './AppText';
 
 /** An AppText that marks the words of `text` that match `query`. */
-export default function HighlightedText({text, query, ...textProps}) {
+export default function HighlightedText({
+  text,
+  query,
+  variant = 'body',
+  ...textProps
+}) {
   const styles = useThemedStyles(createStyles);
   const ranges = query ? findMatchRanges(text, query) : [];
+  const weightStyle = TEXT_STYLES[variant].fontFamily
+    ? styles.serifBold
+    : styles.systemBold;
 
   return (
-    <AppText {...textProps}>
+    <AppText variant={variant} {...textProps}>
       {text.slice(0, ranges[0]?.start)}
       {ranges.map(({start, end}, index) => (
         <Fragment key={start}>
-          <Text testID="highlightedText.match" style={styles.match}>
+          <Text
+            testID="highlightedText.match"
+            style={[styles.match, weightStyle]}>
             {text.slice(start, end)}
           </Text>
           {text.slice(end, ranges[index + 1]?.start)}
@@ -27,10 +38,8 @@ export default function HighlightedText({text, query, ...textProps}) {
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    match: {
-      backgroundColor: colors.accentSoft,
-      color: colors.accent,
-      textDecorationLine: 'underline',
-    },
+    match: {backgroundColor: colors.accentSoft, color: colors.accent},
+    serifBold: {fontFamily: FONT_FAMILIES.serifSemiBold},
+    systemBold: {fontWeight: '600'},
   });
 }

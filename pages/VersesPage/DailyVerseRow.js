@@ -3,8 +3,6 @@ import {memo} from 'react';
 
 import {useLocalDate} from '../../data/stores/clockStore';
 import {formatRelativeDate} from '../../logic/dates/formatDates';
-import {translate} from '../../logic/localization/translate';
-import VerseIndicator from './VerseIndicator';
 import VerseRow from './VerseRow';
 
 function DailyVerseRow({dailyVerse, isMemorized}) {
@@ -15,12 +13,8 @@ function DailyVerseRow({dailyVerse, isMemorized}) {
     <VerseRow
       testID="versesPage.dailyVerse"
       passage={dailyVerse}
-      indicator={<VerseIndicator isMemorized={isMemorized} />}
+      isMemorized={isMemorized}
       caption={caption}
-      aria-label={translate(
-        isMemorized ? 'versesPage.memorizedRowLabel' : 'versesPage.rowLabel',
-        {reference: dailyVerse.reference, caption},
-      )}
       onPress={() =>
         navigation.navigate('VerseDetail', {
           passage: dailyVerse,

@@ -8,7 +8,6 @@ import {translate} from '../../logic/localization/translate';
 import {describeDueDate} from '../../logic/memorization/describeDueDate';
 import {STEP_COUNT} from '../../logic/memorization/lessons';
 import {isDue} from '../../logic/memorization/reviewSchedule';
-import VerseIndicator from './VerseIndicator';
 import VerseRow from './VerseRow';
 
 function describeProgress({status, dueDate}, step, localDate) {
@@ -34,18 +33,10 @@ function SavedVerseRow({memoryVerse, deleteLabel, onDelete}) {
       <VerseRow
         testID="versesPage.savedVerse"
         passage={memoryVerse}
-        indicator={
-          <VerseIndicator
-            isMemorized={isMemorized}
-            progress={step ? (step - 1) / STEP_COUNT : 0}
-          />
-        }
+        isMemorized={isMemorized}
+        progress={step ? (step - 1) / STEP_COUNT : 0}
         caption={caption}
         isCaptionEmphasized={isDue(memoryVerse, localDate)}
-        aria-label={translate(
-          isMemorized ? 'versesPage.memorizedRowLabel' : 'versesPage.rowLabel',
-          {reference: memoryVerse.reference, caption},
-        )}
         accessibilityActions={[{name: 'delete', label: deleteLabel}]}
         onAccessibilityAction={deleteVerse}
         onPress={() =>

@@ -2,35 +2,50 @@ import {StyleSheet, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
+import {useBibleSource} from '../../data/queries/useBibleSource';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
+import {translate} from '../../logic/localization/translate';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import VerseIndicator from './VerseIndicator';
 
-// More than two lines hold on a tablet, so a long passage is not laid out whole.
+// This exceeds two lines on a tablet, and spares the layout of a long passage.
 const MAX_EXCERPT_LENGTH = 240;
 
-/** A reference, a `caption` and an excerpt beside an `indicator`. */
+/** The translation is named when it is not the one chosen in Settings. */
 export default function VerseRow({
   passage,
-  indicator,
+  isMemorized,
+  progress,
   caption,
   isCaptionEmphasized,
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
-  const excerpt = balanceQuotationMarks(
-    passage.text.slice(0, MAX_EXCERPT_LENGTH),
-  );
+  const {reference, translation, text} = passage;
+  const isOtherTranslation = translation !== useBibleSource().translation.id;
+  const excerpt = balanceQuotationMarks(text.slice(0, MAX_EXCERPT_LENGTH));
+  const labelKey = isMemorized
+    ? 'versesPage.memorizedRowLabel'
+    : 'versesPage.rowLabel';
 
   return (
     <Touchable
-      accessibilityHint={excerpt}
+      aria-label={translate(labelKey, {reference, caption})}
+      accessibilityHint={`${translation}. ${excerpt}`}
       style={[styles.row, isLargeText && styles.stackedRow]}
       {...touchableProps}>
-      {indicator}
-      <View style={isLargeText ? styles.stackedText : styles.text}>
+      <VerseIndicator isMemorized={isMemorized} progress={progress} />
+      <View style={!isLargeText && styles.text}>
         <View style={styles.heading}>
-          <AppText variant="bodyStrong">{passage.reference}</AppText>
+          <AppText variant="bodyStrong">
+            {reference}
+            {isOtherTranslation && (
+              <AppText
+                variant="caption"
+                color="textMuted">{` · ${translation}`}</AppText>
+            )}
+          </AppText>
           <AppText
             variant={isCaptionEmphasized ? 'captionStrong' : 'caption'}
             color={isCaptionEmphasized ? 'accent' : 'textMuted'}>
@@ -54,7 +69,6 @@ const styles = StyleSheet.create({
   },
   stackedRow: {flexDirection: 'column', gap: SPACING.xs},
   text: {flex: 1},
-  stackedText: {alignSelf: 'stretch'},
   heading: {
     alignContent: 'center',
     alignItems: 'center',

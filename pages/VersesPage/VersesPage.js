@@ -16,6 +16,8 @@ import TopicChips from './TopicChips';
 import VerseList from './VerseList';
 
 const STATUS_FILTERS = ['all', 'learning', 'memorized'];
+// Beyond this count, the daily verses at the end of the list are hard to reach.
+const LONG_LIST_VERSE_COUNT = 10;
 
 export default function VersesPage() {
   const navigation = useNavigation();
@@ -44,6 +46,14 @@ export default function VersesPage() {
   return (
     <Page testID="versesPage">
       <TabHeader title={translate('tabs.Verses')}>
+        {memoryVerses?.length > LONG_LIST_VERSE_COUNT && (
+          <IconButton
+            icon="history"
+            variant="surface"
+            label={translate('versesPage.previousDailyVerses')}
+            onPress={() => navigation.navigate('DailyVerses')}
+          />
+        )}
         <IconButton
           icon="search"
           variant="surface"

@@ -35,5 +35,9 @@ export function usePreviousDailyVerses() {
     }
   }
 
-  return {dailyVerses: loadedRecords.filter(Boolean), loadNextPage};
+  return {
+    dailyVerses: loadedRecords.filter(Boolean),
+    isLoading: !records,
+    loadNextPage,
+  };
 }

@@ -6,6 +6,11 @@ export default [
     isTabRoot: true,
   },
   {
+    name: 'DailyVerses',
+    getComponent: () => require('../DailyVersesPage/DailyVersesPage').default,
+    tab: 'Verses',
+  },
+  {
     name: 'TopicSearch',
     getComponent: () => require('../TopicSearchPage/TopicSearchPage').default,
     presentation: 'card',
