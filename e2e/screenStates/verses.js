@@ -1,0 +1,87 @@
+const {pressButton} = require('../fixtures');
+const {openFromVerses} = require('../verseSteps');
+
+const EMPTY = 'sample=empty';
+const FILLED = 'sample=one-year';
+const MEMORIZED_ROW = /, memorized, /;
+const COLLECTION_ROW = 'When I’m anxious';
+
+function createState(name, query, ...buttonNames) {
+  return {
+    name: `verses.${name}`,
+    query,
+    open: page => openFromVerses(page, ...buttonNames),
+  };
+}
+
+async function openPinnedVerse(page, ...buttonNames) {
+  await pressButton(page, 'Pin');
+  await openFromVerses(page, ...buttonNames);
+}
+
+async function openEmptyCollection(page) {
+  await openFromVerses(page, 'Try a starter set', 'New collection');
+  await page
+    .getByLabel('Name')
+    .fill('Verses for the long drive to work on winter mornings');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Verses for the long drive/);
+}
+
+module.exports = [
+  createState('empty', EMPTY),
+  {...createState('filled', FILLED), hasTabletCapture: true},
+  createState('sortMenu', FILLED, /^Sort by/),
+  {
+    name: 'verses.emptyFilter',
+    query: EMPTY,
+    async open(page) {
+      await openPinnedVerse(page);
+      await page.getByRole('radio', {name: 'Memorized'}).click();
+    },
+  },
+  createState('dailyVerses', FILLED, 'Previous daily verses'),
+  createState('detailMemorized', FILLED, MEMORIZED_ROW),
+  {
+    name: 'verses.detailLearning',
+    query: EMPTY,
+    open: page => openPinnedVerse(page, /, Learning$/),
+  },
+  createState(
+    'detailUnsaved',
+    EMPTY,
+    'Browse topics',
+    'Anxiety',
+    /^Philippians 4:6/,
+  ),
+  createState('deletePrompt', FILLED, MEMORIZED_ROW, 'Delete verse'),
+  createState('unmarkPrompt', FILLED, MEMORIZED_ROW, 'Memorized'),
+  createState('ownText', FILLED, MEMORIZED_ROW, 'Use my own wording'),
+  createState(
+    'ownTextErrors',
+    FILLED,
+    MEMORIZED_ROW,
+    'Use my own wording',
+    'Save',
+  ),
+  createState('verseCollections', FILLED, MEMORIZED_ROW, /^Collections, /),
+  createState('collections', FILLED, 'Collections'),
+  createState('collectionEditor', EMPTY, 'Try a starter set', 'New collection'),
+  createState('collection', FILLED, 'Collections', COLLECTION_ROW),
+  createState(
+    'collectionMenu',
+    FILLED,
+    'Collections',
+    COLLECTION_ROW,
+    'Collection options',
+  ),
+  createState(
+    'collectionVerses',
+    FILLED,
+    'Collections',
+    COLLECTION_ROW,
+    'Choose verses',
+  ),
+  {name: 'verses.collectionEmpty', query: EMPTY, open: openEmptyCollection},
+  createState('starterSet', EMPTY, 'Try a starter set', 'The Romans Road'),
+];

@@ -1,0 +1,59 @@
+const {expect, openApp, pressButton, test} = require('./fixtures');
+const {
+  openFromVerses,
+  searchBibleWords,
+  searchTopic,
+  swipeRowLeft,
+} = require('./verseSteps');
+
+test('keeps a verse that is saved from a topic over a reload', async ({
+  page,
+}) => {
+  await openApp(page, 'sample=empty');
+
+  await searchTopic(page, "can't sleep");
+  await pressButton(page, 'Save Psalm 4:8');
+  await page.getByRole('button', {name: 'Psalm 4:8 saved'}).waitFor();
+  await openApp(page, 'sample=empty');
+  await openFromVerses(page);
+
+  await expect(
+    page.getByRole('button', {name: 'Psalm 4:8, Learning'}),
+  ).toBeVisible();
+});
+
+test('finds a verse by its words', async ({page}) => {
+  await openApp(page, 'sample=empty');
+
+  await searchBibleWords(page, 'still waters');
+
+  await expect(
+    page.getByRole('button', {name: 'Save Psalm 23:2'}),
+  ).toBeInViewport();
+});
+
+test('deletes a verse after a swipe and a confirmation', async ({page}) => {
+  await openApp(page, 'sample=empty');
+  await pressButton(page, 'Pin');
+  await openFromVerses(page);
+
+  await swipeRowLeft(page, page.getByTestId('versesPage.savedVerse'));
+  await pressButton(page, 'Delete');
+
+  await expect(
+    page.getByRole('heading', {name: 'Save a verse to start memorizing.'}),
+  ).toBeVisible();
+});
+
+test('loads older daily verses as the list scrolls', async ({page}) => {
+  await openApp(page, 'sample=one-year');
+  await openFromVerses(page, 'Previous daily verses');
+  await page.getByTestId('versesPage.dailyVerse').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByText(/^Oct \d+, 2026$/).first()).toBeAttached({
+      timeout: 200,
+    });
+  }).toPass({intervals: [0]});
+});

@@ -1,0 +1,72 @@
+import topicIndex from '../../../data/content/topics.json';
+import {searchTopics} from '../../../logic/topics/searchTopics';
+
+function findTopicNames(query) {
+  return searchTopics(query, topicIndex).map(topic => topic.name);
+}
+
+it.each([
+  ["can't sleep", 'Sleep'],
+  ['can’t sleep', 'Sleep'],
+  ['lost my job', 'Job Loss'],
+  ['husband lost his job', 'Job Loss'],
+  ['my mom died', 'Grief'],
+  ['I feel so alone lately', 'Loneliness'],
+  ['trying to get pregnant', 'Infertility'],
+  ['my wife passed away last spring', 'Widowhood'],
+  ['I keep losing my temper with my kids', 'Anger'],
+  ["I can't stop worrying about my kids", 'Anxiety'],
+  ["I don't know what to do", 'Decisions'],
+  ['what does the bible say about money', 'Money'],
+  ['my heart is broken', 'Heartbreak'],
+  ['I am not happy', 'Sadness'],
+])('finds the topic of the everyday phrase %j', (query, expectedName) => {
+  expect(findTopicNames(query)[0]).toBe(expectedName);
+});
+
+it.each([
+  ['anxeity', 'Anxiety'],
+  ['forgivness', 'Forgiveness'],
+  ['lonley', 'Loneliness'],
+  ['perserverence', 'Perseverance'],
+])('corrects the typo in %j', (query, expectedName) => {
+  expect(findTopicNames(query)[0]).toBe(expectedName);
+});
+
+it('completes the word that is being typed', () => {
+  expect(findTopicNames('anx')).toEqual(['Anxiety']);
+});
+
+it('ranks the need above the person who has it', () => {
+  expect(findTopicNames('my dad has dementia')).toEqual([
+    'Caregiving',
+    'Fathers',
+  ]);
+});
+
+it.each([
+  'I want to kill myself',
+  "I don't want to be alive anymore",
+  'my husband hits me',
+])('ranks a crisis topic first for %j', query => {
+  expect(searchTopics(query, topicIndex)[0].isCrisis).toBe(true);
+});
+
+it.each([
+  '',
+  '  ',
+  'the',
+  'asdfgh',
+  'banana spreadsheet',
+  '12345',
+  '(.*)',
+  'constructor',
+])('finds nothing for %j', query => {
+  expect(findTopicNames(query)).toEqual([]);
+});
+
+it('ranks each topic first for its own name', () => {
+  const names = topicIndex.map(topic => topic.name);
+
+  expect(names.map(name => findTopicNames(name)[0])).toEqual(names);
+});

@@ -1,0 +1,267 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {addDays} from '../../logic/dates/localDates';
+import {
+  createCollectionRecords,
+  createDailyVerseRecord,
+  createMemorizationRecord,
+  createVerseRecord,
+} from '../factories/verseRecords';
+import {renderApp} from '../renderApp';
+
+const learningVerse = createVerseRecord('John 11:35', {
+  createdAt: '2027-01-05T12:00:00.000Z',
+});
+const dueVerse = createVerseRecord('Psalm 46:1');
+const reviewState = {lastReviewDate: '2027-01-05', stability: 7};
+const SAVED_RECORDS = [
+  learningVerse,
+  dueVerse,
+  createMemorizationRecord(dueVerse, {reviewState}),
+];
+const LEARNING_LABEL = 'John 11:35, Learning';
+const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
+
+async function renderVersesTab(records = SAVED_RECORDS) {
+  const app = await renderApp({records});
+  await app.openTab('Verses');
+  return app;
+}
+
+async function renderVerseDetail(rowLabel, records) {
+  const app = await renderVersesTab(records);
+  await app.pressButton(rowLabel);
+  return app;
+}
+
+function getRowLabels(testID = 'versesPage.savedVerse') {
+  return screen
+    .queryAllByTestId(testID)
+    .map(row => row.props.accessibilityLabel);
+}
+
+describe('the list', () => {
+  it('counts the verses that are due', async () => {
+    await renderVersesTab();
+
+    expect(screen.getByText('1 due today')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Learning', LEARNING_LABEL],
+    ['Memorized', DUE_LABEL],
+  ])(
+    'shows only matching verses under %s',
+    async (filterName, expectedLabel) => {
+      const app = await renderVersesTab();
+
+      await app.pressControl('radio', filterName);
+
+      expect(getRowLabels()).toEqual([expectedLabel]);
+    },
+  );
+
+  it('keeps the chosen sort order after a relaunch', async () => {
+    const app = await renderVersesTab();
+
+    await app.pressButton('Sort by: Date added');
+    await app.pressControl('radio', 'Bible order');
+    await (await app.relaunchApp()).openTab('Verses');
+
+    expect(getRowLabels()).toEqual([DUE_LABEL, LEARNING_LABEL]);
+  });
+
+  it.each([
+    ['Delete', [DUE_LABEL]],
+    ['Cancel', [LEARNING_LABEL, DUE_LABEL]],
+  ])(
+    'obeys %s after the delete accessibility action',
+    async (answer, expectedLabels) => {
+      const app = await renderVersesTab();
+
+      fireEvent(screen.getByLabelText(LEARNING_LABEL), 'accessibilityAction', {
+        nativeEvent: {actionName: 'delete'},
+      });
+      await app.pressButton(answer);
+
+      expect(getRowLabels()).toEqual(expectedLabels);
+    },
+  );
+});
+
+describe('previous daily verses', () => {
+  const dailyVerse = createDailyVerseRecord('2027-01-07', 'Psalm 46:1', {
+    translation: 'KJV',
+  });
+
+  it('leaves out today’s verse', async () => {
+    await renderVersesTab([dailyVerse]);
+
+    expect(getRowLabels('versesPage.dailyVerse')).toEqual([
+      'Psalm 46:1, Yesterday',
+    ]);
+  });
+
+  it('checks a reference that is memorized in another translation', async () => {
+    await renderVersesTab([...SAVED_RECORDS, dailyVerse]);
+
+    expect(getRowLabels('versesPage.dailyVerse')).toEqual([
+      'Psalm 46:1, memorized, Yesterday',
+    ]);
+  });
+
+  it('reaches a verse that is older than a page of tombstones', async () => {
+    const tombstones = Array.from({length: 40}, (_, index) =>
+      createDailyVerseRecord(addDays('2026-11-01', index), 'John 1:1', {
+        deletedAt: '2027-01-02T12:00:00.000Z',
+      }),
+    );
+
+    await renderVersesTab([
+      ...tombstones,
+      createDailyVerseRecord('2026-01-01', 'Psalm 46:1'),
+    ]);
+
+    expect(
+      await screen.findByLabelText('Psalm 46:1, Jan 1, 2026'),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves one from its detail screen', async () => {
+    const app = await renderVerseDetail('Psalm 46:1, Yesterday', [dailyVerse]);
+
+    await app.pressButton('Save to memory');
+    await app.pressButton('Back');
+
+    expect(getRowLabels()).toEqual(['Psalm 46:1, Learning']);
+  });
+});
+
+describe('the verse detail screen', () => {
+  it('celebrates a verse that is marked memorized', async () => {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+
+    await app.pressButton('Mark Memorized');
+
+    expect(screen.getByTestId('celebration')).toBeOnTheScreen();
+  });
+
+  it('asks before unmarking discards a review schedule', async () => {
+    const app = await renderVerseDetail(DUE_LABEL);
+
+    await app.pressButton('Memorized');
+
+    expect(
+      screen.getByText('Move Psalm 46:1 back to learning?'),
+    ).toBeOnTheScreen();
+  });
+
+  it('pins the verse to the widget', async () => {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+
+    await app.pressControl('switch', 'Pin to widget');
+
+    expect(screen.getByRole('switch', {name: 'Pin to widget'})).toBeChecked();
+  });
+
+  it('returns to the list without a deleted verse', async () => {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+
+    await app.pressButton('Delete verse');
+    await app.pressButton('Delete');
+
+    expect(getRowLabels()).toEqual([DUE_LABEL]);
+  });
+});
+
+describe('own wording', () => {
+  async function typeOwnWording() {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+    await app.pressButton('Use my own wording');
+    await app.user.paste(screen.getByLabelText('Translation'), 'Mine');
+    await app.user.paste(
+      screen.getByLabelText('Verse text'),
+      'Jesus <b>cried</b>.',
+    );
+    return app;
+  }
+
+  it('shows the saved wording as typed', async () => {
+    const app = await typeOwnWording();
+
+    await app.pressButton('Save');
+
+    expect(await screen.findByText('Jesus <b>cried</b>.')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed wording when the write fails', async () => {
+    const app = await typeOwnWording();
+    jest
+      .spyOn(app.services.storage.records, 'setMany')
+      .mockRejectedValue(new Error('Disk full'));
+
+    await app.pressButton('Save');
+
+    expect(screen.getByLabelText('Verse text')).toHaveDisplayValue(
+      'Jesus <b>cried</b>.',
+    );
+  });
+});
+
+describe('collections', () => {
+  async function renderCollection() {
+    const app = await renderVersesTab([
+      ...SAVED_RECORDS,
+      ...createCollectionRecords('Comfort', [dueVerse]),
+    ]);
+    await app.pressButton('Collections');
+    await app.pressButton('Comfort');
+    return app;
+  }
+
+  it('adds a verse to a collection that is created from it', async () => {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+
+    await app.pressButton('Collections, None');
+    await app.pressButton('New collection');
+    await app.user.paste(screen.getByLabelText('Name'), 'Short');
+    await app.pressButton('Save');
+
+    expect(await screen.findByRole('checkbox', {name: 'Short'})).toBeChecked();
+  });
+
+  it('lists a verse that is chosen for the collection', async () => {
+    const app = await renderCollection();
+
+    await app.pressButton('Choose verses');
+    await app.pressControl('checkbox', 'John 11:35');
+    await app.pressButton('Done');
+
+    expect(getRowLabels()).toContain(LEARNING_LABEL);
+  });
+
+  it('renames a collection', async () => {
+    const app = await renderCollection();
+
+    await app.pressButton('Collection options');
+    await app.pressButton('Rename');
+    await app.user.paste(screen.getByLabelText('Name'), 'Refuge');
+    await app.pressButton('Save');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Refuge'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves every verse of a starter set', async () => {
+    const app = await renderVersesTab([]);
+
+    await app.pressButton('Try a starter set');
+    await app.pressButton('The “I Am” Sayings');
+    await app.pressButton('Add all 7 verses');
+
+    expect(
+      await screen.findByText('0 memorized · 7 learning'),
+    ).toBeOnTheScreen();
+  });
+});
