@@ -4,7 +4,8 @@ export function createTaskQueue() {
 
   return function enqueueTask(task) {
     const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]);
+    // The caller receives a rejection; the next task runs regardless.
+    lastTask = result.catch(() => null);
     return result;
   };
 }
