@@ -1,3 +1,4 @@
+import {formatCitation} from '../bible/formatCitation';
 import {splitEntryTitle} from '../journal/entryText';
 import {getPersonName} from '../prayer/people';
 
@@ -16,10 +17,7 @@ export function summarizeRecord(record, {personMap, requestMap}) {
     case 'blessing':
       return {title: '', text: record.text};
     case 'memoryVerse':
-      return {
-        title: `${record.reference} · ${record.translation}`,
-        text: record.text,
-      };
+      return {title: formatCitation(record), text: record.text};
     case 'person':
       return {title: getPersonName(record), text: ''};
     case 'prayerRequest':
