@@ -1,37 +1,20 @@
 import * as v from 'valibot';
 
 import {BOOKS} from '../bible/books';
-import {isLocalDate} from '../dates/localDates';
-import {countCodePoints} from '../text/countCodePoints';
+import {
+  count,
+  createTextSchema,
+  daysOfMonth,
+  identifier,
+  localDate,
+  ordinal,
+  timestamp,
+} from './fieldSchemas';
+import {isValidSetting} from './isValidSetting';
 import {TEXT_LIMITS} from './textLimits';
-
-// Timestamps are compared as strings, so only the toISOString form is valid.
-const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
 
 // The journal limit counts typed text; the stored forms add markup to it.
 const MAX_JOURNAL_FIELD_LENGTH = 4 * TEXT_LIMITS.journalEntry;
-
-function createTextSchema(limit) {
-  return v.pipe(
-    v.string(),
-    v.check(
-      text => text.length <= limit || countCodePoints(text) <= limit,
-      `Invalid length: Expected at most ${limit} code points`,
-    ),
-  );
-}
-
-const identifier = v.pipe(v.string(), v.nonEmpty());
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
-const daysOfMonth = v.array(v.pipe(ordinal, v.maxValue(31)));
-const localDate = v.pipe(v.string(), v.check(isLocalDate));
-const timestamp = v.pipe(
-  v.string(),
-  v.check(
-    text => TIMESTAMP_PATTERN.test(text) && !Number.isNaN(Date.parse(text)),
-  ),
-);
 
 const METADATA_FIELDS = {
   type: identifier,
@@ -69,9 +52,18 @@ const FIELDS_BY_TYPE = {
   },
   memorization: {
     status: v.picklist(['learning', 'memorized']),
-    memorizedAt: v.nullish(v.string()),
+    memorizedAt: v.nullish(timestamp),
     dueDate: v.nullish(localDate),
-    reviewState: v.nullish(v.looseObject({})),
+    reviewState: v.nullish(
+      v.looseObject({
+        lastReviewDate: localDate,
+        stability: v.number(),
+        difficulty: v.number(),
+        intervalDays: count,
+        reviewCount: count,
+        lapseCount: count,
+      }),
+    ),
   },
   memoryVerse: {
     ...PASSAGE_FIELDS,
@@ -96,7 +88,7 @@ const FIELDS_BY_TYPE = {
     verseId: identifier,
     correctCount: count,
     missedCount: count,
-    missedWordCounts: v.optional(v.record(v.string(), count)),
+    missedWordCounts: v.record(v.string(), count),
   },
   prayerActivity: {
     lastPrayedDate: v.nullable(localDate),
@@ -112,7 +104,6 @@ const FIELDS_BY_TYPE = {
     notes: v.nullish(createTextSchema(TEXT_LIMITS.requestNotes)),
     passage: v.nullish(v.looseObject(PASSAGE_FIELDS)),
   },
-  setting: {value: v.unknown()},
 };
 
 const METADATA_SCHEMA = v.looseObject(METADATA_FIELDS);
@@ -130,12 +121,18 @@ const CONFLICT_COPY_SCHEMA = v.variant(
   ),
 );
 
+const SETTING_SCHEMA = v.pipe(
+  METADATA_SCHEMA,
+  v.forward(v.check(isValidSetting), ['value']),
+);
+
 const SCHEMAS_BY_TYPE = new Map([
   ...Object.entries(FIELDS_BY_TYPE).map(([type, fields]) => [
     type,
     v.looseObject({...METADATA_FIELDS, ...fields}),
   ]),
   ['conflictCopy', CONFLICT_COPY_SCHEMA],
+  ['setting', SETTING_SCHEMA],
 ]);
 
 export const METADATA_FIELD_NAMES = Object.keys(METADATA_FIELDS);
