@@ -29,6 +29,10 @@ export async function runSync(syncContext, statusStore) {
     statusStore.getState().skippedFiles,
   );
   statusStore.setState({skippedFiles});
+  // A full iCloud would delete a bucket's previous revision and not take the new one.
+  if (isFull) {
+    return 'cloudFull';
+  }
 
   const {writeCount} = recordStore.getState();
   await pushChanges(syncContext, files);
@@ -36,9 +40,6 @@ export async function runSync(syncContext, statusStore) {
     hasWaitingChanges: recordStore.getState().writeCount > writeCount,
   });
 
-  if (isFull) {
-    return 'cloudFull';
-  }
   if (hasPendingFiles) {
     return 'downloading';
   }
