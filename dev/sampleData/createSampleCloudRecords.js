@@ -69,7 +69,8 @@ export function createConflictingRecords() {
       ),
       createRequest('surgery', {
         personId: 'miriam',
-        text: 'Steady hands for her surgeon on Tuesday',
+        text: 'Peace before Friday’s surgery, and a quick recovery',
+        notes: 'She checks in at 6.',
         ...evening,
       }),
       createRecord('blessing', 'rain', {

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import ListGroup from '../../components/cards/ListGroup';
@@ -12,6 +13,8 @@ import AppText from '../../components/text/AppText';
 import {useStores} from '../../data/AppContext';
 import {eraseAllData} from '../../data/stores/deletionActions';
 import {translate} from '../../logic/localization/translate';
+import {SPACING} from '../../styles/spacing';
+import ExportRow from '../ImportPage/ExportRow';
 
 const EFFECT_ICONS = {
   content: 'auto-stories',
@@ -70,6 +73,9 @@ export default function EraseDataPage({navigation}) {
             />
           ))}
         </ListGroup>
+        <ListGroup title={translate('eraseDataPage.exportHeading')}>
+          <ExportRow />
+        </ListGroup>
         <Button
           variant="danger"
           label={translate(
@@ -77,8 +83,13 @@ export default function EraseDataPage({navigation}) {
           )}
           disabled={isErasing}
           onPress={confirmErase}
+          style={styles.button}
         />
       </PageScrollView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {marginTop: SPACING.xl},
+});
