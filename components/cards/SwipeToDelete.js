@@ -1,57 +1,77 @@
-import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {ReduceMotion} from 'react-native-reanimated';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 
 import {useReduceMotion} from '../../styles/motion';
+import {SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import Icon from '../text/Icon';
 
-const ACTION_WIDTH = 88;
-const NO_ANIMATION = {reduceMotion: ReduceMotion.Always};
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 80;
 
 /**
  * Calls `onDelete`, which asks for confirmation, after a swipe to the left. The
- * row closes at once, so a recycled list cell never starts open.
+ * row always slides back, so a recycled list cell never starts open.
  */
 export default function SwipeToDelete({onDelete, children}) {
   const styles = useThemedStyles(createStyles);
-  const swipeableRef = useRef(null);
   const isMotionReduced = useReduceMotion();
+  const offset = useSharedValue(0);
 
-  function handleSwipe() {
-    swipeableRef.current.close();
-    onDelete();
-  }
+  // A swipe to the right stays with the navigator, a vertical one with the list.
+  const gesture = usePanGesture({
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: event => {
+      'worklet';
+      offset.set(Math.min(0, event.translationX));
+    },
+    onDeactivate: event => {
+      'worklet';
+      offset.set(isMotionReduced ? 0 : withTiming(0));
+      if (event.translationX < -DELETE_DISTANCE && !event.canceled) {
+        scheduleOnRN(onDelete);
+      }
+    },
+  });
 
-  function renderAction() {
-    return (
-      <View style={styles.action}>
-        <Icon name="delete-outline" color="danger" />
-      </View>
-    );
-  }
+  const offsetStyle = useAnimatedStyle(() => ({
+    pointerEvents: offset.get() === 0 ? 'auto' : 'none',
+    transform: [{translateX: offset.get()}],
+  }));
+  const revealStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, -offset.get() / DELETE_DISTANCE),
+  }));
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      animationOptions={isMotionReduced ? NO_ANIMATION : undefined}
-      childrenContainerStyle={styles.content}
-      overshootRight={false}
-      renderRightActions={renderAction}
-      onSwipeableWillOpen={handleSwipe}>
-      {children}
-    </Swipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false}>
+        <Animated.View style={[styles.action, revealStyle]}>
+          <Icon name="delete-outline" color="danger" />
+        </Animated.View>
+        <Animated.View style={[styles.content, offsetStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 function createStyles({colors}) {
   return StyleSheet.create({
     action: {
-      alignItems: 'center',
+      alignItems: 'flex-end',
       backgroundColor: colors.dangerSoft,
+      inset: 0,
       justifyContent: 'center',
-      width: ACTION_WIDTH,
+      paddingRight: SPACING.xxl,
+      position: 'absolute',
     },
     content: {backgroundColor: colors.surface},
   });
