@@ -48,7 +48,7 @@ test('deletes a verse after a swipe and a confirmation', async ({page}) => {
 test('loads older daily verses as the list scrolls', async ({page}) => {
   await openApp(page, 'sample=one-year');
   await openFromVerses(page, 'Previous daily verses');
-  await page.getByTestId('versesPage.dailyVerse').first().hover();
+  await page.getByTestId('dailyVersesPage').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 1500);

@@ -16,23 +16,25 @@ import {translate} from '../../logic/localization/translate';
 import {filterVersesByText, sortVerses} from '../../logic/verses/verseLists';
 import {SPACING} from '../../styles/spacing';
 import MembershipRow from '../VerseCollectionsPage/MembershipRow';
+import {useSortOrder} from '../VersesPage/useSortOrder';
 
-const EXCERPT_WORD_COUNT = 8;
+const EXCERPT_WORD_COUNT = 6;
 
 function getOpeningWords(text) {
   const openingWords = text.split(' ', EXCERPT_WORD_COUNT).join(' ');
-  return openingWords === text ? text : `${openingWords}…`;
+  return openingWords === text ? text : openingWords.replace(/[.,;:]?$/, '…');
 }
 
 /** Chooses the saved verses that one collection holds. */
 export default function CollectionVersesPage({route}) {
   const navigation = useNavigation();
   const memoryVerses = useMemoryVerses();
+  const {sortOrder} = useSortOrder();
   const [typedText, setTypedText] = useState('');
   const query = useDeferredValue(typedText);
   const sortedVerses = useMemo(
-    () => sortVerses(memoryVerses ?? [], 'bibleOrder'),
-    [memoryVerses],
+    () => sortVerses(memoryVerses ?? [], sortOrder),
+    [memoryVerses, sortOrder],
   );
   const verses = useMemo(
     () => filterVersesByText(sortedVerses, query),

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
@@ -9,54 +8,30 @@ import PageHeader from '../../components/layout/PageHeader';
 import {usePopups} from '../../components/popups/PopupContext';
 import {useAction} from '../../components/popups/useAction';
 import AppText from '../../components/text/AppText';
-import {useServices, useStores} from '../../data/AppContext';
+import {useStores} from '../../data/AppContext';
 import starterSets from '../../data/content/starterSets.json';
-import {fetchPassage} from '../../data/queries/fetchPassage';
-import {useBibleSource} from '../../data/queries/useBibleSource';
+import {usePassageList} from '../../data/queries/usePassageList';
 import {addStarterSet} from '../../data/stores/collectionActions';
-import {parseFormattedReference} from '../../logic/bible/parseFormattedReference';
 import {translate} from '../../logic/localization/translate';
 import {createStarterCollectionId} from '../../logic/verses/collections';
 import {SPACING} from '../../styles/spacing';
-import ReferenceList from '../TopicSearchPage/ReferenceList';
+import PassageList from '../TopicSearchPage/PassageList';
 
 export default function StarterSetPage({route}) {
   const navigation = useNavigation();
   const stores = useStores();
-  const {storage} = useServices();
-  const bibleSource = useBibleSource();
   const {showToast} = usePopups();
   const runAction = useAction();
-  const [isAdding, setIsAdding] = useState(false);
   const starterSet = starterSets.find(
     ({id}) => id === route.params.starterSetId,
   );
   const {name, description, references} = starterSet;
-
-  async function fetchAndSaveVerses() {
-    const passages = await Promise.all(
-      references.map(reference =>
-        fetchPassage(
-          {bibleSource, cache: storage.cache},
-          parseFormattedReference(reference),
-        ),
-      ),
-    );
-    await addStarterSet(stores, starterSet, passages);
-  }
+  const passageList = usePassageList(references);
+  const {passages} = passageList;
 
   async function handleAdd() {
-    setIsAdding(true);
-    const isAdded = await runAction(
-      fetchAndSaveVerses,
-      translate('starterSetPage.addFailed'),
-    );
-    setIsAdding(false);
-    if (isAdded) {
+    if (await runAction(() => addStarterSet(stores, starterSet, passages))) {
       showToast({message: translate('starterSetPage.added')});
-    }
-    // The user can leave while a remote source is still answering.
-    if (isAdded && navigation.isFocused()) {
       navigation.replace('Collection', {
         collectionId: createStarterCollectionId(starterSet.id),
       });
@@ -66,8 +41,8 @@ export default function StarterSetPage({route}) {
   return (
     <Page testID="starterSetPage">
       <PageHeader title={translate('starterSetPage.title')} />
-      <ReferenceList
-        references={references}
+      <PassageList
+        passageList={passageList}
         header={
           <View style={styles.heading}>
             <AppText role="heading" variant="title">
@@ -79,7 +54,7 @@ export default function StarterSetPage({route}) {
       />
       <PageFooter>
         <Button
-          disabled={isAdding}
+          disabled={passages.length < references.length}
           label={translate('starterSetPage.addAll', {count: references.length})}
           onPress={handleAdd}
         />

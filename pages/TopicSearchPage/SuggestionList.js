@@ -1,9 +1,10 @@
 import ErrorState from '../../components/layout/ErrorState';
 import SkeletonCards from '../../components/layout/SkeletonCards';
 import AppText from '../../components/text/AppText';
+import {usePassageList} from '../../data/queries/usePassageList';
 import {useSuggestedReferences} from '../../data/queries/useSuggestedReferences';
 import {translate} from '../../logic/localization/translate';
-import ReferenceList from './ReferenceList';
+import PassageList from './PassageList';
 
 /** The verses that TopicAI suggests for `query`. */
 export default function SuggestionList({header, query}) {
@@ -12,10 +13,21 @@ export default function SuggestionList({header, query}) {
     isFetching,
     refetch,
   } = useSuggestedReferences(query);
+  const passageList = usePassageList(references);
+  const placeholder = isFetching ? (
+    <SkeletonCards lineCount={5} />
+  ) : (
+    <ErrorState
+      icon="auto-awesome"
+      title={translate('topicSearchPage.suggestions.failed')}
+      message={translate('topicSearchPage.suggestions.failedMessage')}
+      onRetry={refetch}
+    />
+  );
 
   return (
-    <ReferenceList
-      references={references}
+    <PassageList
+      passageList={passageList}
       scrollResetKey={query}
       header={
         <>
@@ -25,18 +37,7 @@ export default function SuggestionList({header, query}) {
           </AppText>
         </>
       }
-      ListEmptyComponent={
-        isFetching ? (
-          <SkeletonCards />
-        ) : (
-          <ErrorState
-            icon="auto-awesome"
-            title={translate('topicSearchPage.suggestions.failed')}
-            message={translate('topicSearchPage.suggestions.failedMessage')}
-            onRetry={refetch}
-          />
-        )
-      }
+      ListEmptyComponent={references.length === 0 ? placeholder : null}
     />
   );
 }

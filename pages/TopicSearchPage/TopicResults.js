@@ -1,15 +1,11 @@
 import {useMemo, useState} from 'react';
 
-import Notice from '../../components/cards/Notice';
 import {useServices} from '../../data/AppContext';
 import topicIndex from '../../data/content/topics.json';
-import {translate} from '../../logic/localization/translate';
 import {searchTopics} from '../../logic/topics/searchTopics';
 import {validateReferences} from '../../logic/topics/validateReferences';
-import ChipSelector from './ChipSelector';
-import ReferenceList from './ReferenceList';
-import SuggestionList from './SuggestionList';
 import TopicBrowser from './TopicBrowser';
+import TopicMatches from './TopicMatches';
 
 const MIN_QUERY_LENGTH = 3;
 
@@ -22,59 +18,28 @@ function findTopics(query) {
     : topics;
 }
 
-/** The verses of the best topic for `query`, with the other topics and TopicAI as chips. */
+/** The matches for `query`, or the preset topics to browse if there can be none. */
 export default function TopicResults({query, header}) {
   const {topicAI} = useServices();
   const [isAIAvailable] = useState(topicAI.isAvailable);
-  const [selection, setSelection] = useState(null);
-  const topics = useMemo(() => findTopics(query), [query]);
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
-
-  if (!hasQuery || (topics.length === 0 && !isAIAvailable)) {
-    return (
-      <TopicBrowser
-        header={header}
-        hasFailedQuery={hasQuery}
-        isAIAvailable={isAIAvailable}
-      />
-    );
-  }
-
-  // The chip after the last topic stands for TopicAI.
-  const selectedIndex = selection?.query === query ? selection.index : 0;
-  const selectedTopic = topics[selectedIndex];
-  const options = topics.map(({name}) => ({label: name}));
-  if (isAIAvailable) {
-    options.push({
-      icon: 'auto-awesome',
-      label: translate('topicSearchPage.suggestions.title'),
-    });
-  }
-
-  const listHeader = (
-    <>
-      {header}
-      <ChipSelector
-        options={options}
-        selectedIndex={selectedIndex}
-        onSelect={index => setSelection({query, index})}
-      />
-      {topics.some(({isCrisis}) => isCrisis) && (
-        <Notice
-          icon="favorite"
-          message={translate('topicSearchPage.crisisNote')}
-        />
-      )}
-    </>
+  const topics = useMemo(
+    () => (hasQuery ? findTopics(query) : []),
+    [hasQuery, query],
   );
 
-  return selectedTopic ? (
-    <ReferenceList
-      header={listHeader}
-      references={selectedTopic.references}
-      scrollResetKey={query}
+  return hasQuery && (topics.length > 0 || isAIAvailable) ? (
+    <TopicMatches
+      header={header}
+      query={query}
+      topics={topics}
+      isAIAvailable={isAIAvailable}
     />
   ) : (
-    <SuggestionList header={listHeader} query={query} />
+    <TopicBrowser
+      header={header}
+      hasFailedQuery={hasQuery}
+      isAIAvailable={isAIAvailable}
+    />
   );
 }

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xl,
   },
   button: {alignSelf: 'flex-start'},
-  landscape: {aspectRatio: 3.2, marginBottom: -1},
+  landscape: {aspectRatio: 2.8, marginBottom: -1},
 });

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
 import Chip from '../../components/buttons/Chip';
-import ChipRow from '../../components/layout/ChipRow';
 import {translate} from '../../logic/localization/translate';
+import ChipRow from './ChipRow';
 
 // Names in topics.json, which stays unloaded until Topic Search opens.
 const FEATURED_TOPICS = [
