@@ -7,12 +7,16 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
-import {ErrorCodes, listContents, unzip, zip} from 'react-native-zip-archive';
+import {listContents, unzip, zip} from 'react-native-zip-archive';
 
 // The picker percent-encodes its URIs, so the copy gets a name that needs none.
 const LOCAL_COPY_NAME = 'import';
-// iOS reports a file that it cannot open as a zip with FILE_NOT_FOUND.
-const INVALID_ZIP_CODE_NAMES = ['CORRUPT_ARCHIVE', 'UNZIP', 'FILE_NOT_FOUND'];
+// iOS reports a file that it cannot open as a zip with ERR_FILE_NOT_FOUND.
+const INVALID_ZIP_CODES = [
+  'ERR_CORRUPT_ARCHIVE',
+  'ERR_UNZIP',
+  'ERR_FILE_NOT_FOUND',
+];
 
 function ignoreCancellation(error) {
   if (error.code !== errorCodes.OPERATION_CANCELED) {
@@ -22,7 +26,7 @@ function ignoreCancellation(error) {
 }
 
 function ignoreInvalidZip(error) {
-  if (!INVALID_ZIP_CODE_NAMES.some(name => ErrorCodes[name] === error.code)) {
+  if (!INVALID_ZIP_CODES.includes(error.code)) {
     throw error;
   }
   return null;
@@ -45,6 +49,18 @@ async function removeDirectory(path) {
 
 function getParentDirectory(path) {
   return path.slice(0, path.lastIndexOf('/'));
+}
+
+async function findOnlyFile(directory) {
+  const [item] = await RNFS.readDir(directory);
+  return item.isDirectory() ? findOnlyFile(item.path) : item.path;
+}
+
+// The output path can differ from `entryPath`, as for a zip with backslashes.
+async function extractEntry(zipPath, entryPath, outputDirectory) {
+  await removeDirectory(outputDirectory);
+  await unzip(zipPath, outputDirectory, {entries: [entryPath]});
+  return readFileBytes(await findOnlyFile(outputDirectory));
 }
 
 async function copyToCache(uri) {
@@ -79,10 +95,8 @@ async function pickFile() {
     size,
     readBytes: () => readFileBytes(path),
     listZipEntries: () => listContents(path).catch(ignoreInvalidZip),
-    async readZipEntry(entryPath) {
-      await unzip(path, `${directory}/entries`, {entries: [entryPath]});
-      return readFileBytes(`${directory}/entries/${entryPath}`);
-    },
+    readZipEntry: entryPath =>
+      extractEntry(path, entryPath, `${directory}/entry`),
     close: () => removeDirectory(directory),
   };
 }

@@ -18,13 +18,13 @@ jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/App Caches',
   exists: jest.fn(),
   mkdir: jest.fn(),
+  readDir: jest.fn(),
   readFile: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 jest.mock('react-native-zip-archive', () => ({
-  ErrorCodes: jest.requireActual('react-native-zip-archive').ErrorCodes,
   listContents: jest.fn(),
   unzip: jest.fn(),
   zip: jest.fn(),
@@ -58,15 +58,26 @@ describe('pickFile', () => {
   });
 
   it('extracts only the requested entry, from the decoded path', async () => {
+    RNFS.readDir
+      .mockResolvedValueOnce([
+        {path: '/App Caches/7f/entry/Backup', isDirectory: () => true},
+      ])
+      .mockResolvedValueOnce([
+        {
+          path: '/App Caches/7f/entry/Backup/data.json',
+          isDirectory: () => false,
+        },
+      ]);
+
     await (await files.pickFile()).readZipEntry('Backup/data.json');
 
     expect(unzip).toHaveBeenCalledWith(
       '/App Caches/7f/import',
-      '/App Caches/7f/entries',
+      '/App Caches/7f/entry',
       {entries: ['Backup/data.json']},
     );
     expect(RNFS.readFile).toHaveBeenCalledWith(
-      '/App Caches/7f/entries/Backup/data.json',
+      '/App Caches/7f/entry/Backup/data.json',
       'base64',
     );
   });
