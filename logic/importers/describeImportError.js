@@ -7,6 +7,8 @@ export function describeImportError(error) {
     error instanceof ImportError ? error : {code: 'unreadable'};
   return {
     title: translate(`importErrors.${code}.title`),
-    message: translate(`importErrors.${code}.message`, details),
+    message: translate('importSteps.nothingChanged', {
+      cause: translate(`importErrors.${code}.message`, details),
+    }),
   };
 }

@@ -1,21 +1,15 @@
 import Button from '../../components/buttons/Button';
 import EmptyState from '../../components/layout/EmptyState';
 import PageScrollView from '../../components/layout/PageScrollView';
-import IconTile from '../../components/text/IconTile';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
-import {describeImportError} from '../../logic/importers/describeImportError';
-import {translate} from '../../logic/localization/translate';
 
-export default function ImportRejection({error, restartAction}) {
-  const {title, message} = describeImportError(error);
+/** Ends an import that wrote nothing. `action` holds the props of a Button. */
+export default function ImportMessage({artwork, title, message, action}) {
   useAnnouncement(title);
   return (
     <PageScrollView>
-      <EmptyState
-        artwork={<IconTile name="error-outline" size={64} isDestructive />}
-        title={title}
-        message={`${message} ${translate('importSteps.nothingChanged')}`}>
-        <Button {...restartAction} />
+      <EmptyState artwork={artwork} title={title} message={message}>
+        <Button {...action} />
       </EmptyState>
     </PageScrollView>
   );

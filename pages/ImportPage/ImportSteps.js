@@ -1,8 +1,11 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 
+import IconTile from '../../components/text/IconTile';
+import {describeImportError} from '../../logic/importers/describeImportError';
+import {translate} from '../../logic/localization/translate';
+import ImportMessage from './ImportMessage';
 import ImportPreview from './ImportPreview';
 import ImportProgress from './ImportProgress';
-import ImportRejection from './ImportRejection';
 import ImportResult from './ImportResult';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -28,7 +31,21 @@ export default function ImportSteps({flow, restartAction, onDone}) {
     case 'preview':
       return <ImportPreview flow={flow} restartAction={restartAction} />;
     case 'rejected':
-      return <ImportRejection error={error} restartAction={restartAction} />;
+      return (
+        <ImportMessage
+          artwork={<IconTile name="error-outline" size={64} isDestructive />}
+          {...describeImportError(error)}
+          action={restartAction}
+        />
+      );
+    case 'unchanged':
+      return (
+        <ImportMessage
+          title={translate('importSteps.unchangedTitle')}
+          message={translate('importSteps.unchangedMessage')}
+          action={restartAction}
+        />
+      );
     case 'done':
       return <ImportResult plan={plan} onDone={onDone} />;
     default:

@@ -14,12 +14,10 @@ export default function PreviewHeader({flow}) {
   const translation = useBibleSource().translation.id;
 
   if (plan.changes.length === 0) {
-    const messageKey =
-      plan.skippedRows.length > 0 ? 'onlySkippedMessage' : 'unchangedMessage';
     return (
       <ImportHeading
         title={translate('importSteps.unchangedTitle')}
-        message={translate(`importSteps.${messageKey}`)}
+        message={translate('importSteps.onlySkippedMessage')}
       />
     );
   }

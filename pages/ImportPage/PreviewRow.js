@@ -11,7 +11,7 @@ const MAX_EXCERPT_LENGTH = 160;
 
 /** An incoming item with its `text`, or a skipped one with its `reason`. */
 export default function PreviewRow({row}) {
-  const {heading, isFirst, isLast, title, text, reason} = row;
+  const {heading, isFirst, isLast, title, text, caption, reason} = row;
   return (
     <View>
       {isFirst && <GroupHeading title={heading} style={styles.heading} />}
@@ -28,6 +28,11 @@ export default function PreviewRow({row}) {
                 joinTextLines(text.split('\n')),
                 MAX_EXCERPT_LENGTH,
               )}
+            </AppText>
+          )}
+          {Boolean(caption) && (
+            <AppText variant="captionStrong" color="accent">
+              {caption}
             </AppText>
           )}
         </View>

@@ -8,9 +8,14 @@ import {translate} from '../../logic/localization/translate';
 
 const IDLE_STATE = {step: 'idle'};
 
+function createPreviewState(plan) {
+  const isEmpty = plan.changes.length + plan.skippedRows.length === 0;
+  return {step: isEmpty ? 'unchanged' : 'preview', plan};
+}
+
 /**
  * Runs one import. `state.step` goes from `idle` through `reading`, `preview`
- * and `applying` to `done`, or from `reading` to `rejected`.
+ * and `applying` to `done`, or from `reading` to `rejected` or `unchanged`.
  */
 export function useImportFlow() {
   const stores = useStores();
@@ -42,7 +47,7 @@ export function useImportFlow() {
       const source = await readSource();
       const plan =
         source && (await planImport(stores, source, {bible, onProgress}));
-      updateState(plan ? {step: 'preview', plan} : IDLE_STATE);
+      updateState(plan ? createPreviewState(plan) : IDLE_STATE);
     } catch (error) {
       updateState({step: 'rejected', error});
     }

@@ -44,7 +44,10 @@ export function summarizeChanges(changes) {
   );
 }
 
-/** Concatenates partial plans, each with any of the three arrays. */
+/**
+ * Concatenates partial plans. `edits` go to the record store. A change is
+ * `{type, change}`, with a `title`, `text` and `caption` if the preview lists it.
+ */
 export function joinPlans(plans) {
   return {
     edits: plans.flatMap(plan => plan.edits ?? []),

@@ -1,3 +1,5 @@
+import {formatCitation} from '../../bible/formatCitation';
+import {translate} from '../../localization/translate';
 import {getLiveRecord} from '../../prayer/prayerRequests';
 import {createDeterministicId} from '../../records/recordIds';
 import {normalizeSearchText} from '../../text/normalizeSearchText';
@@ -43,6 +45,16 @@ function createMembershipEdits(verseId, collectionIds, membershipMap) {
     .filter(edit => !getLiveRecord(membershipMap, edit.id));
 }
 
+function describeVerse(verse) {
+  const statusLabels =
+    verse.status === 'memorized' ? [translate('importers.memorized')] : [];
+  return {
+    title: formatCitation(verse),
+    text: verse.text,
+    caption: [...statusLabels, ...verse.collectionNames].join(' · '),
+  };
+}
+
 function planVerse(verse, recordMaps, getCollectionId) {
   const membershipEdits = createMembershipEdits(
     verse.id,
@@ -66,8 +78,7 @@ function planVerse(verse, recordMaps, getCollectionId) {
       {
         type: 'memoryVerse',
         change: getImportChange(recordMaps.memoryVerse.get(verse.id)),
-        title: `${verse.reference} · ${verse.translation}`,
-        text: verse.text,
+        ...describeVerse(verse),
       },
     ],
   };
