@@ -35,12 +35,13 @@ export async function undoPrayers(stores, requestIds) {
   const {recordStore, clockStore} = stores;
   const {localDate} = clockStore.getState();
   await recordStore.loadRecordTypes(['prayerActivity']);
-  const hasOtherPrayer = recordStore
+  const remainingDates = recordStore
     .getRecords('prayerActivity')
-    .some(
-      ({id, lastPrayedDate}) =>
-        lastPrayedDate === localDate && !requestIds.includes(id),
+    .map(({id, lastPrayedDate, previousPrayedDate}) =>
+      requestIds.includes(id) ? previousPrayedDate : lastPrayedDate,
     );
+  // After a move to an earlier time zone, a later date may have replaced today's.
+  const hasOtherPrayer = remainingDates.some(date => date && date >= localDate);
 
   const edits = requestIds.map(id => createUndoEdit(id, localDate));
   if (!hasOtherPrayer) {

@@ -1,7 +1,7 @@
 import {compareCodeUnits} from '../text/compareCodeUnits';
 import {getLastPrayedDate} from './prayerRequests';
 
-export function isRequestPrayedOn(requestId, activityMap, localDate) {
+function isRequestPrayedOn(requestId, activityMap, localDate) {
   return getLastPrayedDate(activityMap, requestId) === localDate;
 }
 

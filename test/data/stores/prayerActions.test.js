@@ -94,6 +94,19 @@ describe('undoPrayers', () => {
     expect(await getPrayerStreak(stores)).toMatchObject({current: 0});
   });
 
+  it('keeps a day that travel has repeated on the streak', async () => {
+    const stores = await createTestStores();
+    await prayForRequests(stores, ['sleep']);
+    stores.clockStore.setState({localDate: '2027-02-01'});
+    await prayForRequests(stores, ['sleep']);
+    stores.clockStore.setState({localDate: TODAY});
+    await prayForRequests(stores, ['sleep']);
+
+    await undoPrayers(stores, ['sleep']);
+
+    expect(await getPrayerStreak(stores)).toMatchObject({current: 2});
+  });
+
   it('keeps the day on the streak when another request was prayed for', async () => {
     const stores = await createTestStores();
     await prayForRequests(stores, ['sleep', 'surgery']);
