@@ -1,0 +1,123 @@
+const {pressButton} = require('../fixtures');
+const {
+  fillField,
+  openFromPrayerTab,
+  openPrayerSegment,
+} = require('../prayerSteps');
+
+const EMPTY = 'sample=empty';
+const ONE_YEAR = 'sample=one-year';
+const REQUEST = 'Peace before Tuesday’s surgery';
+const LONG_NAME =
+  'The Featherstonehaugh family and their neighbors in Valencia';
+const LONG_REQUEST = 'Strength for each day of the long move abroad. '.repeat(
+  10,
+);
+
+function createTabState(name, query, ...buttonNames) {
+  return {name, query, open: page => openFromPrayerTab(page, ...buttonNames)};
+}
+
+function createSegmentState(name, query, segmentName) {
+  return {name, query, open: page => openPrayerSegment(page, segmentName)};
+}
+
+function createProgressState(name, query, headingName) {
+  async function open(page) {
+    await pressButton(page, /streak/i);
+    await page
+      .getByRole('heading', {name: headingName, exact: true})
+      .evaluate(heading => heading.scrollIntoView({block: 'center'}));
+  }
+  return {name, query, open};
+}
+
+async function addLongRequest(page) {
+  await openFromPrayerTab(page, 'Add a person');
+  await fillField(page, 'Name', LONG_NAME);
+  await fillField(page, 'First request (optional)', LONG_REQUEST);
+  await pressButton(page, 'Save');
+}
+
+async function openLongPrayNow(page) {
+  await addLongRequest(page);
+  await pressButton(page, 'Pray now');
+}
+
+module.exports = [
+  {...createTabState('prayer.people', ONE_YEAR), hasTabletCapture: true},
+  createTabState('prayer.peopleEmpty', EMPTY),
+  {name: 'prayer.longContent', query: EMPTY, open: addLongRequest},
+  createSegmentState('prayer.answered', ONE_YEAR, 'Answered'),
+  createSegmentState('prayer.answeredEmpty', EMPTY, 'Answered'),
+  createSegmentState('prayer.blessings', ONE_YEAR, 'Blessings'),
+  createSegmentState('prayer.blessingsEmpty', EMPTY, 'Blessings'),
+  createTabState('prayer.addMenu', EMPTY, 'Add to Prayer'),
+  createTabState('prayer.person', ONE_YEAR, /^Mom,/),
+  createTabState(
+    'prayer.deletePerson',
+    ONE_YEAR,
+    /^Mom,/,
+    'More options',
+    'Delete person',
+  ),
+  createTabState(
+    'prayer.reorder',
+    ONE_YEAR,
+    /^Mom,/,
+    'More options',
+    'Reorder people',
+  ),
+  {
+    name: 'prayer.personEditorInvalid',
+    query: EMPTY,
+    async open(page) {
+      await openFromPrayerTab(page, 'Add a person');
+      await page.getByRole('radio', {name: 'Some days'}).click();
+      await page.getByRole('checkbox', {name: 'Tuesday'}).click();
+      await pressButton(page, 'Save');
+    },
+  },
+  createTabState('prayer.request', ONE_YEAR, REQUEST),
+  createTabState('prayer.requestEditor', ONE_YEAR, REQUEST, 'Edit'),
+  createTabState(
+    'prayer.requestEditorNew',
+    ONE_YEAR,
+    'Add to Prayer',
+    'Add a request',
+  ),
+  createTabState('prayer.markAnswered', ONE_YEAR, REQUEST, 'Mark Answered'),
+  createTabState(
+    'prayer.blessingEditor',
+    EMPTY,
+    'Add to Prayer',
+    'Add a blessing',
+  ),
+  {
+    name: 'prayer.answeredPrayer',
+    query: ONE_YEAR,
+    async open(page) {
+      await openPrayerSegment(page, 'Answered');
+      await pressButton(page, /Clear results from the scan/);
+    },
+  },
+  {
+    name: 'prayer.carousel',
+    query: ONE_YEAR,
+    open: page =>
+      page.getByTestId('todayPage.prayerCarousel').scrollIntoViewIfNeeded(),
+  },
+  createTabState('prayNow.person', ONE_YEAR, 'Pray now'),
+  {name: 'prayNow.longContent', query: EMPTY, open: openLongPrayNow},
+  {
+    name: 'prayNow.summary',
+    query: EMPTY,
+    async open(page) {
+      await openLongPrayNow(page);
+      await pressButton(page, /^Skip/);
+    },
+  },
+  createProgressState('progress.streaks', ONE_YEAR, 'Progress'),
+  createProgressState('progress.charts', ONE_YEAR, 'Prayers answered'),
+  createProgressState('progress.firstDay', EMPTY, 'Verses memorized'),
+];
