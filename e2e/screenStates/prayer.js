@@ -10,6 +10,8 @@ const ONE_YEAR = 'sample=one-year';
 const REQUEST = 'Peace before Tuesday’s surgery';
 const LONG_NAME =
   'The Featherstonehaugh family and their neighbors in Valencia';
+const SIXTEEN_NAMES =
+  'Ana Ben Cara Dev Eli Faye Gus Hana Ivan Joy Kofi Lena Max Noor Omar Pia';
 const LONG_REQUEST = 'Strength for each day of the long move abroad. '.repeat(
   10,
 );
@@ -44,10 +46,28 @@ async function openLongPrayNow(page) {
   await pressButton(page, 'Pray now');
 }
 
+async function openWeeklyOffer(page) {
+  await openFromPrayerTab(page, 'Import a list', 'Paste names');
+  await fillField(page, 'Names', SIXTEEN_NAMES.replaceAll(' ', '\n'));
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Done');
+  await page.getByRole('button', {name: 'Spread them out'}).waitFor();
+}
+
 module.exports = [
   {...createTabState('prayer.people', ONE_YEAR), hasTabletCapture: true},
   createTabState('prayer.peopleEmpty', EMPTY),
   {name: 'prayer.longContent', query: EMPTY, open: addLongRequest},
+  {name: 'prayer.weeklyOffer', query: EMPTY, open: openWeeklyOffer},
+  {
+    name: 'prayer.otherDays',
+    query: EMPTY,
+    async open(page) {
+      await openWeeklyOffer(page);
+      await pressButton(page, 'Spread them out');
+    },
+  },
   createSegmentState('prayer.answered', ONE_YEAR, 'Answered'),
   createSegmentState('prayer.answeredEmpty', EMPTY, 'Answered'),
   createSegmentState('prayer.blessings', ONE_YEAR, 'Blessings'),
@@ -87,6 +107,18 @@ module.exports = [
     'Add a request',
   ),
   createTabState('prayer.markAnswered', ONE_YEAR, REQUEST, 'Mark Answered'),
+  {
+    name: 'prayer.discardAnswer',
+    query: ONE_YEAR,
+    async open(page) {
+      await openFromPrayerTab(page, REQUEST, 'Mark Answered');
+      await fillField(page, 'How was it answered?', 'It went well');
+      await page
+        .getByTestId('markAnsweredPage')
+        .getByRole('button', {name: 'Close'})
+        .click();
+    },
+  },
   createTabState(
     'prayer.blessingEditor',
     EMPTY,
@@ -115,6 +147,15 @@ module.exports = [
     async open(page) {
       await openLongPrayNow(page);
       await pressButton(page, /^Skip/);
+    },
+  },
+  {
+    name: 'prayNow.celebration',
+    query: EMPTY,
+    async open(page) {
+      await openLongPrayNow(page);
+      await pressButton(page, /^Prayed for/);
+      await page.getByTestId('celebration').waitFor();
     },
   },
   createProgressState('progress.streaks', ONE_YEAR, 'Progress'),

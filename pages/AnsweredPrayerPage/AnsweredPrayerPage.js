@@ -4,13 +4,13 @@ import PageScrollView from '../../components/layout/PageScrollView';
 import SkeletonCards from '../../components/layout/SkeletonCards';
 import {usePrayerRequest} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
-import {useCloseWhen} from '../PrayerPage/useCloseWhen';
+import {useCloseOnRemoval} from '../PrayerPage/useCloseOnRemoval';
 import AnswerActions from './AnswerActions';
 import AnswerDetails from './AnswerDetails';
 
 export default function AnsweredPrayerPage({route}) {
   const request = usePrayerRequest(route.params.requestId);
-  useCloseWhen(request === null || request?.status === 'open');
+  useCloseOnRemoval(request === null || request?.status === 'open');
 
   return (
     <Page testID="answeredPrayerPage">

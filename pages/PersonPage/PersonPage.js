@@ -8,7 +8,7 @@ import {deletePerson} from '../../data/stores/personActions';
 import {usePrayerList} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 import PrayerCelebration from '../PrayerPage/PrayerCelebration';
-import {useCloseWhen} from '../PrayerPage/useCloseWhen';
+import {useCloseOnRemoval} from '../PrayerPage/useCloseOnRemoval';
 import PersonRequestList from './PersonRequestList';
 
 export default function PersonPage({navigation, route}) {
@@ -18,7 +18,7 @@ export default function PersonPage({navigation, route}) {
   const {showMenu} = usePopups();
   const people = usePrayerList();
   const person = people?.find(({id}) => id === personId);
-  useCloseWhen(people !== undefined && !person);
+  useCloseOnRemoval(people !== undefined && !person);
 
   function handleDelete() {
     confirmDeletion({

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
   content: {gap: SPACING.sm},
   row: {alignItems: 'center', flexDirection: 'row'},
   summary: {flexGrow: 1, flexShrink: 1, gap: SPACING.md},
-  initial: {fontFamily: FONT_FAMILIES.serifSemiBold, fontWeight: 'normal'},
+  initial: {fontFamily: FONT_FAMILIES.serifSemiBold},
   text: {flexShrink: 1},
 });

@@ -10,6 +10,7 @@ import {usePopups} from '../../components/popups/PopupContext';
 import {translate} from '../../logic/localization/translate';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import SearchButton from '../SearchPage/SearchButton';
 import AnsweredList from './AnsweredList';
 import BlessingList from './BlessingList';
 import PeopleList from './PeopleList';
@@ -77,12 +78,7 @@ export default function PrayerPage({navigation}) {
   return (
     <Page testID="prayerPage">
       <TabHeader title={translate('prayerPage.title')}>
-        <IconButton
-          icon="search"
-          variant="surface"
-          label={translate('actions.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <SearchButton />
         <IconButton
           icon="add"
           variant="filled"

@@ -30,5 +30,11 @@ export default function Slide({caption, text, width, onPress, children}) {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
-  text: {alignSelf: 'stretch', flexGrow: 1, flexShrink: 1, gap: 2},
+  text: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    justifyContent: 'center',
+  },
 });

@@ -13,7 +13,7 @@ import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
 import PrayerCelebration from '../PrayerPage/PrayerCelebration';
 import QuickPrayButton from '../PrayerPage/QuickPrayButton';
 import RequestDetails from '../PrayerPage/RequestDetails';
-import {useCloseWhen} from '../PrayerPage/useCloseWhen';
+import {useCloseOnRemoval} from '../PrayerPage/useCloseOnRemoval';
 
 export default function PrayerRequestPage({navigation, route}) {
   const {requestId} = route.params;
@@ -21,7 +21,7 @@ export default function PrayerRequestPage({navigation, route}) {
   const confirmDeletion = useConfirmedDeletion();
   const localDate = useLocalDate();
   const request = usePrayerRequest(requestId);
-  useCloseWhen(request === null || request?.status === 'answered');
+  useCloseOnRemoval(request === null || request?.status === 'answered');
 
   function createRouteAction(icon, labelKey, routeName) {
     return {

@@ -50,7 +50,7 @@ export default function StreakSummary() {
                 {current}
               </AppText>
               <AppText variant="caption" color="textMuted" align="center">
-                {translate('streaks.unit', {count: current})}
+                {translate('streaks.unit')}
               </AppText>
               <AppText variant="captionStrong" color="textMuted" align="center">
                 {translate('streaks.best', {best})}

@@ -108,6 +108,24 @@ describe('requests', () => {
     expect(screen.getByLabelText('Ben, 2 requests')).toBeOnTheScreen();
   });
 
+  it('attaches a verse from the lookup', async () => {
+    const app = await renderPrayerTab(BEN, 'A new job', 'Edit', 'Add a verse');
+
+    await app.fillField('Reference', 'James 1:5');
+    await app.pressButton('Insert');
+    await app.pressButton('Save');
+
+    expect(screen.getByTestId('prayerPage.requestRow')).toHaveTextContent(
+      /James 1:5/,
+    );
+  });
+
+  it('opens the share card of a request', async () => {
+    await renderPrayerTab(BEN, 'A new job', 'Share');
+
+    expect(screen.getByTestId('shareCardPage')).toHaveTextContent(/A new job/);
+  });
+
   it('names the missing field', async () => {
     await renderPrayerTab(
       [createPerson('Ben')],
@@ -187,6 +205,35 @@ describe('answered prayers', () => {
     await app.pressButton('See your people');
 
     expect(screen.getByLabelText('Pray for A new job')).toBeOnTheScreen();
+  });
+});
+
+describe('the carousel on Today', () => {
+  it('celebrates when a quick pray completes the day', async () => {
+    const app = await renderApp({records: BEN});
+
+    await app.pressControl('checkbox', 'Pray for A new job');
+
+    expect(screen.getByTestId('celebration')).toBeOnTheScreen();
+  });
+
+  it('changes to Saturday’s people at midnight', async () => {
+    const app = await renderApp({
+      now: '2027-01-08T23:59:30',
+      records: [
+        createPerson('Ben', {weekdays: [5]}),
+        createRequest('A new job', 'Ben'),
+        createPerson('Mom', {weekdays: [6]}),
+        createRequest('Good sleep', 'Mom'),
+      ],
+    });
+    await screen.findByText('A new job');
+
+    await app.device.advanceTime(60_000);
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName(
+      'Pray for Good sleep',
+    );
   });
 });
 

@@ -1,0 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
+
+import IconButton from '../../components/buttons/IconButton';
+import {translate} from '../../logic/localization/translate';
+
+export default function SearchButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="search"
+      variant="surface"
+      label={translate('actions.search')}
+      onPress={() => navigation.navigate('Search')}
+    />
+  );
+}
