@@ -2,7 +2,6 @@ import {createStore} from 'zustand/vanilla';
 
 import {areLinesEqual, getPlainText} from '../../logic/journal/lines';
 import {parseMarkdown} from '../../logic/journal/parseMarkdown';
-import {serializeMarkdown} from '../../logic/journal/serializeMarkdown';
 import {TEXT_LIMITS} from '../../logic/records/textLimits';
 import {countCodePoints} from '../../logic/text/countCodePoints';
 import {createTaskQueue} from '../storage/createTaskQueue';
@@ -47,8 +46,7 @@ export function createJournalDraft(stores, localDate) {
   async function writeLines(lines, isDraft) {
     const baseRecord = store.getState().savedEntry;
     if (getPlainText(lines).trim() !== '') {
-      const markdown = serializeMarkdown(lines);
-      const options = {localDate, markdown, isDraft, isBackdated, baseRecord};
+      const options = {localDate, lines, isDraft, isBackdated, baseRecord};
       return saveJournalEntry(stores, options);
     }
     if (baseRecord) {

@@ -1,12 +1,17 @@
 import {createJournalEntryFields} from '../../logic/journal/createJournalEntryFields';
+import {serializeMarkdown} from '../../logic/journal/serializeMarkdown';
 import {createActivityEdit} from './activityActions';
 
 /** Resolves to the written record. A backdated entry adds no activity. */
 export async function saveJournalEntry(
   stores,
-  {localDate, markdown, isDraft, isBackdated, baseRecord},
+  {localDate, lines, isDraft, isBackdated, baseRecord},
 ) {
-  const fields = {...createJournalEntryFields(localDate, markdown), isDraft};
+  const markdown = serializeMarkdown(lines);
+  const fields = {
+    ...createJournalEntryFields(localDate, markdown, lines),
+    isDraft,
+  };
   const [journalEntry] = await stores.recordStore.writeRecords([
     {type: 'journalEntry', id: localDate, fields, baseRecord},
     ...(isBackdated ? [] : [createActivityEdit(stores, 'journal', localDate)]),

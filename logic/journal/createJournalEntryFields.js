@@ -2,9 +2,15 @@ import {getPlainText} from './lines';
 import {parseMarkdown} from './parseMarkdown';
 import {findQuotedReferences} from './quotes';
 
-/** Returns the fields of a `journalEntry` record that derive from its text. */
-export function createJournalEntryFields(localDate, markdown) {
-  const lines = parseMarkdown(markdown);
+/**
+ * Returns the fields of a `journalEntry` record that derive from its text. The
+ * editor passes the `lines` that it serialized, so they are not parsed again.
+ */
+export function createJournalEntryFields(
+  localDate,
+  markdown,
+  lines = parseMarkdown(markdown),
+) {
   return {
     date: localDate,
     body: markdown,

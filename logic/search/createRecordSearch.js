@@ -31,8 +31,12 @@ export function createRecordSearch(sources) {
   const groups = selectSearchGroups(sources);
 
   function normalizeRecord(record) {
+    // Entries hold most of the text, and splitting off the title would copy it.
+    if (record.type === 'journalEntry') {
+      return normalizeSearchText(record.plainText);
+    }
     const {title, text} = summarizeRecord(record, sources);
-    return normalizeSearchText(title ? `${title}\n${text}` : text);
+    return normalizeSearchText(`${title}\n${text}`);
   }
 
   function findMatches({records, normalizedTexts}, searchTerms) {
