@@ -4,6 +4,7 @@ const {
   openTodayEntry,
   SAVED_STATUS_SELECTOR,
   sendAppToBackground,
+  startTodayEntry,
 } = require('./journalSteps');
 
 async function typeInFormat(page, formatName, text) {
@@ -14,7 +15,7 @@ async function typeInFormat(page, formatName, text) {
 
 test.beforeEach(async ({page}) => {
   await openApp(page, 'sample=empty');
-  await openTodayEntry(page);
+  await startTodayEntry(page);
 });
 
 test('keeps bold text and a quoted verse after background and relaunch', async ({

@@ -13,6 +13,12 @@ async function openTodayEntry(page) {
   await getEntryInput(page).waitFor();
 }
 
+/** The web editor sets its initial value as it takes focus, so typing waits for that. */
+async function startTodayEntry(page) {
+  await openTodayEntry(page);
+  await getEntryInput(page).and(page.locator(':focus')).waitFor();
+}
+
 async function searchRecords(page, query) {
   await openTab(page, 'Journal');
   await pressButton(page, 'Search');
@@ -32,4 +38,5 @@ module.exports = {
   getEntryInput,
   openTodayEntry,
   searchRecords,
+  startTodayEntry,
 };

@@ -1,7 +1,7 @@
 const {openTab, pressButton} = require('../fixtures');
 const {
   getEntryInput,
-  openTodayEntry,
+  startTodayEntry,
   searchRecords,
 } = require('../journalSteps');
 
@@ -34,10 +34,14 @@ async function openSampleEntry(page) {
 }
 
 async function openFailedSave(page) {
-  await openTodayEntry(page);
+  await startTodayEntry(page);
   await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The disk is full', 'QuotaExceededError');
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function putUnlessEntry(value, key) {
+      if (key.includes('journalEntry')) {
+        throw new DOMException('The disk is full', 'QuotaExceededError');
+      }
+      return put.call(this, value, key);
     };
   });
   await getEntryInput(page).fill('A lamp only shows the next few feet.');
@@ -48,11 +52,12 @@ async function writeOnThreeDays(page) {
   for (const day of ['08', '09', '10']) {
     await page.clock.setSystemTime(new Date(`2027-01-${day}T07:05:00-05:00`));
     await page.reload();
-    await openTodayEntry(page);
+    await startTodayEntry(page);
     await getEntryInput(page).fill('Thankful for a quiet start.');
     await pressButton(page, 'Back');
     await page.getByTestId('journalEditorPage').waitFor({state: 'detached'});
   }
+  await page.getByTestId('journalPage.milestoneCard').waitFor();
 }
 
 module.exports = [
@@ -88,7 +93,12 @@ module.exports = [
       await pressButton(page, 'Jump to a year');
     },
   },
-  {name: 'journal.milestone', query: EMPTY, open: writeOnThreeDays},
+  {
+    name: 'journal.milestone',
+    query: EMPTY,
+    needsOwnPage: true,
+    open: writeOnThreeDays,
+  },
   {
     name: 'journal.onThisDay',
     query: ONE_YEAR,
@@ -98,20 +108,26 @@ module.exports = [
       await page.getByTestId('recordRow').first().waitFor();
     },
   },
-  {name: 'journalEditor.new', query: EMPTY, open: openTodayEntry},
+  {name: 'journalEditor.new', query: EMPTY, open: startTodayEntry},
   {name: 'journalEditor.filled', query: ONE_YEAR, open: openSampleEntry},
   {
     name: 'journalEditor.deletePrompt',
     query: EMPTY,
     async open(page) {
-      await openTodayEntry(page);
+      await startTodayEntry(page);
       await getEntryInput(page).fill('Thankful for a quiet start.');
       await pressButton(page, 'Delete entry');
     },
   },
-  {name: 'journalEditor.saveFailed', query: EMPTY, open: openFailedSave},
+  {
+    name: 'journalEditor.saveFailed',
+    query: EMPTY,
+    needsOwnPage: true,
+    open: openFailedSave,
+  },
   {
     name: 'journalEditor.leavePrompt',
+    needsOwnPage: true,
     query: EMPTY,
     async open(page) {
       await openFailedSave(page);

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
 import {
   KeyboardController,
   useKeyboardState,
@@ -9,9 +8,8 @@ import {useStore} from 'zustand';
 import IconButton from '../../components/buttons/IconButton';
 import {usePopups} from '../../components/popups/PopupContext';
 import {useConfirmedDeletion} from '../../components/popups/useConfirmedDeletion';
-import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
-import {MAX_FONT_SCALES} from '../../styles/typography';
+import SaveStatus from './SaveStatus';
 
 /** The end of the header: the save status, then Hide keyboard or Delete. */
 export default function EditorActions({draft}) {
@@ -21,7 +19,6 @@ export default function EditorActions({draft}) {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const hasEntry = useStore(draft, state => state.savedEntry !== null);
   const hasUnsavedChanges = useStore(draft, state => state.hasUnsavedChanges);
-  const isSaved = hasEntry && !hasUnsavedChanges;
 
   async function handleDelete() {
     const isDeleted = await confirmDeletion({
@@ -36,15 +33,7 @@ export default function EditorActions({draft}) {
 
   return (
     <>
-      <AppText
-        testID="journalEditorPage.status"
-        aria-hidden={!isSaved}
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_FONT_SCALES.tabLabel}
-        style={!isSaved && styles.hiddenStatus}>
-        {translate('journalEditorPage.saved')}
-      </AppText>
+      <SaveStatus isSaved={hasEntry && !hasUnsavedChanges} />
       {isKeyboardVisible ? (
         <IconButton
           icon="keyboard-hide"
@@ -64,8 +53,3 @@ export default function EditorActions({draft}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The status keeps its width, so that the title does not move during typing.
-  hiddenStatus: {opacity: 0},
-});

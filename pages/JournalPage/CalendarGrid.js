@@ -8,7 +8,6 @@ import {
   getWeekDates,
 } from '../../logic/dates/calendar';
 import {formatDate} from '../../logic/dates/formatDates';
-import {MAX_FONT_SCALES} from '../../styles/typography';
 import CalendarDay from './CalendarDay';
 
 /** The days of `month`, or those of the current week if `month` is null. */
@@ -23,10 +22,9 @@ export default function CalendarGrid({month, today}) {
         {weeks[0].map(localDate => (
           <AppText
             key={localDate}
-            variant="smallLabel"
+            variant="tabLabel"
             color="textMuted"
             align="center"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.gridLabel}
             style={styles.cell}>
             {formatDate(localDate, 'weekday')[0]}
           </AppText>

@@ -18,6 +18,7 @@ const MAX_REFERENCE_COUNT = 3;
 function EntryCard({journalEntry}) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 6 : 3;
   const {date: localDate, insertedRefs} = journalEntry;
   const {title, text} = getEntryExcerpt(journalEntry);
   const labelParts = [formatDate(localDate, 'weekdayLongDate'), title, text];
@@ -36,7 +37,7 @@ function EntryCard({journalEntry}) {
         </View>
         <View style={styles.excerpt}>
           {title !== '' && (
-            <AppText variant="bodyStrong" numberOfLines={3}>
+            <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
               {title}
             </AppText>
           )}
@@ -44,7 +45,7 @@ function EntryCard({journalEntry}) {
             <AppText
               variant="excerpt"
               color={title ? 'textMuted' : 'text'}
-              numberOfLines={3}>
+              numberOfLines={maxLineCount}>
               {text}
             </AppText>
           )}

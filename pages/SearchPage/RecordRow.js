@@ -35,6 +35,14 @@ const LINK_BY_RECORD_TYPE = {
   },
 };
 
+function describeDate(record) {
+  const localDate = getRecordDate(record);
+  const date = localDate && formatDate(localDate, 'shortDate');
+  return record.type === 'prayerAnswer'
+    ? translate('searchPage.answeredOn', {date})
+    : date;
+}
+
 /** An excerpt of `record` that opens it, with the words of `query` highlighted. */
 function RecordRow({record, query = ''}) {
   const navigation = useNavigation();
@@ -47,8 +55,7 @@ function RecordRow({record, query = ''}) {
   const {title, text} = summary;
   const {icon, route, idParam} = LINK_BY_RECORD_TYPE[record.type];
   const heading = title || translate(`searchPage.untitled.${record.type}`);
-  const localDate = getRecordDate(record);
-  const dateText = localDate && formatDate(localDate, 'shortDate');
+  const dateText = describeDate(record);
   const snippet = createSnippet(text, query);
 
   return (
