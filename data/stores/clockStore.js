@@ -27,7 +27,7 @@ export function useLocalHour() {
   return useStore(useStores().clockStore, state => state.localHour);
 }
 
-/** Reads the clock on foreground and on each minute, so also after a time zone change. */
+/** Reads the clock on foreground and at the start of each minute. */
 export function useClockUpdates() {
   const {updateClock} = useStores().clockStore.getState();
   useAppStateChange('active', updateClock);
