@@ -7,6 +7,7 @@ import Column from '../../components/layout/Column';
 import {SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import TodayJournalCard from '../JournalPage/TodayJournalCard';
+import WriteAboutVerseCard from '../JournalPage/WriteAboutVerseCard';
 import ReviewCard from '../PracticePage/ReviewCard';
 import TodayPrayerSection from '../PrayerPage/TodayPrayerSection';
 import QuietTimeCard from '../QuietTimePage/QuietTimeCard';
@@ -48,6 +49,7 @@ export default function TodayPage() {
               {passage && <LearnCard passage={passage} />}
               <TodayPrayerSection />
               <TodayJournalCard />
+              {passage && <WriteAboutVerseCard passage={passage} />}
             </>
           )}
         </Column>
