@@ -42,7 +42,6 @@ export default function SwipeToDelete({onDelete, children}) {
   });
 
   const offsetStyle = useAnimatedStyle(() => ({
-    pointerEvents: offset.get() === 0 ? 'auto' : 'none',
     transform: [{translateX: offset.get()}],
   }));
   const revealStyle = useAnimatedStyle(() => ({

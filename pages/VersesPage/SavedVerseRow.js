@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 
 import SwipeToDelete from '../../components/cards/SwipeToDelete';
 import {useLocalDate} from '../../data/stores/clockStore';
@@ -26,7 +26,20 @@ function SavedVerseRow({memoryVerse, deleteLabel, onDelete}) {
   const step = useLearnStep(memoryVerse.id);
   const isMemorized = memoryVerse.status === 'memorized';
   const caption = describeProgress(memoryVerse, step, localDate);
-  const deleteVerse = () => onDelete(memoryVerse);
+  const isDeletePending = useRef(false);
+
+  async function deleteVerse() {
+    isDeletePending.current = true;
+    await onDelete(memoryVerse);
+    isDeletePending.current = false;
+  }
+
+  // With a mouse, the release that ends a swipe also counts as a press.
+  function openDetails() {
+    if (!isDeletePending.current) {
+      navigation.navigate('VerseDetail', {verseId: memoryVerse.id});
+    }
+  }
 
   return (
     <SwipeToDelete onDelete={deleteVerse}>
@@ -39,9 +52,7 @@ function SavedVerseRow({memoryVerse, deleteLabel, onDelete}) {
         isCaptionEmphasized={isDue(memoryVerse, localDate)}
         accessibilityActions={[{name: 'delete', label: deleteLabel}]}
         onAccessibilityAction={deleteVerse}
-        onPress={() =>
-          navigation.navigate('VerseDetail', {verseId: memoryVerse.id})
-        }
+        onPress={openDetails}
       />
     </SwipeToDelete>
   );
