@@ -3,9 +3,8 @@ import {USER_ACTIONS} from './userActions';
 
 // These take the same parameters as USER_ACTIONS.
 
-async function syncWithUploadHandler(device, choice, handleUpload) {
-  let uploadIndex = 0;
-  device.onUpload = () => uploadIndex++ === choice % 3 && handleUpload();
+async function syncWithUploadHandler(device, handleUpload) {
+  device.onUpload = handleUpload;
   await device.syncNow();
   device.onUpload = null;
 }
@@ -13,15 +12,25 @@ async function syncWithUploadHandler(device, choice, handleUpload) {
 export const CLOUD_ACTIONS = {
   syncDevice: device => device.syncNow(),
 
-  failUpload: (device, choice) =>
-    syncWithUploadHandler(device, choice, () =>
-      Promise.reject(new CloudSyncError('failed')),
-    ),
+  failUpload(device, choice) {
+    let remainingUploadCount = choice % 3;
+    return syncWithUploadHandler(device, () => {
+      if (remainingUploadCount-- === 0) {
+        throw new CloudSyncError('failed');
+      }
+    });
+  },
 
-  saveDuringUpload: (device, choice, model) =>
-    syncWithUploadHandler(device, choice, () =>
-      USER_ACTIONS.saveEditor(device, choice, model),
-    ),
+  async saveDuringUpload(device, choice, model) {
+    const saveEditor = () => USER_ACTIONS.saveEditor(device, choice, model);
+    let remainingSaveCount = 2;
+    await saveEditor();
+    await syncWithUploadHandler(device, async () => {
+      if (remainingSaveCount-- > 0) {
+        await saveEditor();
+      }
+    });
+  },
 
   toggleConnection({cloudSync: {conditions}}) {
     conditions.errorCode = conditions.errorCode ? null : 'offline';
