@@ -1,3 +1,4 @@
+import {getImportChange} from '../../logic/importers/plans/importChanges';
 import {applyEdit} from '../../logic/records/applyEdit';
 import {
   mergeImportedRecord,
@@ -6,13 +7,6 @@ import {
 import {planWrites} from '../../logic/records/planWrites';
 import {isLiveRecord} from '../../logic/records/recordFields';
 import {getRecordKey} from '../../logic/records/recordKeys';
-
-function getImportChange(storedRecord) {
-  if (!storedRecord) {
-    return 'added';
-  }
-  return isLiveRecord(storedRecord) ? 'updated' : 'restored';
-}
 
 /** Each write applies all of its items or none, and resolves to the written records. */
 export function createRecordWriter({database, installationId}) {
