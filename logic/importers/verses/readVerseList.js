@@ -1,6 +1,10 @@
+import {ImportError} from '../ImportError';
 import {cleanText, splitListLines} from '../textLines';
 import {hasChapterAndVerse, splitReferenceLine} from './splitReferenceLine';
 import {isColumnName, isVerseText} from './verseColumns';
+
+// Bible apps append a link to a verse that is copied from them.
+const LINK_LINE = /^https?:\/\/\S+$/;
 
 function createReferenceRow({rowNumber, text}) {
   const parts = splitReferenceLine(text);
@@ -35,10 +39,21 @@ function isTextItem(item) {
 
 /** Bible apps copy a verse as its text with the reference underneath. */
 function isTextAboveReferences(items) {
-  return (
-    !isTextItem(items[items.length - 1]) &&
-    items.every((item, index) => item.paragraph || isTextItem(items[index - 1]))
+  const hasTextAbove = items.flatMap((item, index) =>
+    item.reference ? [isTextItem(items[index - 1])] : [],
   );
+  if (!hasTextAbove[0] || isTextItem(items[items.length - 1])) {
+    return false;
+  }
+  const isConsistent = hasTextAbove.every(Boolean);
+  // A lone sentence above the first reference is a title.
+  if (!isConsistent && items.filter(isTextItem).length > 1) {
+    throw new ImportError(
+      'ambiguousList',
+      'text fits the reference above it and the one below',
+    );
+  }
+  return isConsistent;
 }
 
 function moveReferencesAboveText(items) {
@@ -55,7 +70,8 @@ function moveReferencesAboveText(items) {
  * text may share that line, or stand on the lines below or above it.
  */
 export function readVerseList(text) {
-  const items = groupLines(splitListLines(text));
+  const lines = splitListLines(text).filter(line => !LINK_LINE.test(line.text));
+  const items = groupLines(lines);
   const orderedItems = isTextAboveReferences(items)
     ? moveReferencesAboveText(items)
     : items;

@@ -1,4 +1,8 @@
-import {isReferenceOnly, isTranslationName} from './splitReferenceLine';
+import {
+  hasChapterAndVerse,
+  isReferenceOnly,
+  isTranslationName,
+} from './splitReferenceLine';
 
 export const SAMPLE_ROW_COUNT = 30;
 
@@ -56,10 +60,8 @@ function countWords(text) {
 
 /** Tells the words of a verse from a title or a topic. */
 export function isVerseText(text) {
-  return (
-    / .*[.,;!?][”’"')]*$/.test(text) ||
-    countWords(text) >= MIN_UNPUNCTUATED_WORD_COUNT
-  );
+  const isPunctuated = /[.,;!?][”’"')]*$/.test(text);
+  return countWords(text) >= (isPunctuated ? 2 : MIN_UNPUNCTUATED_WORD_COUNT);
 }
 
 function isVerseTextCell(cell) {
@@ -113,6 +115,8 @@ export function findVerseColumns(headerCells, sampleRows) {
   for (const role of [...referenceRoles, ...DETAIL_ROLES]) {
     columns[role] ??= getNamedIndexes(role)[0];
   }
+  // An Anki cloze note holds its reference and text in one field.
+  columns.reference ??= findUnnamedColumn(hasChapterAndVerse);
   columns.text ??= findUnnamedColumn(isVerseTextCell);
   columns.translation ??= findUnnamedColumn(isTranslationName);
   return columns;

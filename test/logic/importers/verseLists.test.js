@@ -26,7 +26,7 @@ it.each([
   ['below the reference', 'John 11:35 KJV\nJesus, then,\nwept.'],
   [
     'above the reference',
-    'Jesus, then, wept.\n\u202d\u202dJohn\u202c \u202d11\u202c:\u202d35\u202c \u202dKJV',
+    'Jesus, then, wept.\n\u202d\u202dJohn\u202c \u202d11\u202c:\u202d35\u202c \u202dKJV\nhttps://example.com/bible/1/jhn.11.35.KJV',
   ],
 ])('keeps text that stands %s', (_, text) => {
   expect(parseVerseText(text).memoryVerses).toMatchObject([
@@ -54,6 +54,14 @@ it('reports a mistyped reference on the first line', () => {
   expect(parseVerseText('Hezekiah 3:1\nJohn 3:16').skippedRows).toMatchObject([
     {rowNumber: 1, label: 'Hezekiah 3:1'},
   ]);
+});
+
+it('rejects a list whose text could belong to either adjacent reference', () => {
+  const text = 'Jesus wept.\nJohn 11:35\nJohn 3:16\nPray always.\nLuke 18:1';
+
+  expect(() => parseVerseText(text)).toThrow(
+    expect.objectContaining({code: 'ambiguousList'}),
+  );
 });
 
 it('rejects names, even those that are books of the Bible', () => {

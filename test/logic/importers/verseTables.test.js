@@ -55,6 +55,14 @@ describe('an Anki export', () => {
     ]);
   });
 
+  it('reads a reference and its text from one field', () => {
+    const text = '#separator:tab\nJohn 11:35 Jesus {{c1::wept}}.\t';
+
+    expect(parseTable(text).memoryVerses).toMatchObject([
+      {reference: 'John 11:35', text: 'Jesus wept.'},
+    ]);
+  });
+
   it('turns decks and tags into collections', () => {
     expect(memoryVerses.map(verse => verse.collectionNames)).toEqual([
       ['Psalms', 'hard days'],
