@@ -48,7 +48,6 @@ export default function ImportSources({onChooseFile, onPasteList}) {
       </PageScrollView>
       <PageFooter>
         <Button
-          icon="folder-open"
           label={translate('importPage.chooseFile')}
           onPress={onChooseFile}
         />

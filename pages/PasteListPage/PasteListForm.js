@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import TextField from '../../components/inputs/TextField';
@@ -13,16 +13,21 @@ export default function PasteListForm({kind, text, onChangeText, onSubmit}) {
   const getString = name => translate(`pasteListPage.${kind}.${name}`);
   useDiscardPrompt(!isEmpty);
 
+  function showEmptyError() {
+    // The keyboard would cover the message under the tall field.
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+  }
+
   return (
     <Form
       footer={
         <Button
           label={translate('pasteListPage.preview')}
-          onPress={isEmpty ? () => setIsSubmitted(true) : onSubmit}
+          onPress={isEmpty ? showEmptyError : onSubmit}
         />
       }>
       <TextField
-        autoFocus
         multiline
         autoCorrect={false}
         label={getString('label')}
@@ -38,5 +43,5 @@ export default function PasteListForm({kind, text, onChangeText, onSubmit}) {
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 220},
+  input: {minHeight: 244},
 });
