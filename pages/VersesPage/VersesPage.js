@@ -11,6 +11,7 @@ import TabHeader from '../../components/layout/TabHeader';
 import {useMemoryVerses} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
+import SearchButton from '../SearchPage/SearchButton';
 import DueBanner from './DueBanner';
 import TopicChips from './TopicChips';
 import VerseList from './VerseList';
@@ -54,12 +55,7 @@ export default function VersesPage() {
             onPress={() => navigation.navigate('DailyVerses')}
           />
         )}
-        <IconButton
-          icon="search"
-          variant="surface"
-          label={translate('actions.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <SearchButton />
         <IconButton
           icon="add"
           variant="filled"
