@@ -1,4 +1,11 @@
+import {isLiveRecord} from '../../logic/records/recordFields';
 import {createRandomId} from '../../logic/records/recordIds';
+
+function hasFieldValues(record, fields) {
+  return Object.entries(fields).every(
+    ([name, value]) => JSON.stringify(record[name]) === JSON.stringify(value),
+  );
+}
 
 /**
  * Returns the edit that saves a form. `baseRecord` is the version that the form
@@ -8,6 +15,10 @@ export function createFormEdit(
   type,
   {id = createRandomId(), fields, baseRecord = null},
 ) {
+  // An unchanged form must not replace a version that was pulled meanwhile.
+  if (isLiveRecord(baseRecord) && hasFieldValues(baseRecord, fields)) {
+    return {type, id, fields: () => null};
+  }
   return {
     type,
     id,

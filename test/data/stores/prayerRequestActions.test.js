@@ -11,6 +11,19 @@ import {
 } from '../../factories/prayerRecords';
 
 describe('saveRequest', () => {
+  it('writes nothing when no field was changed', async () => {
+    const baseRecord = createRequest('job', 'ben', {text: 'A job'});
+    const stores = await createTestStores({records: [baseRecord]});
+
+    const writtenRecords = await saveRequest(stores, {
+      id: 'job',
+      fields: {personId: 'ben', text: 'A job'},
+      baseRecord,
+    });
+
+    expect(writtenRecords).toEqual([]);
+  });
+
   it('keeps a copy of text that another device wrote while the editor was open', async () => {
     const baseRecord = createRequest('job', 'ben', {text: 'A job'});
     const pulledRecord = createRequest('job', 'ben', {
