@@ -17,7 +17,7 @@ export default function ChapterView({
 }) {
   const query = useChapter({book, chapter}, translationId);
   const [selection, setSelection] = useState(null);
-  const scrollVerseRef = useRef(sourceRange?.verseStart ?? 1);
+  const readingVerseRef = useRef(sourceRange?.verseStart ?? 1);
   const selectedPassage =
     selection && query.data && slicePassage(query.data, selection);
 
@@ -29,7 +29,7 @@ export default function ChapterView({
           chapterPassage={query.data}
           sourceRange={sourceRange}
           selection={selection}
-          scrollVerseRef={scrollVerseRef}
+          readingVerseRef={readingVerseRef}
           onChangeSelection={setSelection}
         />
       ) : (

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {useScrollProps} from '../../components/layout/useScrollProps';
 import {slicePassage} from '../../logic/bible/createPassage';
@@ -7,31 +7,26 @@ import {includesVerse, toggleVerse} from '../../logic/bible/verseSelection';
 import {SPACING} from '../../styles/spacing';
 import ChapterFooter from './ChapterFooter';
 import {useQuickSave} from './useQuickSave';
+import {useReadingPosition} from './useReadingPosition';
 import VerseRow from './VerseRow';
 
 const CONTENT_STYLE = {paddingTop: SPACING.lg};
-// Leaves the end of the preceding verse in view.
-const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
 
-/** Opens at the verse number in `scrollVerseRef`, and keeps that number current. */
 export default function VerseList({
   chapterPassage,
   sourceRange,
   selection,
-  scrollVerseRef,
+  readingVerseRef,
   onChangeSelection,
 }) {
   const {verses} = chapterPassage;
   const scrollProps = useScrollProps(CONTENT_STYLE);
   const savePassage = useQuickSave();
   const verseNumbers = verses.map(verse => verse.n);
-  const [initialIndex] = useState(() =>
-    verseNumbers.findIndex(number => number >= scrollVerseRef.current),
+  const {isPositioned, listProps} = useReadingPosition(
+    verseNumbers,
+    readingVerseRef,
   );
-
-  function rememberPosition({viewableItems}) {
-    scrollVerseRef.current = viewableItems[0]?.item.n ?? scrollVerseRef.current;
-  }
 
   function renderVerse({item: verse, index}) {
     const verseRange = {verseStart: verse.n, verseEnd: verse.n};
@@ -50,16 +45,22 @@ export default function VerseList({
   }
 
   return (
-    <FlashList
-      {...scrollProps}
+    <View
       testID="readerPage.verseList"
-      data={verses}
-      keyExtractor={verse => String(verse.n)}
-      renderItem={renderVerse}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
-      onViewableItemsChanged={rememberPosition}
-      ListFooterComponent={<ChapterFooter chapterPassage={chapterPassage} />}
-    />
+      style={[styles.list, !isPositioned && styles.hidden]}>
+      <FlashList
+        {...listProps}
+        {...scrollProps}
+        data={verses}
+        keyExtractor={verse => String(verse.n)}
+        renderItem={renderVerse}
+        ListFooterComponent={<ChapterFooter chapterPassage={chapterPassage} />}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  hidden: {opacity: 0},
+});
