@@ -1,8 +1,7 @@
-const {pressButton} = require('../fixtures');
+const {openTab, pressButton} = require('../fixtures');
 const {
   getVerseRow,
   openLookup,
-  openPassageCard,
   openReader,
   openRequestCard,
 } = require('../scriptureSteps');
@@ -107,7 +106,14 @@ module.exports = [
   {
     name: 'shareCard.longPassage',
     query,
-    open: page => openPassageCard(page, 'Esther 8:9', [8, 9, 10, 11]),
+    async open(page) {
+      await openLookup(page, 'Psalm 91');
+      await pressButton(page, 'Pin');
+      await pressButton(page, 'Close');
+      await openTab(page, 'Today');
+      await page.getByText('Pinned verse').waitFor();
+      await pressButton(page, 'Share');
+    },
   },
   {
     name: 'shareCard.request',
