@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
-import Button from '../buttons/Button';
 import AppText from '../text/AppText';
 import IconTile from '../text/IconTile';
 import ExerciseCard from './ExerciseCard';
@@ -12,13 +11,11 @@ export default function AloudExercise({header, onReveal}) {
   return (
     <ExerciseLayout
       fitsContent
-      actions={
-        <Button
-          icon="visibility"
-          label={translate('recitation.reveal')}
-          onPress={onReveal}
-        />
-      }>
+      buttonProps={{
+        icon: 'visibility',
+        label: translate('recitation.reveal'),
+        onPress: onReveal,
+      }}>
       {header}
       <ExerciseCard style={styles.card}>
         <IconTile name="record-voice-over" size={56} />

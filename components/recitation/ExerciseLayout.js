@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
+import Button from '../buttons/Button';
 import PageFooter from '../layout/PageFooter';
 import PageScrollView from '../layout/PageScrollView';
 import {useScrollProps} from '../layout/useScrollProps';
@@ -9,18 +10,21 @@ import {useScrollProps} from '../layout/useScrollProps';
 const CONTENT_STYLE = {gap: SPACING.md, paddingBottom: SPACING.md};
 
 /**
- * Scrolling content with `actions` above the keyboard. With `fitsContent` they
- * follow short content directly. At large text sizes they scroll with it.
+ * Scrolling content above a footer: one Button with `buttonProps`, or `actions`,
+ * which scroll with the content at large text sizes. With `fitsContent` the
+ * footer follows short content directly.
  */
 export default function ExerciseLayout({
   actions,
+  buttonProps,
   fitsContent = false,
   children,
   ...scrollViewProps
 }) {
   const scrollProps = useScrollProps(CONTENT_STYLE);
+  const isLargeText = useIsLargeText();
 
-  if (useIsLargeText()) {
+  if (isLargeText && actions) {
     return (
       <PageScrollView {...scrollViewProps}>
         {children}
@@ -36,7 +40,7 @@ export default function ExerciseLayout({
         {...scrollViewProps}>
         {children}
       </ScrollView>
-      <PageFooter>{actions}</PageFooter>
+      <PageFooter>{actions ?? <Button {...buttonProps} />}</PageFooter>
     </>
   );
 }

@@ -31,10 +31,8 @@ export default function FirstLetterExercise({
   onReveal,
   onComplete,
 }) {
-  const {words, attempt, insertText, showHint} = useFirstLetterAttempt(
-    text,
-    onComplete,
-  );
+  const {words, attempt, inputRef, insertText, showHint} =
+    useFirstLetterAttempt(text, onComplete);
   const cursorScroll = useCursorScroll();
   useAnnouncement(describeLastWord(attempt, words));
 
@@ -70,7 +68,7 @@ export default function FirstLetterExercise({
               {translate('recitation.firstLetterPrompt')}
             </AppText>
           )}
-          <KeyCaptureInput onInsertText={insertText} />
+          <KeyCaptureInput ref={inputRef} onInsertText={insertText} />
         </ExerciseCard>
       </ExerciseLayout>
     </>

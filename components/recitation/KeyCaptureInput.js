@@ -10,7 +10,7 @@ import {ANSWER_INPUT_PROPS} from './answerInputProps';
  * An invisible input over its parent, so that a tap brings a dismissed keyboard
  * back. It is never cleared, because setting its text races with fast typing.
  */
-function KeyCaptureInput({onInsertText}) {
+function KeyCaptureInput({ref, onInsertText}) {
   const previousText = useRef('');
 
   function handleChangeText(text) {
@@ -20,6 +20,7 @@ function KeyCaptureInput({onInsertText}) {
 
   return (
     <AppTextInput
+      ref={ref}
       {...ANSWER_INPUT_PROPS}
       aria-label={translate('recitation.firstLetterLabel')}
       autoFocus

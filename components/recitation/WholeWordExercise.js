@@ -10,6 +10,7 @@ import ButtonRow from './ButtonRow';
 import ExerciseCard from './ExerciseCard';
 import ExerciseLayout from './ExerciseLayout';
 import {ANSWER_INPUT_PROPS} from './answerInputProps';
+import {useCursorScroll} from './useCursorScroll';
 
 /** Takes `text` typed or dictated in full, then calls `onComplete(grade)`. */
 export default function WholeWordExercise({
@@ -24,6 +25,7 @@ export default function WholeWordExercise({
   const [keyboardType, setKeyboardType] = useState(
     ANSWER_INPUT_PROPS.keyboardType,
   );
+  const cursorScroll = useCursorScroll();
   useDiscardPrompt(hasText, translate('recitation.discardTitle'));
 
   function handleChangeText(nextText) {
@@ -45,13 +47,15 @@ export default function WholeWordExercise({
   return (
     <ExerciseLayout
       fitsContent
+      ref={cursorScroll.scrollViewRef}
+      onLayout={cursorScroll.onViewportLayout}
       actions={
         <ButtonRow
           buttons={onReveal ? [revealButton, checkButton] : [checkButton]}
         />
       }>
       {header}
-      <ExerciseCard>
+      <ExerciseCard onLayout={cursorScroll.onCardLayout}>
         <AppTextInput
           {...ANSWER_INPUT_PROPS}
           aria-label={translate('recitation.wholeWordLabel')}
@@ -59,6 +63,7 @@ export default function WholeWordExercise({
           keyboardType={keyboardType}
           multiline
           onChangeText={handleChangeText}
+          onLayout={cursorScroll.onCursorLayout}
           placeholder={translate('recitation.wholeWordPlaceholder')}
           variant="reading"
           style={styles.input}
@@ -79,5 +84,5 @@ export default function WholeWordExercise({
 }
 
 const styles = StyleSheet.create({
-  input: {maxHeight: 224, minHeight: 140, padding: 0, textAlignVertical: 'top'},
+  input: {minHeight: 112, padding: 0, textAlignVertical: 'top'},
 });

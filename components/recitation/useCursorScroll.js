@@ -6,8 +6,8 @@ import {useReduceMotion} from '../../styles/motion';
 const CURSOR_MARGIN = 72;
 
 /**
- * Keeps the current word above the keyboard. The cursor lies in a WordRow, in
- * a card, in the scroll view, and each of them reports its layout.
+ * Keeps the cursor (the current word, phrase or input) in view. It lies in a
+ * card in the scroll view, and each of the three reports its layout.
  */
 export function useCursorScroll() {
   const scrollViewRef = useRef(null);

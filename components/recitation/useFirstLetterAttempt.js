@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
 import {
   EMPTY_ATTEMPT,
@@ -9,6 +9,7 @@ import {
 import {splitWords} from '../../logic/memorization/splitWords';
 
 export function useFirstLetterAttempt(text, onComplete) {
+  const inputRef = useRef(null);
   const words = useMemo(() => splitWords(text), [text]);
   const [attempt, setAttempt] = useState(EMPTY_ATTEMPT);
 
@@ -17,10 +18,10 @@ export function useFirstLetterAttempt(text, onComplete) {
       setAttempt(current => applyInsertedText(current, words, insertedText)),
     [words],
   );
-  const showHint = useCallback(
-    () => setAttempt(current => applyHint(current, words)),
-    [words],
-  );
+  const showHint = useCallback(() => {
+    setAttempt(current => applyHint(current, words));
+    inputRef.current.focus();
+  }, [words]);
 
   useEffect(() => {
     if (attempt.position === words.length) {
@@ -28,5 +29,5 @@ export function useFirstLetterAttempt(text, onComplete) {
     }
   }, [attempt, onComplete, words]);
 
-  return {words, attempt, insertText, showHint};
+  return {words, attempt, inputRef, insertText, showHint};
 }

@@ -1,3 +1,4 @@
+import {balanceQuotationMarks} from '../bible/balanceQuotationMarks';
 import {splitSegments} from './splitPassage';
 import {splitWords} from './splitWords';
 
@@ -51,7 +52,10 @@ export function createLessons(memoryVerse) {
     const group = segmentLessons.slice(start, start + SEGMENTS_PER_GROUP);
     lessons.push(...group, ...(hasGroups ? joinLessons(group) : []));
   }
-  return [...lessons, ...joinLessons(segmentLessons)];
+  return [...lessons, ...joinLessons(segmentLessons)].map(lesson => ({
+    ...lesson,
+    text: balanceQuotationMarks(lesson.text),
+  }));
 }
 
 /** A position is `{lessonIndex, step}`, with `step` from 1 to `STEP_COUNT`. */

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import Button from '../../components/buttons/Button';
 import SkeletonLines from '../../components/layout/SkeletonLines';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
@@ -55,14 +54,12 @@ export default function HideStep({
     <>
       {renderProgress(round / HIDING_ROUND_COUNT)}
       <ExerciseLayout
-        actions={
-          <Button
-            label={translate(
-              isLastRound ? 'actions.continue' : 'learnPage.hideMore',
-            )}
-            onPress={isLastRound ? onFinish : () => setRound(round + 1)}
-          />
-        }>
+        buttonProps={{
+          label: translate(
+            isLastRound ? 'actions.continue' : 'learnPage.hideMore',
+          ),
+          onPress: isLastRound ? onFinish : () => setRound(round + 1),
+        }}>
         {header}
         <ExerciseCard>
           {stats ? (

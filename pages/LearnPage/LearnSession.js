@@ -1,21 +1,18 @@
 import {useMemo, useState} from 'react';
 
-import {usePopups} from '../../components/popups/PopupContext';
 import {useAction} from '../../components/popups/useAction';
-import {useServices, useStores} from '../../data/AppContext';
+import {useStores} from '../../data/AppContext';
 import {saveLearnPosition} from '../../data/stores/reviewActions';
 import {useLearnPosition} from '../../data/stores/reviewHooks';
-import {markMemorized} from '../../data/stores/verseActions';
-import {translate} from '../../logic/localization/translate';
 import {createLessons, getLessonStart} from '../../logic/memorization/lessons';
+import {useMarkMemorized} from '../VerseDetailPage/useMarkMemorized';
 import LearnStep from './LearnStep';
 import MemorizedScreen from './MemorizedScreen';
 
 export default function LearnSession({memoryVerse}) {
   const stores = useStores();
-  const {haptics} = useServices();
-  const {showCelebration} = usePopups();
   const runAction = useAction();
+  const markVerse = useMarkMemorized(memoryVerse, memoryVerse.source);
   const lessons = useMemo(() => createLessons(memoryVerse), [memoryVerse]);
   const savedPosition = useLearnPosition(memoryVerse.id);
   const [isMemorized, setIsMemorized] = useState(false);
@@ -32,13 +29,7 @@ export default function LearnSession({memoryVerse}) {
   }
 
   async function memorizeVerse() {
-    if (
-      await runAction(() =>
-        markMemorized(stores, memoryVerse, memoryVerse.source),
-      )
-    ) {
-      haptics.playSuccess();
-      showCelebration({message: translate('learnPage.celebration')});
+    if (await markVerse()) {
       setIsMemorized(true);
       await changePosition(null);
     }

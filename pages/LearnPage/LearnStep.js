@@ -71,6 +71,8 @@ export default function LearnStep({
     </>
   );
 
+  // Step 1 has its own controls, and in the recall the voice would give the answer.
+  const hasListenButton = playback.isAllowed && step > 1 && step < STEP_COUNT;
   // The last step ends by asking for the reference, so the title omits it.
   const title = nextPosition
     ? memoryVerse.reference
@@ -79,7 +81,7 @@ export default function LearnStep({
   return (
     <>
       <PageHeader isModal title={title}>
-        {playback.isAllowed && step < STEP_COUNT && step > 1 && (
+        {hasListenButton && (
           <IconButton variant="text" {...playback.buttonProps} />
         )}
       </PageHeader>

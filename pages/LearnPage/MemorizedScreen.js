@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 
-import Button from '../../components/buttons/Button';
 import PageHeader from '../../components/layout/PageHeader';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
-import AppText from '../../components/text/AppText';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {addDays} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
 import SceneBanner from '../PrayerPage/SceneBanner';
+import HeroPassage from '../TodayPage/HeroPassage';
 
 export default function MemorizedScreen({memoryVerse}) {
   const navigation = useNavigation();
@@ -19,12 +18,10 @@ export default function MemorizedScreen({memoryVerse}) {
     <>
       <PageHeader isModal title={memoryVerse.reference} />
       <ExerciseLayout
-        actions={
-          <Button
-            label={translate('actions.done')}
-            onPress={navigation.goBack}
-          />
-        }>
+        buttonProps={{
+          label: translate('actions.done'),
+          onPress: navigation.goBack,
+        }}>
         <SceneBanner
           title={translate('learnPage.memorized.title')}
           caption={translate(
@@ -34,7 +31,7 @@ export default function MemorizedScreen({memoryVerse}) {
           )}
         />
         <ExerciseCard>
-          <AppText variant="heroLong">{memoryVerse.text}</AppText>
+          <HeroPassage passage={memoryVerse} />
         </ExerciseCard>
       </ExerciseLayout>
     </>

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import Button from '../../components/buttons/Button';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import {getWordVariant} from '../../components/recitation/WordRow';
@@ -12,6 +11,7 @@ import {translate} from '../../logic/localization/translate';
 import {splitWords} from '../../logic/memorization/splitWords';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import {RADII, SPACING} from '../../styles/spacing';
+import PlaybackControls from './PlaybackControls';
 
 export default function ReadStep({
   lesson,
@@ -35,17 +35,14 @@ export default function ReadStep({
       <ExerciseLayout
         ref={cursorScroll.scrollViewRef}
         onLayout={cursorScroll.onViewportLayout}
-        actions={
-          <Button
-            label={translate(
-              isLastPhrase ? 'actions.continue' : 'learnPage.nextPhrase',
-            )}
-            onPress={
-              isLastPhrase ? onFinish : () => setReadIndex(readIndex + 1)
-            }
-          />
-        }>
+        buttonProps={{
+          label: translate(
+            isLastPhrase ? 'actions.continue' : 'learnPage.nextPhrase',
+          ),
+          onPress: isLastPhrase ? onFinish : () => setReadIndex(readIndex + 1),
+        }}>
         {header}
+        {playback.isAllowed && <PlaybackControls playback={playback} />}
         <ExerciseCard onLayout={cursorScroll.onCardLayout} style={styles.card}>
           {phrases.map((phrase, index) =>
             index === currentIndex ? (
@@ -66,20 +63,6 @@ export default function ReadStep({
             ),
           )}
         </ExerciseCard>
-        {playback.isAllowed && (
-          <View style={styles.controls}>
-            <Button isCompact variant="soft" {...playback.buttonProps} />
-            <Button
-              isCompact
-              role="switch"
-              aria-checked={playback.isRepeating}
-              variant={playback.isRepeating ? 'soft' : 'muted'}
-              icon={playback.isRepeating ? 'repeat-on' : 'repeat'}
-              label={translate('learnPage.repeat')}
-              onPress={playback.toggleRepeat}
-            />
-          </View>
-        )}
       </ExerciseLayout>
     </>
   );
@@ -90,6 +73,5 @@ function createStyles({colors}) {
     card: {padding: SPACING.sm},
     phrase: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
     current: {backgroundColor: colors.accentSoft, borderRadius: RADII.medium},
-    controls: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   });
 }

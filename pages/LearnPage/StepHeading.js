@@ -17,25 +17,27 @@ export default function StepHeading({step, title, onBack, onSkip}) {
         <AppText variant="overline" color="textMuted" style={styles.stepLabel}>
           {stepLabel}
         </AppText>
-        {onBack && (
-          <Button
-            isCompact
-            variant="muted"
-            label={translate('actions.back')}
-            aria-label={translate('learnPage.previousStep')}
-            onPress={onBack}
-            style={styles.button}
-          />
-        )}
-        {onSkip && (
-          <Button
-            isCompact
-            variant="text"
-            label={translate('actions.skip')}
-            onPress={onSkip}
-            style={styles.button}
-          />
-        )}
+        <View style={styles.buttons}>
+          {onBack && (
+            <Button
+              isCompact
+              variant="muted"
+              label={translate('actions.back')}
+              aria-label={translate('learnPage.previousStep')}
+              onPress={onBack}
+              style={styles.button}
+            />
+          )}
+          {onSkip && (
+            <Button
+              isCompact
+              variant="text"
+              label={translate('actions.skip')}
+              onPress={onSkip}
+              style={styles.button}
+            />
+          )}
+        </View>
       </View>
       <AppText role="heading" variant="section" style={styles.title}>
         {title}
@@ -48,13 +50,17 @@ const styles = StyleSheet.create({
   row: {
     alignContent: 'center',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginRight: -SPACING.sm,
     minHeight: MIN_TARGET_SIZE,
   },
   stepLabel: {flexGrow: 1},
+  buttons: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    marginHorizontal: -SPACING.sm,
+  },
   button: {paddingHorizontal: SPACING.sm},
   title: {marginTop: -SPACING.sm, pointerEvents: 'none'},
 });

@@ -12,11 +12,14 @@ import {useServices} from '../../data/AppContext';
 import {translate} from '../../logic/localization/translate';
 import {splitWords} from '../../logic/memorization/splitWords';
 import {getTiles, isMatchingTile} from '../../logic/memorization/wordTiles';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import WordTile from './WordTile';
 
 export default function TileStep({lesson, header, renderProgress, onFinish}) {
   const {haptics} = useServices();
+  // At large text sizes the tiles scroll, and stay directly below the cursor.
+  const hasFixedTiles = !useIsLargeText();
   const cursorScroll = useCursorScroll();
   const words = useMemo(() => splitWords(lesson.text), [lesson.text]);
   const [seed] = useState(Math.random);
@@ -57,13 +60,13 @@ export default function TileStep({lesson, header, renderProgress, onFinish}) {
     <>
       {renderProgress(isComplete ? 1 : position / words.length)}
       <ExerciseLayout
-        ref={cursorScroll.scrollViewRef}
+        ref={hasFixedTiles ? cursorScroll.scrollViewRef : null}
         onLayout={cursorScroll.onViewportLayout}
         actions={actions}>
         {header}
         <ExerciseCard onLayout={cursorScroll.onCardLayout}>
           <PartialText
-            showsBlanks
+            showsBlanks={hasFixedTiles}
             words={words}
             position={position}
             onCursorLayout={cursorScroll.onCursorLayout}

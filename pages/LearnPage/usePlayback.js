@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useEffectEvent, useMemo, useState} from 'react';
 
-import {useAction} from '../../components/popups/useAction';
+import {usePopups} from '../../components/popups/PopupContext';
 import {useServices} from '../../data/AppContext';
 import {useAppStateChange} from '../../data/useAppStateChange';
 import {translate} from '../../logic/localization/translate';
@@ -9,7 +9,7 @@ import {splitPhrases} from '../../logic/memorization/splitPassage';
 /** Speaks `text` a phrase at a time. `phraseIndex` is null while it is silent. */
 export function usePlayback(text, translationId) {
   const {speech, bibleSources} = useServices();
-  const runAction = useAction();
+  const {showToast} = usePopups();
   const phrases = useMemo(() => splitPhrases(text), [text]);
   const [isRepeating, setIsRepeating] = useState(false);
   // Counts on through repeats, so that a single phrase is spoken again too.
@@ -17,35 +17,37 @@ export function usePlayback(text, translationId) {
   const isPlaying = utteranceIndex !== null;
   const stopPlayback = useCallback(() => setUtteranceIndex(null), []);
 
-  const endUtterance = useEffectEvent((index, outcome) => {
-    if (index === utteranceIndex) {
-      const hasNext = isRepeating || (index + 1) % phrases.length > 0;
-      setUtteranceIndex(outcome === 'finished' && hasNext ? index + 1 : null);
-    }
+  const endUtterance = useEffectEvent(outcome => {
+    const nextIndex = utteranceIndex + 1;
+    const hasNext = isRepeating || nextIndex % phrases.length > 0;
+    setUtteranceIndex(outcome === 'finished' && hasNext ? nextIndex : null);
+  });
+
+  const reportFailure = useEffectEvent(() => {
+    stopPlayback();
+    showToast({message: translate('learnPage.speechFailed'), isError: true});
   });
 
   useEffect(() => {
-    async function speakPhrase() {
-      let outcome;
-      await runAction(async () => {
-        outcome = await speech.speakText(
-          phrases[utteranceIndex % phrases.length],
-        );
-      }, translate('learnPage.speechFailed'));
-      endUtterance(utteranceIndex, outcome);
-    }
+    let isCurrent = true;
     if (utteranceIndex !== null) {
-      speakPhrase();
+      speech
+        .speakText(phrases[utteranceIndex % phrases.length])
+        .then(outcome => isCurrent && endUtterance(outcome))
+        .catch(() => reportFailure());
     }
-  }, [phrases, runAction, speech, utteranceIndex]);
+    return () => {
+      isCurrent = false;
+    };
+  }, [phrases, speech, utteranceIndex]);
 
   useEffect(() => {
-    if (isPlaying) {
-      return () => {
-        runAction(speech.stopSpeaking, translate('learnPage.speechFailed'));
-      };
-    }
-  }, [isPlaying, runAction, speech]);
+    return () => {
+      if (isPlaying) {
+        speech.stopSpeaking().catch(() => reportFailure());
+      }
+    };
+  }, [isPlaying, speech]);
 
   useAppStateChange('background', stopPlayback);
 

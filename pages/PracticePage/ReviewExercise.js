@@ -6,6 +6,7 @@ import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import GradeCard from '../../components/recitation/GradeCard';
 import AppText from '../../components/text/AppText';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
+import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
 import {SPACING} from '../../styles/spacing';
 import AnswerButtons from './AnswerButtons';
 import {useInputMode} from './useInputMode';
@@ -15,6 +16,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
   const {Exercise, inputModeControl} = useInputMode();
   const [grade, setGrade] = useState(null);
   const [isRevealed, setIsRevealed] = useState(false);
+  const text = balanceQuotationMarks(memoryVerse.text);
   useAnnouncement(`${positionLabel}. ${memoryVerse.reference}`);
 
   const heading = (
@@ -45,7 +47,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
           <GradeCard grade={grade} />
         ) : (
           <ExerciseCard>
-            <AppText variant="heroLong">{memoryVerse.text}</AppText>
+            <AppText variant="heroLong">{text}</AppText>
           </ExerciseCard>
         )}
       </ExerciseLayout>
@@ -53,7 +55,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
   }
   return (
     <Exercise
-      text={memoryVerse.text}
+      text={text}
       header={
         <View style={styles.header}>
           {inputModeControl}
