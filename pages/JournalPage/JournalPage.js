@@ -14,6 +14,7 @@ import {getMonth} from '../../logic/dates/calendar';
 import {createEntryRows} from '../../logic/journal/createEntryRows';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
+import SearchButton from '../SearchPage/SearchButton';
 import EmptyEntryList from './EmptyEntryList';
 import EntryCard from './EntryCard';
 import JournalCalendar from './JournalCalendar';
@@ -50,12 +51,7 @@ export default function JournalPage({navigation}) {
   return (
     <Page testID="journalPage">
       <TabHeader title={translate('journalPage.title')}>
-        <IconButton
-          icon="search"
-          variant="surface"
-          label={translate('actions.search')}
-          onPress={() => navigation.navigate('Search')}
-        />
+        <SearchButton />
         <IconButton
           icon="edit"
           variant="filled"

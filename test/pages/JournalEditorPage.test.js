@@ -179,20 +179,23 @@ describe('when another version is stored while the editor is open', () => {
   });
 });
 
-describe('Write about this verse', () => {
-  async function writeAboutSavedVerse() {
-    const app = await renderApp({
-      records: [createJournalEntry(TODAY, 'Earlier')],
-    });
+describe('a saved verse', () => {
+  async function openSavedVerse(records) {
+    const app = await renderApp({records});
     const stores = await app.getStores();
     await act(() => saveMemoryVerse(stores, PASSAGE, 'lookup'));
     await app.openTab('Verses');
     await app.pressButton(/^John 11:35/);
+    return app;
+  }
+
+  async function writeAboutSavedVerse() {
+    const app = await openSavedVerse([createJournalEntry(TODAY, 'Earlier')]);
     await app.pressButton('Write about this verse');
     return app;
   }
 
-  it('appends the verse to today’s entry', async () => {
+  it('is appended to today’s entry by Write about this verse', async () => {
     await writeAboutSavedVerse();
 
     expect(getEntryInput().props.value).toBe(
@@ -200,7 +203,19 @@ describe('Write about this verse', () => {
     );
   });
 
-  it('lists the entry on the verse’s screen', async () => {
+  it('opens all the entries that quote it', async () => {
+    const app = await openSavedVerse(
+      ['2020', '2021', '2022', '2023'].map(year =>
+        createJournalEntry(`${year}-05-01`, '> John 11:33–36 (KJV)'),
+      ),
+    );
+
+    await app.pressButton('All 4 entries');
+
+    expect(screen.getAllByTestId('recordRow')).toHaveLength(4);
+  });
+
+  it('lists an entry as soon as it is written', async () => {
     const app = await writeAboutSavedVerse();
 
     await app.pressButton('Back');
