@@ -3,7 +3,7 @@ import {compareCodeUnits} from '../text/compareCodeUnits';
 import {hasTypedText} from './recordFields';
 import {getRecordKey} from './recordKeys';
 
-export const RETENTION_DAYS = 30;
+const RETENTION_DAYS = 30;
 
 const PARENT_KEY_GETTERS = {
   collectionMembership: ({collectionId}) =>

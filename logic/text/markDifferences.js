@@ -15,6 +15,15 @@ function isSameWord(word, otherWord) {
   return word.trim() === otherWord.trim();
 }
 
+/** The whitespace before a marked word is not marked. */
+function createSegments(change) {
+  const [, whitespace, text] = /^(\s*)(.*)$/s.exec(change.value.join(''));
+  return [
+    {text: whitespace, isDifferent: false},
+    {text, isDifferent: change.added},
+  ];
+}
+
 /**
  * Splits `text` into `{text, isDifferent}` segments that mark what `otherText`
  * lacks. Nothing is marked if the two have little in common.
@@ -39,5 +48,6 @@ export function markDifferences(text, otherText) {
   }
   return changes
     .filter(change => !change.removed)
-    .map(change => ({text: change.value.join(''), isDifferent: change.added}));
+    .flatMap(createSegments)
+    .filter(segment => segment.text !== '');
 }

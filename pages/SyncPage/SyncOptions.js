@@ -4,7 +4,7 @@ import SwitchRow from '../../components/cards/SwitchRow';
 import {usePopups} from '../../components/popups/PopupContext';
 import {useAction} from '../../components/popups/useAction';
 import {useServices, useStores} from '../../data/AppContext';
-import {useSyncValue} from '../../data/sync/syncHooks';
+import {useSyncStatus, useSyncValue} from '../../data/sync/syncHooks';
 import {useSyncText} from './useSyncText';
 import {useTimestampText} from './useTimestampText';
 
@@ -14,6 +14,7 @@ export default function SyncOptions() {
   const {confirmAction} = usePopups();
   const runAction = useAction();
   const getSyncText = useSyncText();
+  const status = useSyncStatus();
   const isEnabled = useSyncValue('isEnabled');
   const account = useSyncValue('account');
   const lastSyncText = useTimestampText(useSyncValue('lastSyncAt'));
@@ -37,6 +38,9 @@ export default function SyncOptions() {
       <SwitchRow
         icon="cloud"
         label={getSyncText('enable')}
+        description={
+          status === 'signedOut' ? getSyncText('startsAfterSignIn') : undefined
+        }
         isOn={isEnabled}
         onChange={isOn => runAction(() => syncStore.setSyncEnabled(isOn))}
       />
