@@ -6,7 +6,7 @@ const JOURNAL_STREAK_DAYS = 3;
 const SKIPPED_DAY_PROBABILITY = 0.05;
 const QUOTE_PROBABILITY = 0.6;
 const LIST_PROBABILITY = 0.5;
-const PARAGRAPH_COUNT = 4;
+const PARAGRAPH_COUNT = 5;
 const LIST_ITEM_COUNT = 3;
 
 // A block holds its Markdown and its plain text, so that no entry is parsed.
