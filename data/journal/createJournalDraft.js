@@ -100,15 +100,15 @@ export function createJournalDraft(stores, localDate) {
     discardChanges();
   }
 
-  /** Returns whether another screen on this device has changed the entry. */
+  /** Returns whether another screen on this device has changed or deleted the entry. */
   function isSuperseded() {
-    const {installationId, getRecord} = stores.recordStore;
+    const {installationId, getRecord, getState} = stores.recordStore;
     const {savedEntry, hasUnsavedChanges} = store.getState();
-    const storedEntry = getRecord('journalEntry', localDate);
+    const latestVersion = getState().recordMaps.journalEntry.get(localDate);
     return (
       !hasUnsavedChanges &&
-      storedEntry?.updatedBy === installationId &&
-      storedEntry.body !== savedEntry?.body
+      latestVersion?.updatedBy === installationId &&
+      getRecord('journalEntry', localDate)?.body !== savedEntry?.body
     );
   }
 

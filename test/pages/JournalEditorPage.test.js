@@ -226,6 +226,21 @@ describe('a saved verse', () => {
   });
 });
 
+it('reloads an entry that a screen above the editor has deleted', async () => {
+  const app = await renderEditor({markdown: '> **Psalm 117:1 (WEB)**'});
+  const {recordStore} = await app.getStores();
+  await app.pressButton('Read Psalm 117:1');
+
+  await act(() =>
+    recordStore.writeRecords([
+      {type: 'journalEntry', id: TODAY, isDeleted: true},
+    ]),
+  );
+  await app.pressButton('Back');
+
+  expect(getEntryInput()).toHaveDisplayValue('');
+});
+
 describe('deleting', () => {
   it('removes the entry from the list once confirmed', async () => {
     const app = await renderEditor({markdown: 'Grace'});
