@@ -48,10 +48,24 @@ async function openFailedSave(page) {
   await page.getByRole('button', {name: 'Try Again'}).waitFor();
 }
 
+function suspendEntryReads(page) {
+  return page.evaluate(() => {
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function getUnlessEntry(key) {
+      return key.startsWith('journalEntry:2026')
+        ? new Promise(() => {})
+        : get.call(this, key);
+    };
+  });
+}
+
 async function writeOnThreeDays(page) {
   for (const day of ['08', '09', '10']) {
     await page.clock.setSystemTime(new Date(`2027-01-${day}T07:05:00-05:00`));
-    await page.reload();
+    // The app reads the clock when it comes to the foreground.
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
     await startTodayEntry(page);
     await getEntryInput(page).fill('Thankful for a quiet start.');
     await pressButton(page, 'Back');
@@ -74,6 +88,24 @@ module.exports = [
     query: ONE_YEAR,
     hasTabletCapture: true,
     open: openJournal,
+  },
+  {
+    name: 'journal.loading',
+    query: ONE_YEAR,
+    needsOwnPage: true,
+    async open(page) {
+      await suspendEntryReads(page);
+      await openTab(page, 'Journal');
+    },
+  },
+  {
+    name: 'journal.verseEntries',
+    query: 'sample=ten-years',
+    async open(page) {
+      await searchRecords(page, 'John 14:27');
+      await pressButton(page, /^John 14:27 · /);
+      await pressButton(page, /^All \d+ entries$/);
+    },
   },
   {
     name: 'journal.month',

@@ -9,18 +9,15 @@ import PageList from '../../components/layout/PageList';
 import TabHeader from '../../components/layout/TabHeader';
 import {useEntryPages} from '../../data/journal/useEntryPages';
 import {useLocalDate} from '../../data/stores/clockStore';
-import {useRecord} from '../../data/stores/recordHooks';
 import {getMonth} from '../../logic/dates/calendar';
 import {createEntryRows} from '../../logic/journal/createEntryRows';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import SearchButton from '../SearchPage/SearchButton';
+import DailyCards from './DailyCards';
 import EmptyEntryList from './EmptyEntryList';
 import EntryCard from './EntryCard';
 import JournalCalendar from './JournalCalendar';
-import MilestoneCard from './MilestoneCard';
-import OnThisDayCard from './OnThisDayCard';
-import PromptCard from './PromptCard';
 
 function renderRow({item}) {
   return item.type === 'heading' ? (
@@ -32,7 +29,6 @@ function renderRow({item}) {
 
 export default function JournalPage({navigation}) {
   const today = useLocalDate();
-  const todayEntry = useRecord('journalEntry', today);
   const {journalEntries, selectedMonth, selectMonth, loadNextPage} =
     useEntryPages();
   const rows = useMemo(
@@ -61,7 +57,6 @@ export default function JournalPage({navigation}) {
       </TabHeader>
       <PageList
         ref={listRef}
-        testID="journalPage.list"
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
@@ -75,11 +70,13 @@ export default function JournalPage({navigation}) {
               selectedMonth={selectedMonth}
               onSelectMonth={selectMonth}
             />
-            {isCurrentMonth && todayEntry === null && rows.length > 0 && (
-              <PromptCard today={today} onWrite={openTodayEntry} />
+            {isCurrentMonth && (
+              <DailyCards
+                today={today}
+                hasEntries={rows.length > 0}
+                onWrite={openTodayEntry}
+              />
             )}
-            {isCurrentMonth && todayEntry && <MilestoneCard today={today} />}
-            {isCurrentMonth && <OnThisDayCard today={today} />}
           </View>
         }
         ListEmptyComponent={

@@ -43,6 +43,22 @@ describe('the entry list', () => {
     expect(await screen.findByText('Still here')).toBeOnTheScreen();
   });
 
+  it('loads on Try Again after a failed read', async () => {
+    const app = await renderApp({records: [YESTERDAY_ENTRY]});
+    await app.device.advanceTime(1000);
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const readSpy = jest
+      .spyOn(app.services.storage.records, 'getMany')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await app.openTab('Journal');
+    readSpy.mockRestore();
+
+    await app.pressButton('Try Again');
+
+    expect(screen.getByText('A quiet morning')).toBeOnTheScreen();
+  });
+
   it('opens a reference in the reader', async () => {
     const app = await renderJournal([
       createJournalEntry('2027-01-07', '> **Psalm 117:1 (WEB)**'),
