@@ -12,7 +12,7 @@ import {useDeletedItems} from '../../data/queries/useDeletedItems';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
-import RecordRow from '../SyncPage/RecordRow';
+import RecordSummaryRow from '../SyncPage/RecordSummaryRow';
 import {describeRemainingTime} from './describeRemainingTime';
 import {usePurgePrompt} from './usePurgePrompt';
 
@@ -24,7 +24,7 @@ export default function RecentlyDeletedPage({navigation}) {
 
   function renderItem({item, index}) {
     return (
-      <RecordRow
+      <RecordSummaryRow
         record={item.record}
         caption={describeRemainingTime(item.record, localDate)}
         isFirst={index === 0}

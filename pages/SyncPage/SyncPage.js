@@ -7,7 +7,7 @@ import PageHeader from '../../components/layout/PageHeader';
 import PageList from '../../components/layout/PageList';
 import {useConflicts} from '../../data/stores/conflictHooks';
 import {SPACING} from '../../styles/spacing';
-import RecordRow from './RecordRow';
+import RecordSummaryRow from './RecordSummaryRow';
 import SyncOptions from './SyncOptions';
 import SyncStatusCard from './SyncStatusCard';
 import {useDataProblems} from './useDataProblems';
@@ -20,7 +20,7 @@ export default function SyncPage({navigation}) {
 
   function renderConflict({item: {conflictCopy}, index}) {
     return (
-      <RecordRow
+      <RecordSummaryRow
         record={conflictCopy}
         isFirst={index === 0}
         isLast={index === conflicts.length - 1}

@@ -22,7 +22,13 @@ const TYPE_ICONS = {
 };
 
 /** A row that shows a record of any type, with an optional `caption` below it. */
-export default function RecordRow({record, caption, isFirst, isLast, onPress}) {
+export default function RecordSummaryRow({
+  record,
+  caption,
+  isFirst,
+  isLast,
+  onPress,
+}) {
   const isLargeText = useIsLargeText();
   const {type, title, text} = describeRecord(record);
   const excerpt = text.match(EXCERPT_PATTERN)[0].replace(/\s*\n\s*/g, ' · ');
