@@ -36,6 +36,7 @@ export async function openRecordDatabase({storage, onWrite, onUnreadable}) {
 
   const enqueueTask = createTaskQueue();
   const unreadableValues = new Map();
+  // The records of a failed write, until it has been completed or discarded.
   let interruptedRecords = null;
 
   /** Resolves to the readable records among `keys`, tombstones included. */

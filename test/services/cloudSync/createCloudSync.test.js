@@ -129,6 +129,14 @@ it('reports a full account', async () => {
   expect(await runSync()).toMatchObject({outcome: 'cloudFull'});
 });
 
+it('writes no new revision to a full account', async () => {
+  cloudDiscovery.isQuotaExceeded.mockResolvedValue(true);
+
+  await runSync([BLESSING]);
+
+  expect(cloudKit.createFile).not.toHaveBeenCalled();
+});
+
 it('fails after 30 seconds when a call hangs', async () => {
   cloudDiscovery.downloadFiles.mockReturnValue(new Promise(() => {}));
 
