@@ -17,7 +17,7 @@ export function describeReferenceError(error) {
     case 'verseOutOfRange':
       return translate('references.errors.verseOutOfRange', {
         chapter: formatChapter(error),
-        verseCount: getVerseCount(error),
+        verseCount: getVerseCount(error, error.translationId),
       });
     default:
       return translate(`references.errors.${error.code}`);

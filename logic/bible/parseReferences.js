@@ -95,7 +95,7 @@ function parseLine(line, translationId) {
   for (const match of matches) {
     const error = findMatchError(match, line);
     if (error) {
-      errors.push({...error, text: match.text});
+      errors.push({...error, text: match.text, translationId});
     } else {
       references.push(...splitByChapter(match, translationId));
     }
@@ -105,7 +105,7 @@ function parseLine(line, translationId) {
 
 /**
  * Reads references as a user types them. `references` holds one verse range per
- * chapter, and `errors` holds `{code, text, book?, chapter?}` for each invalid
+ * chapter, and `errors` holds a `{code, text, ...details}` for each invalid
  * one. The optional `translationId` decides where a whole chapter ends.
  */
 export function parseReferences(text, translationId) {

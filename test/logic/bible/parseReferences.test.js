@@ -128,6 +128,12 @@ it('ends a whole chapter at the last verse of the given translation', () => {
   ]);
 });
 
+it('states the verse count of the given translation', () => {
+  expect(readReferences('Romans 14:30', 'WEB').messages).toEqual([
+    'Romans 14 has 26 verses.',
+  ]);
+});
+
 it('returns nothing for blank text', () => {
   expect(parseReferences(' \n')).toEqual({references: [], errors: []});
 });
