@@ -34,7 +34,7 @@ export default function PassagePreview({passage, isPicker}) {
   const ownTextAction = {
     icon: 'edit',
     label: translate('lookupPage.ownText'),
-    onPress: () => navigation.replace('OwnText', {verseRange}),
+    onPress: () => navigation.navigate('OwnText', {verseRange}),
   };
 
   return (

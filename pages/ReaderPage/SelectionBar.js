@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import Column from '../../components/layout/Column';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import {translate} from '../../logic/localization/translate';
 import {useAnimatedNumber} from '../../styles/motion';
 import {RADII, SPACING} from '../../styles/spacing';
@@ -13,26 +14,13 @@ import {useThemedStyles} from '../../styles/ThemeContext';
 import PassageTitle from './PassageTitle';
 import {usePassageActions} from './usePassageActions';
 
-// Below this width per font scale, "Save to memory" does not fit beside the icons.
-const MIN_WIDTH_FOR_LONG_LABEL = 360;
 const ENTRY_OFFSET = 48;
-
-// An editor that is already open receives the passage as from useVersePicker.
-// A second editor on the same entry would overwrite the first one's text.
-function quoteInJournal(navigation, passage) {
-  const {routes} = navigation.getState();
-  if (routes.some(route => route.name === 'JournalEditor')) {
-    navigation.popTo('JournalEditor', {pickedPassage: passage}, {merge: true});
-  } else {
-    navigation.navigate('JournalEditor', {passage});
-  }
-}
 
 export default function SelectionBar({passage, onClose}) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const {verseId, isSaved, isPinned, statusText, savePassage, togglePin} =
     usePassageActions(passage, 'reader');
   const offset = useAnimatedNumber(0, {initialValue: ENTRY_OFFSET});
@@ -40,7 +28,6 @@ export default function SelectionBar({passage, onClose}) {
     transform: [{translateY: offset.get()}],
   }));
 
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_LABEL;
   const saveProps = {
     label: translate(isNarrow ? 'actions.save' : 'passageActions.save'),
     'aria-label': translate('passageActions.save'),
@@ -84,7 +71,7 @@ export default function SelectionBar({passage, onClose}) {
               icon="edit-note"
               variant="soft"
               label={translate('readerPage.writeAboutVerse')}
-              onPress={() => quoteInJournal(navigation, passage)}
+              onPress={() => navigation.navigate('JournalEditor', {passage})}
             />
             <IconButton
               icon="ios-share"

@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import PageFooter from '../../components/layout/PageFooter';
 import PageScrollView from '../../components/layout/PageScrollView';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import {translate} from '../../logic/localization/translate';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
@@ -12,16 +13,12 @@ import CardPreview from './CardPreview';
 import CardThemePicker from './CardThemePicker';
 import {useCardActions} from './useCardActions';
 
-// Below this width per font scale, the two footer buttons fit only without icons.
-const MIN_WIDTH_FOR_ICONS = 360;
-
 /** The card, its theme and its actions. `children` are the controls for its content. */
 export default function Composer({content, children}) {
   const [cardTheme, setCardTheme] = useState(useTheme());
   const {cardRef, saveImage, shareImage, shareText} = useCardActions(content);
-  const {width, fontScale} = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrow();
 
   const saveProps = {
     variant: 'soft',
