@@ -1,9 +1,11 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {createFakePhotoLibrary} from '../../../dev/fakes/createFakePhotoLibrary';
-import {createPerson, createRequest} from '../../factories/prayerRecords';
-import {createFakeSharing} from '../../fakes/createFakeSharing';
-import {renderApp} from '../../renderApp';
+import {pinVerse} from '../../data/stores/verseActions';
+import {createFakePhotoLibrary} from '../../dev/fakes/createFakePhotoLibrary';
+import {createPerson, createRequest} from '../factories/prayerRecords';
+import {readWebPassage} from '../factories/readWebPassage';
+import {createFakeSharing} from '../fakes/createFakeSharing';
+import {renderApp} from '../renderApp';
 
 const SHARE_FAILED = /couldn’t be shared/;
 
@@ -75,6 +77,19 @@ it('links to the system settings when photo access is denied', async () => {
   await app.pressButton('Open settings');
 
   expect(app.services.systemSettings.calls).toContain('openAppSettings');
+});
+
+it('shows only the chosen verse of a passage that is too long', async () => {
+  const app = await renderApp();
+  const stores = await app.getStores();
+  await act(() => pinVerse(stores, readWebPassage('Psalm 91:1–16'), 'lookup'));
+  await app.pressButton('Share');
+
+  await app.pressControl('checkbox', 'Verse 16');
+
+  expect(screen.getByTestId('shareCardPage.card')).toHaveTextContent(
+    /^“I will satisfy him.*Psalm 91:16 · WEB$/,
+  );
 });
 
 it('shares a request without the name or the notes', async () => {

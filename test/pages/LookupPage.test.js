@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderApp} from '../../renderApp';
+import {renderApp} from '../renderApp';
 
 async function renderLookup(text) {
   const app = await renderApp();

@@ -1,9 +1,9 @@
 import {screen, within} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {createBibleSources} from '../../../services/bibleSources/createBibleSources';
-import {createFakeBibleSource} from '../../fakes/createFakeBibleSource';
-import {renderApp} from '../../renderApp';
+import {createBibleSources} from '../../services/bibleSources/createBibleSources';
+import {createFakeBibleSource} from '../fakes/createFakeBibleSource';
+import {renderApp} from '../renderApp';
 
 // The daily verse is Psalm 119:105.
 async function renderReader(options) {
@@ -69,6 +69,17 @@ it('pins the selected verse to Today', async () => {
   expect(screen.getByTestId('todayPage.verse')).toHaveTextContent(
     /I have sworn/,
   );
+});
+
+it('quotes the selected verse in the journal', async () => {
+  const app = await renderReader();
+
+  await app.pressControl('checkbox', /^Verse 106\./);
+  await app.pressButton('Write about this verse');
+
+  expect(
+    screen.getByDisplayValue(/I have sworn.*Psalm 119:106 \(WEB\)/s),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the selected verse when the translation changes', async () => {
