@@ -17,7 +17,7 @@ import {useSaveBeforeLeaving} from './useSaveBeforeLeaving';
 export default function DraftEditor({ref, draft, quote}) {
   const prompt = useJournalPrompt(draft.localDate);
   const [formatState, setFormatState] = useState(null);
-  const {inputRef, inputProps, insertPassage} = useEditorInput(draft, quote);
+  const {inputProps, insertPassage, runCommand} = useEditorInput(draft, quote);
   const openVersePicker = useVersePicker(insertPassage);
   const finishEditing = useSaveBeforeLeaving(draft);
 
@@ -43,7 +43,7 @@ export default function DraftEditor({ref, draft, quote}) {
       <ReferenceBar draft={draft} />
       <EditorToolbar
         formatState={formatState}
-        onCommand={command => inputRef.current[command]()}
+        onCommand={runCommand}
         onInsertVerse={openVersePicker}
       />
     </>

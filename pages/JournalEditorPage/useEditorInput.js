@@ -6,6 +6,7 @@ import {
   findCaretLineIndex,
   getLineStartOffset,
 } from '../../logic/journal/caret';
+import {getPlainText} from '../../logic/journal/lines';
 import {parseHtml} from '../../logic/journal/parseHtml';
 import {
   appendQuote,
@@ -23,12 +24,16 @@ function createInputHtml(lines) {
     : html;
 }
 
+function getVisibleCharacters(lines) {
+  return getPlainText(lines).replace(/\s/g, '');
+}
+
 /** Connects the uncontrolled RichTextInput to `draft`, and appends `quote` once. */
 export function useEditorInput(draft, quote) {
   const navigation = useNavigation();
   const inputRef = useRef(null);
   const caretOffset = useRef(Infinity);
-  const hasBeenFocused = useRef(false);
+  const hasInteracted = useRef(false);
   const [initialLines] = useState(() => {
     const {lines} = draft.getState();
     return quote ? appendQuote(lines, quote) : lines;
@@ -47,7 +52,7 @@ export function useEditorInput(draft, quote) {
     const currentLines = draft.getState().lines;
     const lineIndex = findCaretLineIndex(
       currentLines,
-      hasBeenFocused.current ? caretOffset.current : Infinity,
+      hasInteracted.current ? caretOffset.current : Infinity,
       Platform.OS === 'ios',
     );
     const {lines, caretLineIndex} = insertQuote(
@@ -64,18 +69,33 @@ export function useEditorInput(draft, quote) {
     draft.saveDraft();
   }
 
+  function runCommand(command) {
+    hasInteracted.current = true;
+    inputRef.current[command]();
+  }
+
+  // The input reports its initial value without the formats that it cannot
+  // hold, such as bold in a heading. That is not an edit.
+  function handleChangeHtml(event) {
+    const lines = parseHtml(event.nativeEvent.value);
+    const isInitialValue =
+      !hasInteracted.current &&
+      getVisibleCharacters(lines) === getVisibleCharacters(initialLines);
+    draft.setLines(isInitialValue ? initialLines : lines);
+  }
+
   const inputProps = {
     ref: inputRef,
     defaultValue,
     autoFocus: Boolean(quote) || initialLines.length === 0,
-    onChangeHtml: event => draft.setLines(parseHtml(event.nativeEvent.value)),
+    onChangeHtml: handleChangeHtml,
     onChangeSelection: event => {
       caretOffset.current = event.nativeEvent.end;
     },
     onFocus: () => {
-      hasBeenFocused.current = true;
+      hasInteracted.current = true;
     },
   };
 
-  return {inputRef, inputProps, insertPassage};
+  return {inputProps, insertPassage, runCommand};
 }

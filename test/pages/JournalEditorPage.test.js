@@ -111,6 +111,17 @@ describe('saving', () => {
     );
   });
 
+  it('writes nothing when the input drops a format as it opens', async () => {
+    const app = await renderEditor({markdown: '# **Rest**'});
+
+    fireEvent(getEntryInput(), 'changeHtml', {
+      nativeEvent: {value: '<html>\n<h1>Rest</h1>\n</html>'},
+    });
+    await app.pressButton('Back');
+
+    expect(readStoredEntry(app, TODAY).body).toBe('# **Rest**');
+  });
+
   it('names the limit when the entry is too long', async () => {
     const app = await renderEditor();
 
