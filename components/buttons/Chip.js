@@ -29,7 +29,11 @@ export default function Chip({
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    target: {justifyContent: 'center', maxWidth: '100%'},
+    target: {
+      justifyContent: 'center',
+      maxWidth: '100%',
+      paddingVertical: SPACING.xs,
+    },
     pill: {
       alignItems: 'center',
       borderColor: colors.border,

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import IconButton from '../buttons/IconButton';
@@ -15,6 +16,7 @@ export default function SearchField({
   ...inputProps
 }) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" size={22} color="textMuted" />
@@ -23,7 +25,7 @@ export default function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        placeholder={label}
+        placeholder={isLargeText ? translate('actions.search') : label}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

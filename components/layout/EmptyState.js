@@ -1,19 +1,25 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {RADII, SPACING} from '../../styles/spacing';
+import {SPACING} from '../../styles/spacing';
 import {useTheme} from '../../styles/ThemeContext';
 import Scene from '../scenes/Scene';
 import AppText from '../text/AppText';
 
-const ARTWORK_SIZE = 168;
+// Smaller artwork keeps the first button in view on a short screen.
+const MIN_HEIGHT_FOR_LARGE_ARTWORK = 700;
 
 /** Artwork, a sentence and the next step. `children` are the Buttons. */
 export default function EmptyState({title, message, artwork, children}) {
   const theme = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  const archStyle =
+    height / fontScale < MIN_HEIGHT_FOR_LARGE_ARTWORK
+      ? styles.smallArch
+      : styles.largeArch;
   return (
     <View style={styles.container}>
       <View style={styles.artwork}>
-        {artwork ?? <Scene theme={theme} style={styles.arch} />}
+        {artwork ?? <Scene theme={theme} style={archStyle} />}
       </View>
       <AppText role="heading" variant="headline" align="center">
         {title}
@@ -28,6 +34,16 @@ export default function EmptyState({title, message, artwork, children}) {
   );
 }
 
+function createArchStyle(size) {
+  return {
+    borderRadius: size / 8,
+    borderTopLeftRadius: size / 2,
+    borderTopRightRadius: size / 2,
+    height: size,
+    width: size,
+  };
+}
+
 const styles = StyleSheet.create({
   container: {
     alignSelf: 'center',
@@ -39,13 +55,8 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   artwork: {alignSelf: 'center', marginBottom: SPACING.lg},
-  arch: {
-    borderRadius: RADII.card,
-    borderTopLeftRadius: ARTWORK_SIZE / 2,
-    borderTopRightRadius: ARTWORK_SIZE / 2,
-    height: ARTWORK_SIZE,
-    width: ARTWORK_SIZE,
-  },
+  largeArch: createArchStyle(168),
+  smallArch: createArchStyle(96),
   actions: {
     alignSelf: 'center',
     gap: SPACING.md,
