@@ -1,14 +1,15 @@
 import {eraseAllData} from '../../../data/stores/deletionActions';
 import {getSetting} from '../../../data/stores/settings';
-import {
-  createFakeCloudAccount,
-  createFakeCloudSync,
-} from '../../../dev/fakes/createFakeCloudSync';
 import {ARRAY_NAMES_BY_TYPE} from '../../../logic/backup/backupFormat';
 import {summarizeChanges} from '../../../logic/importers/plans/importChanges';
 import {RECORD_TYPES} from '../../../logic/records/recordSchemas';
 import {createTextFile, createZipFile} from '../../factories/createFile';
 import {createRecord} from '../../factories/createRecord';
+import {
+  createSyncDevice,
+  createSyncedDevices,
+  syncDevices,
+} from '../../factories/createSyncDevice';
 import {createTestStores} from '../../factories/createTestStores';
 import {createVersion1Storage} from '../../factories/createVersion1Storage';
 import {readFixture} from '../../readFixture';
@@ -24,8 +25,8 @@ import {
 const VERSION_1_BACKUP = readFixture('version1/backup.zip');
 const LATER = '2026-06-01T12:00:00.000Z';
 
-function openVersion1Stores(options) {
-  return createTestStores({storage: createVersion1Storage(), ...options});
+function openVersion1Stores() {
+  return createTestStores({storage: createVersion1Storage()});
 }
 
 async function exportRecords(records) {
@@ -239,49 +240,30 @@ describe('import of a backup', () => {
 
 describe('import on a synced device', () => {
   it('returns everything after an erase, on every device and for good', async () => {
-    const account = createFakeCloudAccount();
-    const phone = await createTestStores({
-      cloudSync: createFakeCloudSync({account}),
-      installationId: 'phone',
-    });
-    const tablet = await createTestStores({
-      cloudSync: createFakeCloudSync({account}),
-      installationId: 'tablet',
-    });
+    const {phone, tablet} = await createSyncedDevices();
     await importFile(phone, VERSION_1_BACKUP);
     const expectedContent = await readContentByKey(phone);
     const file = await exportFile(phone);
     await eraseAllData(phone);
-    await phone.syncStore.syncNow();
-    await tablet.syncStore.syncNow();
+    await syncDevices(phone, tablet);
 
     await importFile(phone, file);
-    await phone.syncStore.syncNow();
-    await tablet.syncStore.syncNow();
-    await phone.syncStore.syncNow();
+    await syncDevices(phone, tablet);
 
     expect(await readContentByKey(phone)).toEqual(expectedContent);
     expect(await readContentByKey(tablet)).toEqual(expectedContent);
   });
 
   it('pulls first, so that an older backup does not replace a synced setting', async () => {
-    const account = createFakeCloudAccount();
-    const tablet = await createTestStores({
-      records: [
-        createRecord('setting', 'appTheme', {value: 9, updatedAt: LATER}),
-      ],
-      cloudSync: createFakeCloudSync({account}),
-      installationId: 'tablet',
-    });
-    await tablet.syncStore.syncNow();
-    const newPhone = await createTestStores({
-      cloudSync: createFakeCloudSync({account}),
-    });
+    const file = await exportRecords([
+      createRecord('setting', 'appTheme', {value: 2}),
+    ]);
+    const {account} = await createSyncedDevices([
+      createRecord('setting', 'appTheme', {value: 9, updatedAt: LATER}),
+    ]);
+    const newPhone = await createSyncDevice({account, installationId: 'new'});
 
-    await importFile(
-      newPhone,
-      await exportRecords([createRecord('setting', 'appTheme', {value: 2})]),
-    );
+    await importFile(newPhone, file);
 
     expect(getSetting(newPhone, 'appTheme')).toBe(9);
   });
