@@ -8,15 +8,18 @@ import {mergeRepeatedVerses} from '../../logic/importers/verses/parseVerseText';
 import {splitIntoBatches} from '../storage/batches';
 import {fillVerseText} from './fillVerseText';
 
-const ITEMS_PER_BATCH = 50;
+const ITEMS_PER_BATCH = 20;
 
-/** Yields between batches, so that the screen can draw the progress. */
-async function mapInBatches(items, convertItem, onProgress) {
+/** Yields between batches, so that the screen can draw the progress or cancel. */
+async function mapInBatches(items, convertItem, {onProgress, signal}) {
   const results = [];
   for (const batch of splitIntoBatches(items, ITEMS_PER_BATCH)) {
     if (results.length > 0) {
       onProgress(results.length / items.length);
       await new Promise(resolve => setTimeout(resolve));
+    }
+    if (signal?.aborted) {
+      throw new Error(`signal aborted the plan at index ${results.length}`);
     }
     for (const item of batch) {
       results.push(await convertItem(item));
@@ -37,11 +40,11 @@ function readClock({clockStore}) {
   return {localDate, timestamp: new Date().toISOString()};
 }
 
-async function planVerses(stores, importedVerses, {bible, onProgress}) {
+async function planVerses(stores, importedVerses, options) {
   const filledVerses = await mapInBatches(
     importedVerses,
-    verse => fillVerseText(verse, bible),
-    onProgress,
+    verse => fillVerseText(verse, options.bible),
+    options,
   );
   const verses = mergeRepeatedVerses(filledVerses.filter(verse => verse.text));
   const recordMaps = await loadRecordMaps(stores.recordStore, [
@@ -70,7 +73,7 @@ async function planPrayers(stores, importResult) {
   return planPrayerImport(importResult, recordMaps, readClock(stores));
 }
 
-async function planJournal({recordStore}, journalEntries, {onProgress}) {
+async function planJournal({recordStore}, journalEntries, options) {
   const dates = journalEntries.map(entry => entry.date);
   await recordStore.loadRecords('journalEntry', dates);
   return mapInBatches(
@@ -80,7 +83,7 @@ async function planJournal({recordStore}, journalEntries, {onProgress}) {
         entry,
         recordStore.getRecord('journalEntry', entry.date),
       ),
-    onProgress,
+    options,
   );
 }
 
@@ -118,7 +121,8 @@ async function planBackupImport({recordStore}, records) {
 
 /**
  * Resolves to what importing `source` would change, and writes nothing.
- * `source` is `{records}` or `{importResult}`; `options` is `{bible, onProgress}`.
+ * `source` is `{records}` or `{importResult}`. `options` is `{bible, onProgress}`,
+ * with an optional AbortSignal as `signal`.
  */
 export async function planImport(stores, source, options) {
   // Another device may have deleted or changed what the file holds.

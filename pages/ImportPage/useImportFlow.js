@@ -23,19 +23,19 @@ export function useImportFlow() {
   const defaultSource = useBibleSource();
   const runAction = useAction();
   const [state, setState] = useState(IDLE_STATE);
-  const latestRunId = useRef(0);
+  const abortController = useRef(null);
 
   function cancelImport() {
-    latestRunId.current += 1;
+    abortController.current.abort();
     setState(IDLE_STATE);
   }
 
   /** `readSource` resolves to a source for planImport, or to null to cancel. */
   async function startImport(readSource) {
-    latestRunId.current += 1;
-    const runId = latestRunId.current;
+    abortController.current = new AbortController();
+    const {signal} = abortController.current;
     function updateState(nextState) {
-      if (runId === latestRunId.current) {
+      if (!signal.aborted) {
         setState(nextState);
       }
     }
@@ -46,7 +46,8 @@ export function useImportFlow() {
     try {
       const source = await readSource();
       const plan =
-        source && (await planImport(stores, source, {bible, onProgress}));
+        source &&
+        (await planImport(stores, source, {bible, onProgress, signal}));
       updateState(plan ? createPreviewState(plan) : IDLE_STATE);
     } catch (error) {
       updateState({step: 'rejected', error});

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {createPickedFile} from '../../dev/fakes/createFakeFiles';
 import {readLiveRecords} from '../data/backup/backupSteps';
 import {readFixture} from '../readFixture';
 import {renderApp} from '../renderApp';
@@ -37,6 +38,23 @@ function renderVersePreview(text) {
 
 it('returns to the sources when the picker is cancelled', async () => {
   await renderFilePreview(null);
+
+  expect(screen.getByText('Bring it all with you')).toBeOnTheScreen();
+});
+
+it('shows no preview for a file that arrives after Back', async () => {
+  const app = await renderSettings();
+  const pickedFile = createPickedFile(readFixture('imports/references.txt'));
+  jest
+    .spyOn(app.services.files, 'pickFile')
+    .mockImplementation(
+      () => new Promise(resolve => setTimeout(resolve, 5000, pickedFile)),
+    );
+  await app.pressButton('Import');
+  await app.pressButton('Choose a file');
+
+  await app.pressButton('Back');
+  await app.device.advanceTime(5000);
 
   expect(screen.getByText('Bring it all with you')).toBeOnTheScreen();
 });
