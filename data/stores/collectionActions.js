@@ -13,14 +13,12 @@ export function createMembershipEdit(collectionId, verseId) {
   };
 }
 
-/** Resolves to the id of a new collection that holds `verseIds`. */
-export async function createCollection({recordStore}, name, verseIds) {
+export function createCollection({recordStore}, name, verseIds) {
   const collectionId = createRandomId();
-  await recordStore.writeRecords([
+  return recordStore.writeRecords([
     {type: 'collection', id: collectionId, fields: {name}},
     ...verseIds.map(verseId => createMembershipEdit(collectionId, verseId)),
   ]);
-  return collectionId;
 }
 
 /** `baseRecord` is the version of the collection that the editor opened. */

@@ -1,5 +1,5 @@
 const {pressButton} = require('../fixtures');
-const {openFromVerses} = require('../verseSteps');
+const {openFromVerses, searchTopic} = require('../verseSteps');
 
 const EMPTY = 'sample=empty';
 const FILLED = 'sample=one-year';
@@ -54,6 +54,14 @@ module.exports = [
     'Anxiety',
     /^Philippians 4:6/,
   ),
+  {
+    name: 'verses.detailLong',
+    query: EMPTY,
+    async open(page) {
+      await searchTopic(page, 'Psalm 119');
+      await pressButton(page, /^Psalm 119:1–176/);
+    },
+  },
   createState('deletePrompt', FILLED, MEMORIZED_ROW, 'Delete verse'),
   createState('unmarkPrompt', FILLED, MEMORIZED_ROW, 'Memorized'),
   createState('ownText', FILLED, MEMORIZED_ROW, 'Use my own wording'),

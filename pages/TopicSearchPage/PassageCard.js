@@ -6,8 +6,8 @@ import Touchable from '../../components/buttons/Touchable';
 import Card from '../../components/cards/Card';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import {usePopups} from '../../components/popups/PopupContext';
-import AppText from '../../components/text/AppText';
 import HighlightedText from '../../components/text/HighlightedText';
+import ReferenceHeading from '../../components/text/ReferenceHeading';
 import {useServices} from '../../data/AppContext';
 import {useSavedPassage} from '../../data/stores/verseHooks';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
@@ -42,12 +42,7 @@ export default function PassageCard({passage, source, query}) {
   return (
     <Card testID="topicSearchPage.result" style={styles.card}>
       <Touchable onPress={openDetails} style={styles.passage}>
-        <AppText variant="bodyStrong">
-          {reference}
-          <AppText
-            variant="caption"
-            color="textMuted">{` · ${translation}`}</AppText>
-        </AppText>
+        <ReferenceHeading reference={reference} translation={translation} />
         <HighlightedText
           variant="reading"
           numberOfLines={

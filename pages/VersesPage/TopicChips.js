@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import Chip from '../../components/buttons/Chip';
 import {translate} from '../../logic/localization/translate';
-import ChipRow from './ChipRow';
+import {SPACING} from '../../styles/spacing';
 
 // Names in topics.json, which stays unloaded until Topic Search opens.
 const FEATURED_TOPICS = [
@@ -19,7 +20,11 @@ export default function TopicChips() {
   const navigation = useNavigation();
 
   return (
-    <ChipRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}>
       <Chip
         isHighlighted
         icon="explore"
@@ -39,6 +44,11 @@ export default function TopicChips() {
           onPress={() => navigation.navigate('TopicSearch', {query: name})}
         />
       ))}
-    </ChipRow>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {marginHorizontal: -SPACING.xl},
+  content: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
+});

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
+import ReferenceHeading from '../../components/text/ReferenceHeading';
 import {useBibleSource} from '../../data/queries/useBibleSource';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
 import {translate} from '../../logic/localization/translate';
@@ -38,14 +39,10 @@ export default function VerseRow({
       <VerseIndicator isMemorized={isMemorized} progress={progress} />
       <View style={!isLargeText && styles.text}>
         <View style={styles.heading}>
-          <AppText variant="bodyStrong">
-            {reference}
-            {isOtherTranslation && (
-              <AppText
-                variant="caption"
-                color="textMuted">{` · ${translation}`}</AppText>
-            )}
-          </AppText>
+          <ReferenceHeading
+            reference={reference}
+            translation={isOtherTranslation ? translation : null}
+          />
           <AppText
             variant={isCaptionEmphasized ? 'captionStrong' : 'caption'}
             color={isCaptionEmphasized ? 'accent' : 'textMuted'}>

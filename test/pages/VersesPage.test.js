@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {deleteMemoryVerse} from '../../data/stores/verseActions';
 import {addDays} from '../../logic/dates/localDates';
 import {
   createCollectionRecords,
@@ -162,6 +163,17 @@ describe('the verse detail screen', () => {
     await app.pressControl('switch', 'Pin to widget');
 
     expect(screen.getByRole('switch', {name: 'Pin to widget'})).toBeChecked();
+  });
+
+  it('says so when the open verse is deleted elsewhere', async () => {
+    const app = await renderVerseDetail(LEARNING_LABEL);
+    const stores = await app.getStores();
+
+    await act(() => deleteMemoryVerse(stores, learningVerse.id));
+
+    expect(
+      await screen.findByText('This verse is no longer saved'),
+    ).toBeOnTheScreen();
   });
 
   it('returns to the list without a deleted verse', async () => {
