@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {deleteMemoryVerse} from '../../data/stores/verseActions';
 import {addDays} from '../../logic/dates/localDates';
+import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
 import {
   createCollectionRecords,
   createDailyVerseRecord,
@@ -14,11 +15,14 @@ const learningVerse = createVerseRecord('John 11:35', {
   createdAt: '2027-01-05T12:00:00.000Z',
 });
 const dueVerse = createVerseRecord('Psalm 46:1');
-const reviewState = {lastReviewDate: '2027-01-05', stability: 7};
+const schedule = createImportedSchedule({
+  intervalDays: 3,
+  dueDate: '2027-01-08',
+});
 const SAVED_RECORDS = [
   learningVerse,
   dueVerse,
-  createMemorizationRecord(dueVerse, {reviewState}),
+  createMemorizationRecord(dueVerse, schedule),
 ];
 const LEARNING_LABEL = 'John 11:35, Learning';
 const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
