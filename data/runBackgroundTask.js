@@ -9,5 +9,7 @@ export async function runBackgroundTask({services, getTheme}) {
     await updateWidgets({services, stores, getTheme});
   } finally {
     await refreshReminder(stores, services.reminders);
+    // Last, because it can outlast the task. An interrupted sync resumes later.
+    await stores.syncStore.syncNow();
   }
 }

@@ -8,7 +8,7 @@ jest.useFakeTimers({now: new Date('2027-01-08T00:00')});
 const {taskProviders} = loadPhoneEntryPoint({
   reminder: {reminderEnabled: true, reminderTime: '09:00'},
 });
-const {AndroidWidget, NotifeeApiModule} = NativeModules;
+const {AndroidWidget, NotifeeApiModule, RNGoogleSignin} = NativeModules;
 
 function runMidnightTask() {
   return taskProviders.BackgroundFetch()({taskId: 'midnight', timeout: false});
@@ -36,4 +36,12 @@ it('refills the reminders even if the widgets fail', async () => {
     expect.anything(),
     expect.objectContaining({timestamp: Date.parse('2027-01-08T09:00')}),
   );
+});
+
+it('looks for a Google Drive account to sync with', async () => {
+  const hasPreviousSignIn = jest.spyOn(RNGoogleSignin, 'hasPreviousSignIn');
+
+  await runMidnightTask();
+
+  expect(hasPreviousSignIn).toHaveBeenCalled();
 });
