@@ -6,30 +6,42 @@ import {
   getSearchTerms,
 } from '../text/searchTerms';
 
-const searchableVersesBySource = new WeakMap();
+const chaptersBySource = new WeakMap();
 
-function createSearchableVerses(bibleSource) {
+// A chapter is normalized and scanned as one string with a line per verse,
+// because on Hermes the number of calls costs more than the length of the text.
+function createSearchableChapters(bibleSource) {
   return BOOKS.flatMap(({id, testament}) =>
-    bibleSource.getBookChapters(id).flatMap((verses, chapterIndex) =>
-      verses.map(verse => ({
-        testament,
-        book: id,
-        chapter: chapterIndex + 1,
-        verse,
-        normalizedText: normalizeSearchText(verse.text),
-      })),
-    ),
+    bibleSource.getBookChapters(id).map((verses, chapterIndex) => ({
+      testament,
+      book: id,
+      chapter: chapterIndex + 1,
+      verses,
+      normalizedText: normalizeSearchText(
+        verses.map(verse => verse.text).join('\n'),
+      ),
+    })),
   );
 }
 
-function getSearchableVerses(bibleSource) {
-  if (!searchableVersesBySource.has(bibleSource)) {
-    searchableVersesBySource.set(
-      bibleSource,
-      createSearchableVerses(bibleSource),
-    );
+function getSearchableChapters(bibleSource) {
+  if (!chaptersBySource.has(bibleSource)) {
+    chaptersBySource.set(bibleSource, createSearchableChapters(bibleSource));
   }
-  return searchableVersesBySource.get(bibleSource);
+  return chaptersBySource.get(bibleSource);
+}
+
+function findChapterMatches(searchableChapter, searchTerms) {
+  const {testament, book, chapter, verses, normalizedText} = searchableChapter;
+  const phrase = searchTerms.join(' ');
+  const matches = [];
+  normalizedText.split('\n').forEach((line, index) => {
+    if (containsSearchTerms(line, searchTerms)) {
+      const hasPhrase = containsSearchTerm(line, phrase);
+      matches.push({testament, book, chapter, verse: verses[index], hasPhrase});
+    }
+  });
+  return matches;
 }
 
 /**
@@ -42,14 +54,15 @@ export function searchBibleText(query, bibleSource) {
   if (searchTerms.length === 0) {
     return [];
   }
-  const phrase = searchTerms.join(' ');
-  const phraseMatches = [];
-  const wordMatches = [];
-  for (const entry of getSearchableVerses(bibleSource)) {
-    if (containsSearchTerms(entry.normalizedText, searchTerms)) {
-      const hasPhrase = containsSearchTerm(entry.normalizedText, phrase);
-      (hasPhrase ? phraseMatches : wordMatches).push(entry);
-    }
-  }
-  return phraseMatches.concat(wordMatches);
+  const matches = getSearchableChapters(bibleSource)
+    .filter(({normalizedText}) =>
+      containsSearchTerms(normalizedText, searchTerms),
+    )
+    .flatMap(searchableChapter =>
+      findChapterMatches(searchableChapter, searchTerms),
+    );
+  return [
+    ...matches.filter(match => match.hasPhrase),
+    ...matches.filter(match => !match.hasPhrase),
+  ];
 }

@@ -35,12 +35,7 @@ export default function TopicBrowser({header, hasFailedQuery, isAIAvailable}) {
       header={
         <>
           {header}
-          {hasFailedQuery && (
-            <SectionHeading
-              title={noMatchTitle}
-              caption={translate('topicSearchPage.noTopicMessage')}
-            />
-          )}
+          {hasFailedQuery && <SectionHeading title={noMatchTitle} />}
           <AppText variant="caption" color="textMuted" style={styles.note}>
             {translate(
               isAIAvailable
