@@ -75,8 +75,13 @@ export function searchTopics(query, topicIndex) {
     }))
     .filter(({score}) => score > 0)
     .sort((first, second) => second.score - first.score);
+  const isTopResult = (score, index) =>
+    index < MAX_RESULT_COUNT &&
+    score >= results[0].score * MIN_SHARE_OF_BEST_SCORE;
+  // A crisis topic is never dropped, because it shows the note on getting help.
   return results
-    .filter(({score}) => score >= results[0].score * MIN_SHARE_OF_BEST_SCORE)
-    .slice(0, MAX_RESULT_COUNT)
+    .filter(
+      ({topic, score}, index) => topic.isCrisis || isTopResult(score, index),
+    )
     .map(({topic}) => topic);
 }

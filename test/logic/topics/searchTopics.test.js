@@ -65,6 +65,12 @@ it.each([
   expect(findTopicNames(query)).toEqual([]);
 });
 
+it('keeps a crisis topic that a longer phrase outscores', () => {
+  expect(
+    findTopicNames('suicidal and can’t get out of bed, so depressed'),
+  ).toContain('Despairing of Life');
+});
+
 it('ranks each topic first for its own name', () => {
   const names = topicIndex.map(topic => topic.name);
 
