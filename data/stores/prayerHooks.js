@@ -13,7 +13,7 @@ import {
 import {getScheduledPeople} from '../../logic/prayer/schedules';
 import {useLocalDate} from './clockStore';
 import {memoizeLastCall} from './memoizeLastCall';
-import {useRecordMap, useRecords} from './recordHooks';
+import {useRecordMap, useRecords, useRecordsById} from './recordHooks';
 import {useSetting} from './settings';
 
 // Unless noted, a hook returns undefined while its records load.
@@ -64,7 +64,11 @@ export function usePrayNowQueue() {
 
 /** Returns today's progress for one person. Nothing counts as prayed while it loads. */
 export function usePersonProgress(person) {
-  const activityMap = useRecordMap('prayerActivity') ?? new Map();
+  // Reading by id leaves other people's rows unaffected by a pray tap.
+  const activities = useRecordsById('prayerActivity', person.requestIds);
+  const activityMap = new Map(
+    person.requestIds.map((id, index) => [id, activities?.[index]]),
+  );
   const localDate = useLocalDate();
   const unprayedRequestIds = getUnprayedRequestIds(
     person,
