@@ -46,6 +46,7 @@ export default function VerseList({
 
   return (
     <View
+      collapsable={false}
       testID="readerPage.verseList"
       style={[styles.list, !isPositioned && styles.hidden]}>
       <FlashList
