@@ -33,6 +33,8 @@ export default function PartialText({
   return (
     <WordRow
       accessible
+      // Without blanks the row ends at the cursor, and changes only once a line.
+      onLayout={showsBlanks ? undefined : onCursorLayout}
       role="group"
       aria-label={
         joinWords(revealedWords) || translate('recitation.noWordsYet')
@@ -50,7 +52,7 @@ export default function PartialText({
           isCurrent
           word={showsBlanks ? words[position] : null}
           variant={variant}
-          onLayout={onCursorLayout}
+          onLayout={showsBlanks ? onCursorLayout : undefined}
         />
       )}
       {showsBlanks &&

@@ -1,7 +1,5 @@
 import {useMemo, useRef} from 'react';
 
-import {useReduceMotion} from '../../styles/motion';
-
 // The card's padding and one more line stay visible below the cursor.
 const CURSOR_MARGIN = 72;
 
@@ -12,7 +10,6 @@ const CURSOR_MARGIN = 72;
 export function useCursorScroll() {
   const scrollViewRef = useRef(null);
   const layouts = useRef({});
-  const isMotionReduced = useReduceMotion();
 
   return useMemo(() => {
     function scrollToCursor() {
@@ -21,7 +18,8 @@ export function useCursorScroll() {
         const cursorBottom = card.y + cursor.y + cursor.height + CURSOR_MARGIN;
         scrollViewRef.current?.scrollTo({
           y: Math.max(0, cursorBottom - viewport.height),
-          animated: !isMotionReduced,
+          // The next key would interrupt an animated scroll.
+          animated: false,
         });
       }
     }
@@ -42,5 +40,5 @@ export function useCursorScroll() {
       onCardLayout: createLayoutHandler('card'),
       onCursorLayout: createLayoutHandler('cursor'),
     };
-  }, [isMotionReduced]);
+  }, []);
 }

@@ -50,6 +50,10 @@ export function splitWords(sourceText) {
   });
 }
 
+export function hasWords(text) {
+  return text.search(WORD_PATTERN) !== -1;
+}
+
 export function joinWords(words) {
   return words
     .map(word => word.prefix + word.text + word.suffix)

@@ -6,6 +6,7 @@ import PageScrollView from '../../components/layout/PageScrollView';
 import SkeletonCards from '../../components/layout/SkeletonCards';
 import {useMemoryVerse} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
+import {hasWords} from '../../logic/memorization/splitWords';
 import LearnSession from './LearnSession';
 
 export default function LearnPage({route, navigation}) {
@@ -13,7 +14,7 @@ export default function LearnPage({route, navigation}) {
 
   return (
     <Page avoidsKeyboard testID="learnPage">
-      {memoryVerse ? (
+      {memoryVerse && hasWords(memoryVerse.text) ? (
         <LearnSession key={memoryVerse.id} memoryVerse={memoryVerse} />
       ) : (
         <>
@@ -22,7 +23,10 @@ export default function LearnPage({route, navigation}) {
             {memoryVerse === undefined ? (
               <SkeletonCards cardCount={1} lineCount={5} />
             ) : (
-              <EmptyState title={translate('learnPage.missingVerse')}>
+              <EmptyState
+                title={translate(
+                  memoryVerse ? 'learnPage.noWords' : 'learnPage.missingVerse',
+                )}>
                 <Button
                   label={translate('actions.done')}
                   onPress={navigation.goBack}

@@ -25,6 +25,7 @@ export default function ReadStep({
   const [readIndex, setReadIndex] = useState(0);
   const {phrases} = playback;
   const currentIndex = playback.phraseIndex ?? readIndex;
+  const hasStarted = readIndex > 0 || playback.phraseIndex !== null;
   const isLastPhrase = readIndex === phrases.length - 1;
   const variant = getWordVariant(splitWords(lesson.text).length);
   useAnnouncement(readIndex > 0 && phrases[readIndex]);
@@ -48,7 +49,7 @@ export default function ReadStep({
             index === currentIndex ? (
               <View
                 key={`current:${index}`}
-                onLayout={cursorScroll.onCursorLayout}
+                onLayout={hasStarted ? cursorScroll.onCursorLayout : undefined}
                 style={[styles.phrase, styles.current]}>
                 <AppText variant={variant}>{phrase}</AppText>
               </View>

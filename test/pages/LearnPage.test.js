@@ -155,6 +155,12 @@ describe('recall', () => {
   });
 });
 
+it('explains that a text without words cannot be learned', async () => {
+  await openStep(1, {verse: createVerseRecord('John 11:35', {text: '🙏'})});
+
+  expect(screen.getByText(/has no words to learn/)).toBeOnTheScreen();
+});
+
 it('resumes after a relaunch at the step that was reached', async () => {
   const app = await openStep(2);
   await app.pressButton('Skip');

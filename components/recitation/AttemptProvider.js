@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
+import {translate} from '../../logic/localization/translate';
 import {
   EMPTY_ATTEMPT,
   applyHint,
@@ -7,11 +8,22 @@ import {
   gradeAttempt,
 } from '../../logic/memorization/firstLetterAttempt';
 import {splitWords} from '../../logic/memorization/splitWords';
+import {useAnnouncement} from '../text/useAnnouncement';
+import {AttemptContext} from './AttemptContext';
 
-export function useFirstLetterAttempt(text, onComplete) {
+function describeLastWord({position, missedPositions}, words) {
+  const word = words[position - 1]?.text;
+  return missedPositions.includes(position - 1)
+    ? translate('recitation.mistakes.missed', {word})
+    : word;
+}
+
+/** Holds a first-letter attempt, so that a key renders only the parts that read it. */
+export default function AttemptProvider({text, onComplete, children}) {
   const inputRef = useRef(null);
   const words = useMemo(() => splitWords(text), [text]);
   const [attempt, setAttempt] = useState(EMPTY_ATTEMPT);
+  useAnnouncement(describeLastWord(attempt, words));
 
   const insertText = useCallback(
     insertedText =>
@@ -29,5 +41,9 @@ export function useFirstLetterAttempt(text, onComplete) {
     }
   }, [attempt, onComplete, words]);
 
-  return {words, attempt, inputRef, insertText, showHint};
+  return (
+    <AttemptContext value={{words, attempt, inputRef, insertText, showHint}}>
+      {children}
+    </AttemptContext>
+  );
 }
