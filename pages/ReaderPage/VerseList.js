@@ -1,13 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
-import {StyleSheet, View} from 'react-native';
-
 import {useScrollProps} from '../../components/layout/useScrollProps';
 import {slicePassage} from '../../logic/bible/createPassage';
 import {includesVerse, toggleVerse} from '../../logic/bible/verseSelection';
 import {SPACING} from '../../styles/spacing';
 import ChapterFooter from './ChapterFooter';
+import PositionedList from './PositionedList';
 import {useQuickSave} from './useQuickSave';
-import {useReadingPosition} from './useReadingPosition';
 import VerseRow from './VerseRow';
 
 const CONTENT_STYLE = {paddingTop: SPACING.lg};
@@ -23,10 +20,6 @@ export default function VerseList({
   const scrollProps = useScrollProps(CONTENT_STYLE);
   const savePassage = useQuickSave();
   const verseNumbers = verses.map(verse => verse.n);
-  const {isPositioned, listProps} = useReadingPosition(
-    verseNumbers,
-    readingVerseRef,
-  );
 
   function renderVerse({item: verse, index}) {
     const verseRange = {verseStart: verse.n, verseEnd: verse.n};
@@ -45,23 +38,12 @@ export default function VerseList({
   }
 
   return (
-    <View
-      collapsable={false}
-      testID="readerPage.verseList"
-      style={[styles.list, !isPositioned && styles.hidden]}>
-      <FlashList
-        {...listProps}
-        {...scrollProps}
-        data={verses}
-        keyExtractor={verse => String(verse.n)}
-        renderItem={renderVerse}
-        ListFooterComponent={<ChapterFooter chapterPassage={chapterPassage} />}
-      />
-    </View>
+    <PositionedList
+      {...scrollProps}
+      verses={verses}
+      readingVerseRef={readingVerseRef}
+      renderItem={renderVerse}
+      ListFooterComponent={<ChapterFooter chapterPassage={chapterPassage} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  list: {flex: 1},
-  hidden: {opacity: 0},
-});
