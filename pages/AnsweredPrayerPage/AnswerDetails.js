@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import Card from '../../components/cards/Card';
+import SceneBanner from '../../components/scenes/SceneBanner';
 import AppText from '../../components/text/AppText';
 import {formatDate} from '../../logic/dates/formatDates';
 import {getLocalDate} from '../../logic/dates/localDates';
@@ -9,7 +10,6 @@ import {describePrayerDuration} from '../../logic/prayer/answeredPrayers';
 import {SPACING} from '../../styles/spacing';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
 import RequestDetails from '../PrayerPage/RequestDetails';
-import SceneBanner from '../PrayerPage/SceneBanner';
 
 export default function AnswerDetails({request}) {
   const askedDate = formatDate(getLocalDate(request.createdAt), 'shortDate');

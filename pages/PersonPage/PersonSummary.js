@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import ListGroup from '../../components/cards/ListGroup';
 import ListRow from '../../components/cards/ListRow';
+import SceneBanner from '../../components/scenes/SceneBanner';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePersonProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
@@ -10,7 +11,6 @@ import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
 import {describeSchedule} from '../../logic/prayer/schedules';
 import {SPACING} from '../../styles/spacing';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
-import SceneBanner from '../PrayerPage/SceneBanner';
 
 export default function PersonSummary({person}) {
   const navigation = useNavigation();

@@ -5,6 +5,7 @@ import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import PageFooter from '../../components/layout/PageFooter';
 import PageList from '../../components/layout/PageList';
+import SceneBanner from '../../components/scenes/SceneBanner';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePersonProgress} from '../../data/stores/prayerHooks';
@@ -12,7 +13,6 @@ import {translate} from '../../logic/localization/translate';
 import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
-import SceneBanner from '../PrayerPage/SceneBanner';
 import PrayNowRequestCard from './PrayNowRequestCard';
 
 const getRequestKey = request => request.id;
