@@ -31,5 +31,5 @@ async function saveZipFile({fileName, entries, onProgress}) {
 
 /** The preview's `files` service: the browser's file chooser and downloads. */
 export function createBrowserFiles() {
-  return {pickFile, saveZipFile};
+  return {pickFile, saveZipFile, async removeTemporaryFiles() {}};
 }

@@ -10,7 +10,8 @@ import RNFS from 'react-native-fs';
 import {listContents, unzip, zip} from 'react-native-zip-archive';
 
 // The picker percent-encodes its URIs, so the copy gets a name that needs none.
-const LOCAL_COPY_NAME = 'import';
+const LOCAL_COPY_NAME = 'lamplit-import';
+const EXPORT_DIRECTORY_NAME = 'export';
 // iOS reports a file that it cannot open as a zip with ERR_FILE_NOT_FOUND.
 const INVALID_ZIP_CODES = [
   'ERR_CORRUPT_ARCHIVE',
@@ -117,7 +118,7 @@ async function writeEntries(directory, entries, onProgress) {
  * Resolves to false if the user cancels.
  */
 async function saveZipFile({fileName, entries, onProgress}) {
-  const directory = `${RNFS.CachesDirectoryPath}/export`;
+  const directory = `${RNFS.CachesDirectoryPath}/${EXPORT_DIRECTORY_NAME}`;
   const zipPath = `${directory}/${fileName}`;
   // Android appends to a zip that an interrupted export left behind.
   await removeDirectory(directory);
@@ -139,6 +140,18 @@ async function saveZipFile({fileName, entries, onProgress}) {
   }
 }
 
+/** Deletes what an export or import left in the cache when the app was killed. */
+async function removeTemporaryFiles() {
+  for (const {name, path} of await RNFS.readDir(RNFS.CachesDirectoryPath)) {
+    const isTemporary =
+      name === EXPORT_DIRECTORY_NAME ||
+      (await RNFS.exists(`${path}/${LOCAL_COPY_NAME}`));
+    if (isTemporary) {
+      await RNFS.unlink(path);
+    }
+  }
+}
+
 export function createFiles() {
-  return {pickFile, saveZipFile};
+  return {pickFile, saveZipFile, removeTemporaryFiles};
 }

@@ -74,6 +74,7 @@ export function createFakeFiles() {
       onProgress(1);
       return true;
     },
+    async removeTemporaryFiles() {},
   };
   return files;
 }

@@ -39,7 +39,7 @@ beforeEach(() => {
     {uri: 'content://documents/7', name: 'backup (1).zip'},
   ]);
   keepLocalCopy.mockResolvedValue([
-    {status: 'success', localUri: 'file:///App%20Caches/7f/import'},
+    {status: 'success', localUri: 'file:///App%20Caches/7f/lamplit-import'},
   ]);
   saveDocuments.mockResolvedValue([
     {uri: 'content://documents/8', error: null},
@@ -72,7 +72,7 @@ describe('pickFile', () => {
     await (await files.pickFile()).readZipEntry('Backup/data.json');
 
     expect(unzip).toHaveBeenCalledWith(
-      '/App Caches/7f/import',
+      '/App Caches/7f/lamplit-import',
       '/App Caches/7f/entry',
       {entries: ['Backup/data.json']},
     );
@@ -163,5 +163,25 @@ describe('saveZipFile', () => {
 
     await expect(saveZipFile()).rejects.toThrow('unable to zip');
     expect(RNFS.unlink).toHaveBeenCalledWith('/App Caches/export');
+  });
+});
+
+describe('removeTemporaryFiles', () => {
+  it('deletes only the directories of an export and of a picked file', async () => {
+    RNFS.readDir.mockResolvedValueOnce([
+      {name: 'export', path: '/App Caches/export'},
+      {name: '7f', path: '/App Caches/7f'},
+      {name: 'fonts', path: '/App Caches/fonts'},
+    ]);
+    RNFS.exists.mockImplementation(
+      async path => path === '/App Caches/7f/lamplit-import',
+    );
+
+    await files.removeTemporaryFiles();
+
+    expect(RNFS.unlink.mock.calls).toEqual([
+      ['/App Caches/export'],
+      ['/App Caches/7f'],
+    ]);
   });
 });
