@@ -4,16 +4,23 @@ import {
   getPersonLastPrayedDate,
   getPrayNowQueue,
   getUnprayedRequestIds,
+  hasUnprayedRequest,
 } from '../../logic/prayer/dailyProgress';
 import {getPersonName, selectPrayerList} from '../../logic/prayer/people';
 import {
+  getRequestText,
   isRequestVisible,
   selectPrayerRequest,
 } from '../../logic/prayer/prayerRequests';
 import {getScheduledPeople} from '../../logic/prayer/schedules';
 import {useLocalDate} from './clockStore';
 import {memoizeLastCall} from './memoizeLastCall';
-import {useRecordMap, useRecords, useRecordsById} from './recordHooks';
+import {
+  useRecord,
+  useRecordMap,
+  useRecords,
+  useRecordsById,
+} from './recordHooks';
 import {useSetting} from './settings';
 
 // Unless noted, a hook returns undefined while its records load.
@@ -62,6 +69,13 @@ export function usePrayNowQueue() {
   return useDailySelector(getCachedPrayNowQueue);
 }
 
+/** Returns whether the Pray now queue has anyone in it, without sorting it. */
+export function useCanPrayNow() {
+  return useDailySelector((people, activityMap, localDate) =>
+    people.some(person => hasUnprayedRequest(person, activityMap, localDate)),
+  );
+}
+
 /** Returns today's progress for one person. Nothing counts as prayed while it loads. */
 export function usePersonProgress(person) {
   // Reading by id leaves other people's rows unaffected by a pray tap.
@@ -96,16 +110,19 @@ export function usePrayerRequest(requestId) {
   const personMap = useRecordMap('person');
   const requestMap = useRecordMap('prayerRequest');
   const answerMap = useRecordMap('prayerAnswer');
-  const activityMap = useRecordMap('prayerActivity');
-  if (!personMap || !requestMap || !answerMap || !activityMap) {
+  // Reading by id leaves other requests unaffected by a pray tap.
+  const activity = useRecord('prayerActivity', requestId);
+  if (!personMap || !requestMap || !answerMap || activity === undefined) {
     return undefined;
   }
   const request = requestMap.get(requestId);
   if (!request || !isRequestVisible(request, answerMap)) {
     return null;
   }
+  const activityMap = new Map([[requestId, activity]]);
   return {
     ...selectPrayerRequest(request, {answerMap, activityMap}),
+    text: getRequestText(request),
     personName: getPersonName(personMap.get(request.personId)),
   };
 }

@@ -11,6 +11,10 @@ export function getUnprayedRequestIds(person, activityMap, localDate) {
     .filter(id => !isRequestPrayedOn(id, activityMap, localDate));
 }
 
+export function hasUnprayedRequest(person, activityMap, localDate) {
+  return getUnprayedRequestIds(person, activityMap, localDate).length > 0;
+}
+
 /** Returns the latest lastPrayedDate of any request of `person`, or null. */
 export function getPersonLastPrayedDate(person, activityMap) {
   const prayedDates = person.requestIds
@@ -39,10 +43,7 @@ export function calculateDailyProgress(
 /** Returns the people with an unprayed request, least recently prayed first. */
 export function getPrayNowQueue(scheduledPeople, activityMap, localDate) {
   return scheduledPeople
-    .filter(
-      person =>
-        getUnprayedRequestIds(person, activityMap, localDate).length > 0,
-    )
+    .filter(person => hasUnprayedRequest(person, activityMap, localDate))
     .map(person => ({
       person,
       sortKey: getPersonLastPrayedDate(person, activityMap) ?? '',

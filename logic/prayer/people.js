@@ -12,7 +12,11 @@ function compareByCreation(first, second) {
 
 function groupRequestsByPerson({requestMap, answerMap}) {
   const requestsByPersonId = new Map();
-  for (const request of getVisibleRequests({requestMap, answerMap})) {
+  // A purged request has no personId.
+  const assignedRequests = getVisibleRequests({requestMap, answerMap}).filter(
+    request => request.personId,
+  );
+  for (const request of assignedRequests) {
     const requests = requestsByPersonId.get(request.personId) ?? [];
     requests.push(request);
     requestsByPersonId.set(request.personId, requests);

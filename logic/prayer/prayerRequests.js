@@ -1,3 +1,4 @@
+import {translate} from '../localization/translate';
 import {isLiveRecord} from '../records/recordFields';
 
 /** `recordMap` holds one type's records by id, tombstones included. */
@@ -15,6 +16,11 @@ export function getVisibleRequests({requestMap, answerMap}) {
   return [...requestMap.values()].filter(request =>
     isRequestVisible(request, answerMap),
   );
+}
+
+/** A purged `request` has no text, yet an answer from a stale device keeps it visible. */
+export function getRequestText(request) {
+  return request.text ?? translate('prayer.deletedRequest');
 }
 
 export function getLastPrayedDate(activityMap, requestId) {

@@ -1,24 +1,31 @@
-import {countDaysBetween, getEpochDay} from '../dates/localDates';
+import {addDays, getEpochDay} from '../dates/localDates';
 
-/** `activeDates` are localDates in any order, and may repeat. */
-export function calculateStreak(activeDates, localDate) {
-  const sortedDates = [...new Set(activeDates)].sort();
-  if (sortedDates.length === 0) {
+/** `epochDays` may be in any order, and may repeat. */
+export function calculateEpochDayStreak(epochDays, localDate) {
+  const sortedDays = new Int32Array([...new Set(epochDays)]).sort();
+  if (sortedDays.length === 0) {
     return {current: 0, best: 0, lastDate: null};
   }
 
+  const today = getEpochDay(localDate);
   let runLength = 0;
+  let current = 0;
   let best = 0;
-  let previousEpochDay = -Infinity;
-  for (const date of sortedDates) {
-    const epochDay = getEpochDay(date);
-    runLength = epochDay === previousEpochDay + 1 ? runLength + 1 : 1;
+  sortedDays.forEach((day, index) => {
+    runLength = day - 1 === sortedDays[index - 1] ? runLength + 1 : 1;
     best = Math.max(best, runLength);
-    previousEpochDay = epochDay;
-  }
+    // Travel or a wrong clock can leave days after `today`. They may extend the
+    // current run, but a gap before them does not end it.
+    if (day >= today - 1) {
+      current = Math.max(current, runLength);
+    }
+  });
 
-  const lastDate = sortedDates[sortedDates.length - 1];
-  // lastDate is later than localDate after a move to an earlier time zone.
-  const isCurrent = countDaysBetween(lastDate, localDate) <= 1;
-  return {current: isCurrent ? runLength : 0, best, lastDate};
+  const lastDay = sortedDays[sortedDays.length - 1];
+  return {current, best, lastDate: addDays(localDate, lastDay - today)};
+}
+
+/** `activeDates` are localDates in any order, and may repeat. */
+export function calculateStreak(activeDates, localDate) {
+  return calculateEpochDayStreak(activeDates.map(getEpochDay), localDate);
 }

@@ -1,5 +1,6 @@
 import {getMonth} from '../dates/calendar';
-import {calculateStreak} from './calculateStreak';
+import {getEpochDay} from '../dates/localDates';
+import {calculateEpochDayStreak} from './calculateStreak';
 
 // A monthlyActivity record lists days of the month for each kind. Day numbers,
 // unlike localDates, keep the record of a fully active month under 1 KB.
@@ -44,8 +45,12 @@ export function getActiveDates(monthlyActivities, kind) {
 }
 
 export function selectStreak(monthlyActivities, kind, localDate) {
-  const activeDates = getActiveDates(monthlyActivities, kind);
-  return {kind, ...calculateStreak(activeDates, localDate)};
+  // This runs on the first pray tap of a day, so it parses one date per month.
+  const epochDays = monthlyActivities.flatMap(({month, [kind]: days}) => {
+    const firstEpochDay = getEpochDay(`${month}-01`);
+    return days.map(day => firstEpochDay + day - 1);
+  });
+  return {kind, ...calculateEpochDayStreak(epochDays, localDate)};
 }
 
 /** Returns `{reading, prayer, journal}`. */

@@ -72,12 +72,14 @@ export default function AnswerActions({request}) {
           label={translate('requestEditorPage.editTitle')}
           onPress={() => navigation.navigate('RequestEditor', {requestId})}
         />
-        <ListRow
-          icon="replay"
-          label={translate('answeredPrayerPage.reopen')}
-          trailing={null}
-          onPress={handleReopen}
-        />
+        {!request.purgedAt && (
+          <ListRow
+            icon="replay"
+            label={translate('answeredPrayerPage.reopen')}
+            trailing={null}
+            onPress={handleReopen}
+          />
+        )}
         <ListRow
           isDestructive
           icon="delete-outline"

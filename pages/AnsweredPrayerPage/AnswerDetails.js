@@ -12,7 +12,7 @@ import ConflictNotice from '../ConflictPage/ConflictNotice';
 import RequestDetails from '../PrayerPage/RequestDetails';
 
 export default function AnswerDetails({request}) {
-  const askedDate = formatDate(getLocalDate(request.createdAt), 'shortDate');
+  const createdDate = formatDate(getLocalDate(request.createdAt), 'shortDate');
   const answeredDate = formatDate(request.answeredAt, 'shortDate');
 
   return (
@@ -23,7 +23,7 @@ export default function AnswerDetails({request}) {
       />
       <Card style={styles.card}>
         <AppText variant="overline" color="textMuted">
-          {translate('answeredPrayerPage.askedOn', {date: askedDate})}
+          {translate('answeredPrayerPage.createdOn', {date: createdDate})}
         </AppText>
         <RequestDetails request={request} />
       </Card>

@@ -5,7 +5,7 @@ import {useLocalDate} from '../../data/stores/clockStore';
 import {useRecord} from '../../data/stores/recordHooks';
 import {formatRelativeDate} from '../../logic/dates/formatDates';
 import {translate} from '../../logic/localization/translate';
-import Slide from './Slide';
+import CarouselSlide from './CarouselSlide';
 
 export default function BlessingSlide({blessingId, width}) {
   const navigation = useNavigation();
@@ -16,7 +16,7 @@ export default function BlessingSlide({blessingId, width}) {
     return null;
   }
   return (
-    <Slide
+    <CarouselSlide
       caption={translate('todayPrayer.blessingCaption', {
         date: formatRelativeDate(blessing.date, localDate),
       })}
@@ -24,6 +24,6 @@ export default function BlessingSlide({blessingId, width}) {
       width={width}
       onPress={() => navigation.navigate('BlessingEditor', {blessingId})}>
       <IconTile name="wb-sunny" size={40} />
-    </Slide>
+    </CarouselSlide>
   );
 }

@@ -5,24 +5,29 @@ import Button from '../../components/buttons/Button';
 import Notice from '../../components/cards/Notice';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import AppText from '../../components/text/AppText';
-import {useDailyProgress, usePrayNowQueue} from '../../data/stores/prayerHooks';
+import {useCanPrayNow, useDailyProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 import {MIN_TARGET_SIZE, SPACING} from '../../styles/spacing';
 import DailyProgressBar from './DailyProgressBar';
 
-export default function DailyProgressRow() {
+export default function DailyProgressRow({people}) {
   const navigation = useNavigation();
   const progress = useDailyProgress();
-  const queue = usePrayNowQueue();
+  const canPrayNow = useCanPrayNow();
 
   if (!progress) {
     return null;
   }
   if (progress.personCount === 0) {
+    const hasOpenRequests = people.some(
+      person => person.openRequests.length > 0,
+    );
     return (
       <Notice
         icon="event-available"
-        message={translate('prayer.nobodyToday')}
+        message={translate(
+          hasOpenRequests ? 'prayer.nobodyToday' : 'prayer.noRequests',
+        )}
       />
     );
   }
@@ -34,7 +39,7 @@ export default function DailyProgressRow() {
         </AppText>
         <DailyProgressBar progress={progress} />
       </View>
-      {queue.length > 0 && (
+      {canPrayNow && (
         <Button
           isCompact
           icon="play-arrow"

@@ -44,7 +44,7 @@ export default function PeopleList({header}) {
       header={
         <View style={styles.header}>
           {header}
-          <DailyProgressRow />
+          <DailyProgressRow people={people} />
           <WeeklyScheduleOffer people={people} />
         </View>
       }

@@ -25,7 +25,8 @@ export default function PersonRow({person}) {
   const localDate = useLocalDate();
   const isLargeText = useIsLargeText();
   const {width} = useWindowDimensions();
-  const {lastPrayedDate, prayedCount, requestCount} = usePersonProgress(person);
+  const {lastPrayedDate, prayedCount, requestCount, unprayedRequestIds} =
+    usePersonProgress(person);
   const {id: personId, name} = person;
   const description = describePerson(person, lastPrayedDate, localDate);
   const isInline =
@@ -63,7 +64,10 @@ export default function PersonRow({person}) {
           </View>
         </Touchable>
         {requestCount > 0 ? (
-          <PrayForAllButton person={person} />
+          <PrayForAllButton
+            name={name}
+            unprayedRequestIds={unprayedRequestIds}
+          />
         ) : (
           <IconButton
             icon="add"

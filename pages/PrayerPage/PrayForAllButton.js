@@ -3,20 +3,18 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import {usePopups} from '../../components/popups/PopupContext';
 import AppText from '../../components/text/AppText';
-import {usePersonProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 import {MIN_TARGET_SIZE} from '../../styles/spacing';
 import {usePrayAction} from './usePrayAction';
 
-export default function PrayForAllButton({person}) {
+export default function PrayForAllButton({name, unprayedRequestIds}) {
   const {showToast} = usePopups();
-  const {unprayedRequestIds} = usePersonProgress(person);
   const setPrayed = usePrayAction();
 
   async function prayForAll() {
     if (await setPrayed(unprayedRequestIds, true)) {
       showToast({
-        message: translate('prayer.prayedFor', {name: person.name}),
+        message: translate('prayer.prayedFor', {name}),
         action: {
           label: translate('actions.undo'),
           onPress: () => setPrayed(unprayedRequestIds, false),
@@ -39,7 +37,7 @@ export default function PrayForAllButton({person}) {
       isCompact
       variant="soft"
       label={translate('prayer.prayForAll')}
-      aria-label={translate('prayer.prayForAllOf', {name: person.name})}
+      aria-label={translate('prayer.prayForAllOf', {name})}
       onPress={prayForAll}
     />
   );

@@ -7,8 +7,8 @@ import BlessingSlide from './BlessingSlide';
 import RequestSlide from './RequestSlide';
 import {useSavedCarousel} from './useSavedCarousel';
 
-const CARD_GAP = SPACING.md;
-const NEXT_CARD_VISIBLE_WIDTH = 26;
+const SLIDE_GAP = SPACING.md;
+const NEXT_SLIDE_VISIBLE_WIDTH = 26;
 
 function PrayerCarousel() {
   const {carouselState, saveIndex} = useSavedCarousel();
@@ -19,12 +19,12 @@ function PrayerCarousel() {
     return null;
   }
   const {date, index, requestIds, blessingIds} = carouselState;
-  const cardCount = requestIds.length + blessingIds.length;
-  if (cardCount === 0) {
+  const slideCount = requestIds.length + blessingIds.length;
+  if (slideCount === 0) {
     return null;
   }
-  const snapInterval = columnWidth - NEXT_CARD_VISIBLE_WIDTH;
-  const cardWidth = cardCount === 1 ? columnWidth : snapInterval - CARD_GAP;
+  const snapInterval = columnWidth - NEXT_SLIDE_VISIBLE_WIDTH;
+  const slideWidth = slideCount === 1 ? columnWidth : snapInterval - SLIDE_GAP;
 
   function restorePosition() {
     scrollViewRef.current.scrollTo({x: index * snapInterval, animated: false});
@@ -32,7 +32,7 @@ function PrayerCarousel() {
 
   function savePosition({nativeEvent}) {
     const nearestIndex = Math.round(nativeEvent.contentOffset.x / snapInterval);
-    saveIndex(Math.max(0, Math.min(nearestIndex, cardCount - 1)));
+    saveIndex(Math.max(0, Math.min(nearestIndex, slideCount - 1)));
   }
 
   return (
@@ -48,12 +48,12 @@ function PrayerCarousel() {
       onContentSizeChange={restorePosition}
       onScroll={savePosition}
       style={styles.carousel}
-      contentContainerStyle={styles.cards}>
+      contentContainerStyle={styles.slides}>
       {requestIds.map(id => (
-        <RequestSlide key={id} requestId={id} width={cardWidth} />
+        <RequestSlide key={id} requestId={id} width={slideWidth} />
       ))}
       {blessingIds.map(id => (
-        <BlessingSlide key={id} blessingId={id} width={cardWidth} />
+        <BlessingSlide key={id} blessingId={id} width={slideWidth} />
       ))}
     </ScrollView>
   );
@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -SPACING.xl,
     marginTop: -SPACING.md,
   },
-  cards: {
-    gap: CARD_GAP,
+  slides: {
+    gap: SLIDE_GAP,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.md,
   },

@@ -9,7 +9,9 @@ import {translate} from '../../logic/localization/translate';
 export default function PrayerInvitation() {
   const navigation = useNavigation();
   const hasPeople = usePrayerList().length > 0;
-  const textKey = hasPeople ? 'todayPrayer.freeDay' : 'todayPrayer.firstDay';
+  const textKey = hasPeople
+    ? 'todayPrayer.nobodyScheduled'
+    : 'todayPrayer.firstDay';
 
   return (
     <ActionCard

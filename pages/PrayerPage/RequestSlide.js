@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {usePrayerRequest} from '../../data/stores/prayerHooks';
+import CarouselSlide from './CarouselSlide';
 import QuickPrayButton from './QuickPrayButton';
-import Slide from './Slide';
 
 export default function RequestSlide({requestId, width}) {
   const navigation = useNavigation();
@@ -12,12 +12,12 @@ export default function RequestSlide({requestId, width}) {
     return null;
   }
   return (
-    <Slide
+    <CarouselSlide
       caption={request.personName}
       text={request.text}
       width={width}
       onPress={() => navigation.navigate('PrayerRequest', {requestId})}>
       <QuickPrayButton request={request} isCompact />
-    </Slide>
+    </CarouselSlide>
   );
 }

@@ -4,6 +4,7 @@ import {
   createPerson,
   createPrayerList,
   createPrayerMaps,
+  createPurgedRequest,
   createRequest,
 } from '../../factories/prayerRecords';
 
@@ -71,6 +72,15 @@ describe('selectPrayerList', () => {
     ]);
 
     expect(people).toMatchObject([{name: 'Unnamed'}]);
+  });
+
+  it('adds no person for a purged request that has a live answer', () => {
+    const people = createPrayerList([
+      createPurgedRequest('sleep'),
+      createAnswer('sleep'),
+    ]);
+
+    expect(people).toEqual([]);
   });
 
   it('shows a request whose person has not synced yet', () => {

@@ -67,6 +67,12 @@ describe('calculateStreak', () => {
     expect(calculateStreak(activeDates, activeDates[2]).current).toBe(3);
   });
 
+  it('keeps the current run when a wrong clock has recorded a later date', () => {
+    const activeDates = ['2027-01-07', '2027-01-08', '2030-01-01'];
+
+    expect(calculateStreak(activeDates, '2027-01-08').current).toBe(2);
+  });
+
   it('is unchanged when travel turns Tuesday back into Monday', () => {
     const sundayToTuesday = ['2027-01-03', '2027-01-04', '2027-01-05'];
 

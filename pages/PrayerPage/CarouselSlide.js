@@ -6,8 +6,14 @@ import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import AppText from '../../components/text/AppText';
 import {SPACING} from '../../styles/spacing';
 
-/** A card of the carousel. Its text opens the item; `children` stand beside it. */
-export default function Slide({caption, text, width, onPress, children}) {
+/** Pressing the text calls `onPress`; `children` are laid out beside it. */
+export default function CarouselSlide({
+  caption,
+  text,
+  width,
+  onPress,
+  children,
+}) {
   return (
     <Card style={{width}}>
       <AdaptiveRow gap={SPACING.md} style={styles.content}>
