@@ -116,18 +116,13 @@ export async function openRecordDatabase({storage, onWrite, onUnreadable}) {
     });
   }
 
-  function removeUnreadableValues() {
+  function removeDisplacedValues() {
     return runExclusively(async () => {
-      // Reading again forgets the keys that hold a valid record by now.
-      await readRecords(Array.from(unreadableValues.keys()));
-      const displacedKeys = await listKeysWithPrefix(
-        storage,
-        UNREADABLE_PREFIX,
-      );
-      await removeKeys(storage, [...unreadableValues.keys(), ...displacedKeys]);
+      const keys = await listKeysWithPrefix(storage, UNREADABLE_PREFIX);
+      await removeKeys(storage, keys);
       unreadableValues.clear();
     });
   }
 
-  return {readRecords, runExclusively, runTransaction, removeUnreadableValues};
+  return {readRecords, runExclusively, runTransaction, removeDisplacedValues};
 }

@@ -1,14 +1,12 @@
+import {getCopiedRecordKey} from '../../logic/records/conflictCopies';
 import {isOpenConflict} from '../../logic/records/conflicts';
-import {getRecordKey} from '../../logic/records/recordKeys';
 import {compareCodeUnits} from '../../logic/text/compareCodeUnits';
 import {useRecords, useRecordsByKey} from './recordHooks';
 
 function useMatchingConflicts(matchesCopy) {
   const conflictCopies = useRecords('conflictCopy')?.filter(matchesCopy);
   const currentRecords = useRecordsByKey(
-    (conflictCopies ?? []).map(({recordType, recordId}) =>
-      getRecordKey({type: recordType, id: recordId}),
-    ),
+    (conflictCopies ?? []).map(getCopiedRecordKey),
   );
   if (!conflictCopies || !currentRecords) {
     return undefined;

@@ -1,9 +1,15 @@
 import {getVisibleRequests} from '../../logic/prayer/prayerRequests';
+import {getDuplicateCopies} from '../../logic/records/conflictCopies';
 import {
   countRemainingDays,
   getHiddenTombstones,
   selectDeletedItems,
 } from '../../logic/records/deletedItems';
+import {
+  createEraseEdits,
+  createPurgeEdit,
+  createRestoreEdit,
+} from '../../logic/records/deletionEdits';
 
 // These refer to records or to the day's progress.
 const ERASED_DEVICE_VALUE_NAMES = [
@@ -12,10 +18,6 @@ const ERASED_DEVICE_VALUE_NAMES = [
   'prayerCelebrationDate',
   'quietTime',
 ];
-
-function createPurgeEdit({type, id}) {
-  return {type, id, isPurged: true};
-}
 
 async function readHiddenTombstones(recordStore) {
   const tombstones = await recordStore.readRestorableRecords();
@@ -32,18 +34,21 @@ export async function readDeletedItems({recordStore}) {
 }
 
 export function restoreDeletedItem({recordStore}, {tombstones}) {
-  return recordStore.writeRecords(
-    tombstones.map(({type, id, createdAt}) => ({
-      type,
-      id,
-      fields: liveRecord => (liveRecord ? null : {createdAt}),
-    })),
-  );
+  return recordStore.writeRecords(tombstones.map(createRestoreEdit));
 }
 
-export function purgeDeletedItems({recordStore}, deletedItems) {
+/** Also erases the conflict copies that hold the same text. */
+export async function purgeDeletedItems({recordStore}, deletedItems) {
   const tombstones = deletedItems.flatMap(item => item.tombstones);
-  return recordStore.writeRecords(tombstones.map(createPurgeEdit));
+  await recordStore.loadRecordTypes(['conflictCopy']);
+  const duplicateCopies = getDuplicateCopies(
+    recordStore.getRecords('conflictCopy'),
+    tombstones,
+  );
+  await recordStore.writeRecords([
+    ...tombstones.map(createPurgeEdit),
+    ...duplicateCopies.flatMap(createEraseEdits),
+  ]);
 }
 
 export async function purgeExpiredTombstones({recordStore, clockStore}) {
@@ -59,14 +64,7 @@ export async function purgeExpiredTombstones({recordStore, clockStore}) {
 /** Leaves a purged tombstone for each record, which erases it on synced devices too. */
 export function eraseAllData({recordStore, deviceStore, syncStore}) {
   return syncStore.runErase(async () => {
-    const records = await recordStore.readAllRecords();
-    await recordStore.writeRecords(
-      records.flatMap(({type, id}) => [
-        {type, id, isDeleted: true},
-        createPurgeEdit({type, id}),
-      ]),
-    );
-    await recordStore.removeUnreadableValues();
+    await recordStore.eraseRecords();
     await deviceStore.clearValues(ERASED_DEVICE_VALUE_NAMES);
   });
 }

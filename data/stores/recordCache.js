@@ -93,7 +93,6 @@ export function createRecordCache() {
     addLoadedRecords,
     addWrittenRecords,
     addUnreadableKey,
-    clearUnreadableKeys: () => setState({unreadableKeys: []}),
     notifySubscribers: () => setState({}),
   };
 }

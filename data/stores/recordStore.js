@@ -66,11 +66,6 @@ export async function createRecordStore({storage, installationId}) {
     );
   }
 
-  async function removeUnreadableValues() {
-    await database.removeUnreadableValues();
-    cache.clearUnreadableKeys();
-  }
-
   return {
     installationId,
     subscribe: cache.subscribe,
@@ -86,8 +81,7 @@ export async function createRecordStore({storage, installationId}) {
     readAllRecords,
     readRecords: database.readRecords,
     listKeysByBucket: keyIndex.listKeysByBucket,
-    removeUnreadableValues,
     ...createMarkerIndex({storage, database}),
-    ...createRecordWriter({database, installationId}),
+    ...createRecordWriter({database, keyIndex, installationId}),
   };
 }

@@ -4,19 +4,19 @@ import {
   mergeImportedRecord,
   mergePulledRecord,
 } from '../../logic/records/mergeRecords';
+import {planErase} from '../../logic/records/planErase';
 import {planWrites} from '../../logic/records/planWrites';
 import {isLiveRecord} from '../../logic/records/recordFields';
-import {getRecordKey} from '../../logic/records/recordKeys';
+import {getRecordKey, indexRecordsByKey} from '../../logic/records/recordKeys';
 
 /** Each write applies all of its items or none, and resolves to the written records. */
-export function createRecordWriter({database, installationId}) {
-  async function readStoredRecords(items) {
-    const records = await database.readRecords(items.map(getRecordKey));
-    return new Map(records.map(record => [getRecordKey(record), record]));
+export function createRecordWriter({database, keyIndex, installationId}) {
+  async function readStoredRecords(keys) {
+    return indexRecordsByKey(await database.readRecords(keys));
   }
 
   async function planItems(applyItem, items) {
-    const storedRecords = await readStoredRecords(items);
+    const storedRecords = await readStoredRecords(items.map(getRecordKey));
     const author = {installationId, now: Date.now()};
     const {records, conflictCopies} = planWrites(
       storedRecords,
@@ -24,7 +24,9 @@ export function createRecordWriter({database, installationId}) {
       (storedRecord, item) => applyItem(storedRecord, item, author),
     );
     // A copy that is already stored may have been resolved since.
-    const storedCopies = await readStoredRecords(conflictCopies);
+    const storedCopies = await readStoredRecords(
+      conflictCopies.map(getRecordKey),
+    );
     const newCopies = conflictCopies.filter(
       conflictCopy => !storedCopies.has(getRecordKey(conflictCopy)),
     );
@@ -70,5 +72,22 @@ export function createRecordWriter({database, installationId}) {
     }));
   }
 
-  return {writeRecords, mergePulledRecords, importRecords, previewImport};
+  /** Replaces every record, readable or not, with a purged tombstone. */
+  async function eraseRecords() {
+    const tombstones = await database.runTransaction(async () => {
+      const keys = await keyIndex.listKeys();
+      const storedRecords = await readStoredRecords(keys);
+      return planErase(keys, storedRecords, {installationId, now: Date.now()});
+    });
+    await database.removeDisplacedValues();
+    return tombstones;
+  }
+
+  return {
+    writeRecords,
+    mergePulledRecords,
+    importRecords,
+    previewImport,
+    eraseRecords,
+  };
 }

@@ -10,6 +10,8 @@ const INITIAL_VALUES = {
   lastSyncAt: null,
   // Never decreases, so that a file name is not reused after the cloud is emptied.
   revision: 0,
+  // Files up to this revision lack the changes that went to another account.
+  revisionAtAccountChange: 0,
   mergedFileNames: [],
   // Set by an erase, until the other installations' files are deleted.
   shouldDeleteMergedFiles: false,
@@ -18,7 +20,7 @@ const INITIAL_VALUES = {
 /** A phone restored from a backup is a new installation, and keeps only `isEnabled`. */
 function getInitialValues(storedValues, installationId) {
   if (storedValues?.installationId === installationId) {
-    return storedValues;
+    return {...INITIAL_VALUES, ...storedValues};
   }
   const {isEnabled} = storedValues ?? INITIAL_VALUES;
   return {...INITIAL_VALUES, installationId, isEnabled};

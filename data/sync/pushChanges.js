@@ -1,5 +1,6 @@
 import {groupKeysByBucket} from '../../logic/sync/buckets';
 import {isSuperseded} from '../../logic/sync/cloudFileNames';
+import {CloudSyncError} from '../../logic/sync/CloudSyncError';
 import {assertSyncEnabled} from './openSyncState';
 import {mergeInBatches} from './pullChanges';
 
@@ -12,11 +13,14 @@ async function readBucket({cloudSync, recordStore}, bucket, recordKeys) {
   if (records.length === recordKeys.length) {
     return records;
   }
-  await cloudSync.pullRecords({
+  const {hasPendingFiles} = await cloudSync.pullRecords({
     shouldDownload: file => file.bucket === bucket,
     onDownload: (file, content) =>
       mergeInBatches(recordStore, content.records ?? []),
   });
+  if (hasPendingFiles) {
+    throw new CloudSyncError('downloading');
+  }
   return recordStore.readRecords(recordKeys);
 }
 
@@ -28,12 +32,17 @@ async function reserveRevision(syncState, ownFiles) {
   return revision;
 }
 
-/** Returns the buckets that have changes, or have records and no cloud file. */
-async function planUploads(recordStore, ownFiles) {
+/** Returns the buckets that have changes, or have records and no current cloud file. */
+async function planUploads({recordStore, syncState}, ownFiles) {
   const outboxKeysByBucket = groupKeysByBucket(
     await recordStore.listOutboxKeys(),
   );
-  const uploadedBuckets = new Set(ownFiles.map(file => file.bucket));
+  const {revisionAtAccountChange} = syncState.getValues();
+  const uploadedBuckets = new Set(
+    ownFiles
+      .filter(file => file.revision > revisionAtAccountChange)
+      .map(file => file.bucket),
+  );
   return Array.from(await recordStore.listKeysByBucket())
     .filter(
       ([bucket]) =>
@@ -56,7 +65,7 @@ export async function pushChanges(syncContext, files) {
     ownFiles.filter(file => !latestFiles.includes(file)),
   );
 
-  const uploads = await planUploads(recordStore, latestFiles);
+  const uploads = await planUploads(syncContext, latestFiles);
   if (uploads.length === 0) {
     return;
   }
@@ -76,12 +85,18 @@ export async function pushChanges(syncContext, files) {
 
 /**
  * Ends an erase: a retired phone's files would otherwise keep the erased text.
- * After a complete push, this installation's files hold all that it merged.
+ * After a complete push, this installation's files hold all that it merged, and
+ * no installation can merge a corrupt file.
  */
-export async function deleteMergedFiles({cloudSync, syncState}, files) {
-  const {mergedFileNames} = syncState.getValues();
-  const mergedFiles = files.filter(file => mergedFileNames.includes(file.name));
-  const earlierFiles = files.filter(file => isSuperseded(file, mergedFiles));
-  await cloudSync.deleteFiles([...earlierFiles, ...mergedFiles]);
+export async function finishErase({cloudSync, syncState}, files, skippedFiles) {
+  const fileNames = new Set([
+    ...syncState.getValues().mergedFileNames,
+    ...skippedFiles
+      .filter(file => file.skipReason === 'corrupt')
+      .map(file => file.name),
+  ]);
+  const latestFiles = files.filter(file => fileNames.has(file.name));
+  const earlierFiles = files.filter(file => isSuperseded(file, latestFiles));
+  await cloudSync.deleteFiles([...earlierFiles, ...latestFiles]);
   await syncState.saveValues({shouldDeleteMergedFiles: false});
 }

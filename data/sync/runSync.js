@@ -1,5 +1,5 @@
 import {pullChanges} from './pullChanges';
-import {deleteMergedFiles, pushChanges} from './pushChanges';
+import {finishErase, pushChanges} from './pushChanges';
 
 /**
  * Pulls and then pushes, and resolves to the outcome. `syncContext` is
@@ -44,7 +44,7 @@ export async function runSync(syncContext, statusStore) {
     return 'downloading';
   }
   if (syncState.getValues().shouldDeleteMergedFiles) {
-    await deleteMergedFiles(syncContext, files);
+    await finishErase(syncContext, files, skippedFiles);
   }
   const lastSyncAt = new Date().toISOString();
   await syncState.saveValues({lastSyncAt});

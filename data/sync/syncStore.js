@@ -90,6 +90,7 @@ export function createSyncStore({cloudSync, recordStore, storage}) {
     const syncState = await getSyncState();
     await syncState.saveValues({
       accountId: getState().account.id,
+      revisionAtAccountChange: syncState.getValues().revision,
       mergedFileNames: [],
       lastSyncAt: null,
     });
@@ -106,7 +107,7 @@ export function createSyncStore({cloudSync, recordStore, storage}) {
     await syncNow();
   }
 
-  /** Runs `eraseRecords` after a pull, and starts the sync that spreads the erase. */
+  /** Runs `eraseRecords` between a sync that pulls what to erase and one that uploads the erase. */
   async function runErase(eraseRecords) {
     await syncNow();
     await enqueueTask(async () => {
@@ -114,7 +115,7 @@ export function createSyncStore({cloudSync, recordStore, storage}) {
       await syncState.saveValues({shouldDeleteMergedFiles: true});
       await eraseRecords();
     });
-    syncNow();
+    await syncNow();
   }
 
   return {

@@ -4,7 +4,7 @@ import {
   hasTypedText,
   isLiveRecord,
 } from './recordFields';
-import {getRecordKey} from './recordKeys';
+import {getRecordKey, indexRecordsByKey} from './recordKeys';
 import {includesVersion} from './versions';
 
 const COPY_KEY_PATTERN = /^conflictCopy:(.+)@.+@.+$/;
@@ -37,6 +37,20 @@ export function createConflictCopy(loser) {
     recordId: loser.id,
     recordFields: getRecordFields(loser),
   };
+}
+
+/** Returns the key of the record that `conflictCopy` holds a version of. */
+export function getCopiedRecordKey({recordType, recordId}) {
+  return getRecordKey({type: recordType, id: recordId});
+}
+
+/** Returns the `conflictCopies` that repeat the text of their record in `records`. */
+export function getDuplicateCopies(conflictCopies, records) {
+  const recordsByKey = indexRecordsByKey(records);
+  return conflictCopies.filter(conflictCopy => {
+    const record = recordsByKey.get(getCopiedRecordKey(conflictCopy));
+    return record && hasSameTypedText(record, conflictCopy.recordFields);
+  });
 }
 
 /** Maps the key of a conflict copy to that of its record, and any other key to itself. */

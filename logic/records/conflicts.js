@@ -1,6 +1,7 @@
 import {createJournalEntryFields} from '../journal/createJournalEntryFields';
 import {countCodePoints} from '../text/countCodePoints';
 import {createConflictCopy} from './conflictCopies';
+import {createDeletionEdit, createEraseEdits} from './deletionEdits';
 import {hasSameTypedText} from './recordFields';
 import {createDeterministicId} from './recordIds';
 import {TEXT_LIMITS} from './textLimits';
@@ -48,15 +49,6 @@ export function getKeepBothMode(conflict) {
   return joinedLength > textField.limit ? 'tooLong' : 'joined';
 }
 
-function createDeletionEdit({type, id}) {
-  return {type, id, isDeleted: true};
-}
-
-/** For a copy whose text lives on in a record, and so is not listed as deleted. */
-function createRemovalEdits({type, id}) {
-  return [createDeletionEdit({type, id}), {type, id, isPurged: true}];
-}
-
 export function createKeepCurrentEdits({conflictCopy}) {
   return [createDeletionEdit(conflictCopy)];
 }
@@ -66,7 +58,7 @@ export function createKeepOtherEdits({conflictCopy, currentRecord}) {
   const {recordType: type, recordId: id, recordFields: fields} = conflictCopy;
   const edits = [
     {type, id, fields, baseRecord: currentRecord},
-    ...createRemovalEdits(conflictCopy),
+    ...createEraseEdits(conflictCopy),
   ];
   if (!currentRecord) {
     return edits;
@@ -99,5 +91,5 @@ export function createKeepBothEdits(conflict) {
         fields: conflictCopy.recordFields,
         baseRecord: null,
       };
-  return [edit, ...createRemovalEdits(conflictCopy)];
+  return [edit, ...createEraseEdits(conflictCopy)];
 }

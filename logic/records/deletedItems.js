@@ -1,7 +1,7 @@
 import {countDaysBetween, getLocalDate} from '../dates/localDates';
 import {compareCodeUnits} from '../text/compareCodeUnits';
 import {hasTypedText} from './recordFields';
-import {getRecordKey} from './recordKeys';
+import {getRecordKey, indexRecordsByKey} from './recordKeys';
 
 const RETENTION_DAYS = 30;
 
@@ -57,9 +57,7 @@ function hasListedContent(record) {
  * is `record` and the children that were deleted with it.
  */
 export function selectDeletedItems(hiddenTombstones) {
-  const tombstonesByKey = new Map(
-    hiddenTombstones.map(tombstone => [getRecordKey(tombstone), tombstone]),
-  );
+  const tombstonesByKey = indexRecordsByKey(hiddenTombstones);
   const itemsByKey = new Map();
   for (const tombstone of hiddenTombstones) {
     const record = findDeletionRoot(tombstone, tombstonesByKey);
@@ -70,7 +68,7 @@ export function selectDeletedItems(hiddenTombstones) {
     itemsByKey.get(key).tombstones.push(tombstone);
   }
   return Array.from(itemsByKey.values())
-    .filter(item => hasListedContent(item.record))
+    .filter(item => item.tombstones.some(hasListedContent))
     .sort((first, second) =>
       compareCodeUnits(second.record.deletedAt, first.record.deletedAt),
     );

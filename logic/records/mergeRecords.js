@@ -1,7 +1,12 @@
 import {applyEdit} from './applyEdit';
 import {createConflictCopy, needsConflictCopy} from './conflictCopies';
 import {mergeProgress} from './mergeProgress';
-import {isLiveRecord, isRestorable} from './recordFields';
+import {
+  hasSameTypedText,
+  hasTypedText,
+  isLiveRecord,
+  isRestorable,
+} from './recordFields';
 import {includesVersion, isNewerVersion} from './versions';
 
 // The exported functions take `storedRecord` and `author`, and return
@@ -55,15 +60,38 @@ function isRemovedHere(storedRecord, importedRecord) {
  * A record that was deleted after the export returns as a new edit, so that it
  * also wins over the tombstone on the other devices.
  */
-export function mergeImportedRecord(storedRecord, importedRecord, author) {
-  if (!isRemovedHere(storedRecord, importedRecord)) {
-    return mergeVersions(storedRecord, importedRecord, author, () => true);
-  }
-  if (isNewerVersion(importedRecord, storedRecord)) {
-    return {record: importedRecord};
-  }
+function restoreImportedRecord(tombstone, importedRecord, author) {
   const {type, id, deletedAt} = importedRecord;
   const edit = {type, id, fields: importedRecord};
-  const {record, conflictCopy} = applyEdit(storedRecord, edit, author);
-  return {record: {...record, deletedAt}, conflictCopy};
+  const {record, conflictCopy} = applyEdit(tombstone, edit, author);
+  return {
+    record: isNewerVersion(importedRecord, tombstone)
+      ? importedRecord
+      : {...record, deletedAt},
+    conflictCopy,
+  };
+}
+
+/**
+ * A record that was deleted and then created again has the earlier versions in
+ * its vector, although its text does not derive from theirs.
+ */
+function isRecreatedWithOtherText(storedRecord, importedRecord) {
+  return (
+    isLiveRecord(storedRecord) &&
+    isLiveRecord(importedRecord) &&
+    storedRecord.createdAt > importedRecord.updatedAt &&
+    hasTypedText(importedRecord) &&
+    !hasSameTypedText(storedRecord, importedRecord)
+  );
+}
+
+export function mergeImportedRecord(storedRecord, importedRecord, author) {
+  if (isRemovedHere(storedRecord, importedRecord)) {
+    return restoreImportedRecord(storedRecord, importedRecord, author);
+  }
+  if (isRecreatedWithOtherText(storedRecord, importedRecord)) {
+    return {conflictCopy: createConflictCopy(importedRecord)};
+  }
+  return mergeVersions(storedRecord, importedRecord, author, () => true);
 }

@@ -1,4 +1,4 @@
-/** `code` is `signedOut`, `offline`, `cloudFull` or `failed`. */
+/** `code` is `signedOut`, `offline`, `downloading`, `cloudFull` or `failed`. */
 export class CloudSyncError extends Error {
   name = 'CloudSyncError';
 

@@ -35,3 +35,10 @@ export function getSyncStatus({
   }
   return outcome ?? 'checking';
 }
+
+/** Returns true if this installation has a cloud account that its last sync did not update. */
+export function isCloudOutOfSync({isEnabled, outcome, account, lastSyncAt}) {
+  const hasCloudAccount = Boolean(account ?? lastSyncAt);
+  const hasFailed = outcome !== null && outcome !== 'upToDate';
+  return hasCloudAccount && (!isEnabled || hasFailed);
+}

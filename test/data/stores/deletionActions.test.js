@@ -6,6 +6,8 @@ import {
   restoreDeletedItem,
 } from '../../../data/stores/deletionActions';
 import {deletePerson} from '../../../data/stores/personActions';
+import {deleteRequest} from '../../../data/stores/prayerRequestActions';
+import {createConflictCopy} from '../../../logic/records/conflictCopies';
 import {
   createSyncDevice,
   createSyncedDevices,
@@ -16,6 +18,7 @@ import {
   createAnswerEdit,
   createBlessingEdit,
   createDeletionEdit,
+  createEntryEdit,
 } from '../../factories/recordEdits';
 import {BLESSING, PERSON, REQUEST} from '../../factories/syncRecords';
 
@@ -75,6 +78,48 @@ describe('deleted items', () => {
       getStorageText(phone) + getStorageText(tablet) + getCloudText(account),
     ).not.toContain('Rain at last');
   });
+
+  it('lists an answer that was deleted with a request without text', async () => {
+    const phone = await createSyncDevice({records: [{...REQUEST, text: ''}]});
+    await phone.writeEdits(createAnswerEdit('job', 'Hired'));
+
+    await deleteRequest(phone, 'job');
+
+    expect(await readDeletedItems(phone)).toHaveLength(1);
+  });
+
+  it('restores the listed text of an item that was purged meanwhile', async () => {
+    const phone = await createSyncDevice({records: [PERSON]});
+    await phone.writeEdits(createDeletionEdit('person', 'ann'));
+    const [deletedItem] = await readDeletedItems(phone);
+    await purgeDeletedItems(phone, [deletedItem]);
+
+    await restoreDeletedItem(phone, deletedItem);
+
+    expect(await phone.readLiveRecords('person')).toMatchObject([
+      {name: 'Ann'},
+    ]);
+  });
+
+  it.each([
+    ['Rain at last', false],
+    ['Snow at last', true],
+  ])(
+    'after a purge of "Rain at last" keeps its conflict copy "%s": %s',
+    async (text, isKept) => {
+      const conflictCopy = createConflictCopy({
+        ...BLESSING,
+        text,
+        updatedBy: 'tablet',
+      });
+      const phone = await createSyncDevice({records: [BLESSING, conflictCopy]});
+      await phone.writeEdits(createDeletionEdit('blessing', 'rain'));
+
+      await purgeDeletedItems(phone, await readDeletedItems(phone));
+
+      expect(getStorageText(phone).includes(text)).toBe(isKept);
+    },
+  );
 });
 
 describe('purgeExpiredTombstones', () => {
@@ -121,9 +166,42 @@ describe('eraseAllData', () => {
     await tablet.syncNow();
 
     await eraseAllData(phone);
-    await phone.syncNow();
 
     expect(getCloudText(account)).not.toMatch(/Rain|Ann|new job|Fresh/);
+  });
+
+  it('deletes another installation’s corrupt file', async () => {
+    const phone = await createSyncDevice();
+    phone.account.files.set('retired-3-7.json', '{"records":[{"text":"Snow');
+
+    await eraseAllData(phone);
+
+    expect(getCloudText(phone.account)).not.toContain('Snow');
+  });
+
+  it('erases the other copies of a record that is unreadable here', async () => {
+    const {phone, tablet, account} = await createSyncedDevices(RECORDS);
+    await phone.storage.records.setItem('blessing:rain', '{"text":"Rai');
+
+    await eraseAllData(phone);
+    await syncDevices(phone, tablet);
+
+    expect(
+      getStorageText(phone) + getStorageText(tablet) + getCloudText(account),
+    ).not.toContain('Rai');
+  });
+
+  it('lets an imported entry return although its date was written again', async () => {
+    const phone = await createSyncDevice();
+    const exportedRecords = await phone.writeEdits(createEntryEdit('Morning'));
+    await eraseAllData(phone);
+    await phone.writeEdits(createEntryEdit('Starting over'));
+
+    await phone.recordStore.importRecords(exportedRecords);
+
+    expect(await phone.readLiveRecords('conflictCopy')).toMatchObject([
+      {recordFields: {body: 'Morning'}},
+    ]);
   });
 
   it('reaches the cloud after a relaunch when it was done offline', async () => {

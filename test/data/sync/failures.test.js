@@ -54,16 +54,23 @@ it('is not up to date while a listed file is still downloading', async () => {
   expect(newPhone.getStatus()).toBe('downloading');
 });
 
-it('does not replace the only good copy of a record that is unreadable here', async () => {
-  const phone = await createSyncDevice({records: [BLESSING]});
-  await phone.syncNow();
-  await phone.storage.records.setItem('blessing:rain', '{"text":"Rai');
-  await phone.writeEdits(...createBlessingEdits(200));
+it.each([
+  ['downloaded', false],
+  ['still downloading', true],
+])(
+  'keeps the cloud copy of a record that is unreadable here while it is %s',
+  async (_, areDownloadsPending) => {
+    const phone = await createSyncDevice({records: [BLESSING]});
+    await phone.syncNow();
+    await phone.storage.records.setItem('blessing:rain', '{"text":"Rai');
+    await phone.writeEdits(...createBlessingEdits(200));
+    phone.cloudSync.conditions.areDownloadsPending = areDownloadsPending;
 
-  await phone.syncNow();
+    await phone.syncNow();
 
-  expect(getCloudText(phone.account)).toContain('Rain at last');
-});
+    expect(getCloudText(phone.account)).toContain('Rain at last');
+  },
+);
 
 describe('another installation’s bad file', () => {
   const name = 'retired-3-7.json';
@@ -128,6 +135,18 @@ describe('after a change of account', () => {
     await phone.syncStore.acceptAccount();
 
     expect(getCloudText(newAccount)).toContain('Rain at last');
+  });
+
+  it('uploads the edits made meanwhile on a return to the first account', async () => {
+    const {phone} = await changeAccount();
+    await phone.writeEdits(createBlessingEdit('rain', 'More rain'));
+    await phone.syncStore.acceptAccount();
+    phone.cloudSync.conditions.account = phone.account;
+    await phone.syncNow();
+
+    await phone.syncStore.acceptAccount();
+
+    expect(getCloudText(phone.account)).toContain('More rain');
   });
 });
 

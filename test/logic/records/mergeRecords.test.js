@@ -139,6 +139,19 @@ describe('mergeImportedRecord', () => {
     });
   });
 
+  it('keeps restorable the deleted text that a newer version replaces', () => {
+    const {conflictCopy} = mergeImportedRecord(
+      createPerson('Ann', {...EARLIER, deletedAt: MORNING}),
+      createPerson('Anna', CONCURRENT),
+      AUTHOR,
+    );
+
+    expect(conflictCopy).toMatchObject({
+      deletedAt: MORNING,
+      recordFields: {name: 'Ann'},
+    });
+  });
+
   it('keeps a newer live record', () => {
     const {record} = mergeImportedRecord(
       createPerson('Anna', SUCCESSOR),
