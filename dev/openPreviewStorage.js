@@ -30,6 +30,7 @@ export async function openPreviewStorage({
   sample,
   seed = '1',
   storage: storageKind,
+  records: recordsState,
 }) {
   const createInstance =
     storageKind === 'memory' ? () => createFakeStorage() : createAsyncStorage;
@@ -41,6 +42,14 @@ export async function openPreviewStorage({
   };
   if (sample && !(await storage.deviceState.getItem(SEEDED_KEY))) {
     await seedStorage(storage, sample, Number(seed));
+  }
+  if (recordsState === 'loading') {
+    // Every list starts by listing the keys; Today's verse does not.
+    storage.records.getAllKeys = () => new Promise(() => {});
+  }
+  if (recordsState === 'unreadable') {
+    storage.records.getItem = key =>
+      Promise.reject(new Error(`Cannot read key ${key}`));
   }
   return storage;
 }
