@@ -1,20 +1,28 @@
 import {createStackNavigator, TransitionPresets} from '@react-navigation/stack';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import ErrorBoundary from './components/layout/ErrorBoundary';
 import {useReduceMotion} from './styles/motion';
 
 const Stack = createStackNavigator();
 
-const PRESENTATION_OPTIONS = {
-  // A vertical dismiss gesture would compete with the page's own scrolling.
-  modal: {...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false},
-  sheet: {
-    presentation: 'transparentModal',
-    gestureEnabled: false,
-    cardOverlayEnabled: false,
-  },
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  cardOverlayEnabled: false,
 };
+
+function getScreenOptions(presentation, isMotionReduced) {
+  const transition =
+    presentation === 'modal' && TransitionPresets.ModalSlideFromBottomIOS;
+  return {
+    cardStyle: styles.card,
+    // A modal's vertical dismiss gesture would compete with its own scrolling.
+    gestureEnabled: presentation === 'card' && Platform.OS === 'ios',
+    headerShown: false,
+    ...(presentation === 'sheet' && SHEET_OPTIONS),
+    ...(isMotionReduced ? {animation: 'none'} : transition),
+  };
+}
 
 function renderScreenLayout({navigation, children}) {
   return (
@@ -29,19 +37,13 @@ function renderScreenLayout({navigation, children}) {
 export default function AppStack({routes}) {
   const isMotionReduced = useReduceMotion();
   return (
-    <Stack.Navigator
-      screenLayout={renderScreenLayout}
-      screenOptions={{
-        animation: isMotionReduced ? 'none' : undefined,
-        cardStyle: styles.card,
-        headerShown: false,
-      }}>
-      {routes.map(({name, getComponent, presentation}) => (
+    <Stack.Navigator screenLayout={renderScreenLayout}>
+      {routes.map(({name, getComponent, presentation = 'card'}) => (
         <Stack.Screen
           key={name}
           name={name}
           getComponent={getComponent}
-          options={PRESENTATION_OPTIONS[presentation]}
+          options={getScreenOptions(presentation, isMotionReduced)}
         />
       ))}
     </Stack.Navigator>
