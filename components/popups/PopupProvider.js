@@ -11,8 +11,10 @@ import {useAndroidBack} from './useAndroidBack';
 
 function createPopups({setDialog, setToast, setCelebration}) {
   let nextKey = 0;
+  let closeLastDialog = null;
 
   function showDialog(Component, props) {
+    closeLastDialog?.();
     // Unlike Keyboard.dismiss(), this also blurs the rich text editor.
     KeyboardController.dismiss();
     return new Promise(resolve => {
@@ -20,6 +22,7 @@ function createPopups({setDialog, setToast, setCelebration}) {
         setDialog(null);
         resolve(result);
       }
+      closeLastDialog = closeDialog;
       setDialog({
         closeDialog,
         element: <Component key={nextKey++} {...props} onClose={closeDialog} />,
