@@ -6,7 +6,8 @@ import {useAppLock} from './useAppLock';
 
 /** Hides `children` while the app is locked. They stay mounted and keep their input. */
 export default function LockGate({children}) {
-  const {isLocked, unlockApp} = useAppLock();
+  const {lockStatus, unlockApp} = useAppLock();
+  const isLocked = lockStatus !== 'unlocked';
   return (
     <LockContext value={isLocked}>
       <View
@@ -15,7 +16,7 @@ export default function LockGate({children}) {
         style={[styles.content, isLocked && styles.hidden]}>
         {children}
       </View>
-      {isLocked && <LockPage onUnlock={unlockApp} />}
+      {lockStatus === 'locked' && <LockPage onUnlock={unlockApp} />}
     </LockContext>
   );
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {createFakeAppLock} from '../../dev/fakes/createFakeAppLock';
 import {createFakeLinks} from '../../dev/fakes/createFakeLinks';
@@ -42,7 +42,7 @@ it.each(['authenticated', 'noPasscode'])(
 it('stays unlocked after 59 seconds in the background', async () => {
   await returnFromBackground(59_000);
 
-  expect(screen.queryByTestId('lockPage')).toBeNull();
+  expect(screen.getByTestId('todayPage')).toBeOnTheScreen();
 });
 
 it('locks after a minute in the background', async () => {
@@ -61,6 +61,26 @@ it('hides the content in the app switcher', async () => {
   const {appLock} = await renderWithLock('authenticated');
 
   expect(appLock.isPrivacyScreenEnabled()).toBe(true);
+});
+
+it('stays locked after a moment in the background', async () => {
+  const {app} = await renderWithLock('cancelled');
+
+  await app.device.setAppState('background');
+  await app.device.setAppState('active');
+
+  expect(screen.getByTestId('lockPage')).toBeOnTheScreen();
+});
+
+it('holds a link that arrives before the app becomes active', async () => {
+  const {app} = await renderWithLock('authenticated');
+  await app.device.setAppState('background');
+
+  await act(async () => app.services.links.openLink('lamplit://practice'));
+
+  expect(
+    screen.queryByTestId('practicePage', {includeHiddenElements: true}),
+  ).toBeNull();
 });
 
 describe('a link that arrives while the app is locked', () => {
