@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 
 import {useAction} from '../../components/popups/useAction';
@@ -9,21 +9,29 @@ import {useLocalDate} from '../../data/stores/clockStore';
 import {useAppStateChange} from '../../data/useAppStateChange';
 import {useIsLocked} from '../LockPage/LockContext';
 
+function useIsInForeground() {
+  const [isInForeground, setIsInForeground] = useState(
+    AppState.currentState !== 'background',
+  );
+  useAppStateChange('active', () => setIsInForeground(true));
+  useAppStateChange('background', () => setIsInForeground(false));
+  return isInForeground;
+}
+
 /** Counts today as a reading day once the loaded verse is in front of the user. */
 export function useReadingActivity(isVerseLoaded) {
   const stores = useStores();
   const runAction = useAction();
   const localDate = useLocalDate();
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   const isLocked = useIsLocked();
-  const isVerseShown = useIsFocused() && isVerseLoaded && !isLocked;
+  const isVerseShown =
+    isVerseLoaded && isFocused && isInForeground && !isLocked;
 
-  const recordReading = useCallback(() => {
-    // iOS also renders the app for a background task.
-    if (isVerseShown && AppState.currentState !== 'background') {
+  useEffect(() => {
+    if (isVerseShown) {
       runAction(() => recordActivity(stores, 'reading'));
     }
-  }, [isVerseShown, runAction, stores]);
-
-  useEffect(recordReading, [localDate, recordReading]);
-  useAppStateChange('active', recordReading);
+  }, [isVerseShown, localDate, runAction, stores]);
 }

@@ -1,13 +1,26 @@
 import {useState} from 'react';
 
 import {useDailyVerse} from '../../data/queries/useDailyVerse';
+import {useLocalDate} from '../../data/stores/clockStore';
 import {useSetting} from '../../data/stores/settings';
 import {useMemoryVerse} from '../../data/stores/verseHooks';
 
+/**
+ * The built-in translation that the user accepted after a failed request. It
+ * lasts until the date or the translation setting changes.
+ */
+function useFallbackTranslation() {
+  const requestKey = `${useLocalDate()}:${useSetting('translation')}`;
+  const [fallback, setFallback] = useState({});
+  return [
+    fallback.requestKey === requestKey ? fallback.translationId : undefined,
+    translationId => setFallback({requestKey, translationId}),
+  ];
+}
+
 /** `passage` is the pinned verse, else the daily one; undefined until it loads. */
 export function useTodayVerse() {
-  // Set when the user accepts a built-in translation after a failed request.
-  const [translationId, selectTranslation] = useState();
+  const [translationId, selectTranslation] = useFallbackTranslation();
   const dailyQuery = useDailyVerse(translationId);
   const pinnedVerse = useMemoryVerse(useSetting('pinnedVerseId'));
   const showsDailyVerse = pinnedVerse === null;

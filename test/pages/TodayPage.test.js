@@ -1,5 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {createBibleSources} from '../../services/bibleSources/createBibleSources';
+import {createRecord} from '../factories/createRecord';
+import {createVerseRecord} from '../factories/verseRecords';
+import {createFakeBibleSource} from '../fakes/createFakeBibleSource';
 import {renderApp} from '../renderApp';
 
 const NEXT_MORNING = new Date('2027-01-09T07:00:00');
@@ -8,6 +12,15 @@ async function returnAt(app, date) {
   await app.device.setAppState('background');
   jest.setSystemTime(date);
   await app.device.setAppState('active');
+}
+
+async function renderWithRemoteSource(errorCode) {
+  const remoteSource = createFakeBibleSource({errorCode});
+  const [, kjvSource] = createBibleSources({csbFeedUrl: ''});
+  const app = await renderApp({
+    services: {bibleSources: [remoteSource, kjvSource]},
+  });
+  return {app, remoteSource};
 }
 
 it('changes the date at midnight without a restart', async () => {
@@ -70,6 +83,41 @@ it('does not count a day that passes with the app in the background', async () =
   expect(
     await screen.findByRole('button', {name: '1-day reading streak'}),
   ).toBeOnTheScreen();
+});
+
+it('does not count a day whose verse fails to load', async () => {
+  const {app, remoteSource} = await renderWithRemoteSource(null);
+  remoteSource.setErrorCode('offline');
+
+  await returnAt(app, NEXT_MORNING);
+  await app.device.advanceTime(100);
+
+  expect(
+    screen.getByRole('button', {name: '1-day reading streak'}),
+  ).toBeOnTheScreen();
+});
+
+it('returns from a fallback translation on the next day', async () => {
+  const {app, remoteSource} = await renderWithRemoteSource('offline');
+  await app.pressButton(/KJV/);
+  remoteSource.setErrorCode(null);
+
+  await returnAt(app, NEXT_MORNING);
+
+  expect(await screen.findByTestId('todayPage.verse')).toHaveTextContent(
+    /WEB$/,
+  );
+});
+
+it('shortens a pinned chapter', async () => {
+  const verse = createVerseRecord('Psalm 119:1–176');
+  const pin = createRecord('setting', 'pinnedVerseId', {value: verse.id});
+
+  await renderApp({records: [verse, pin]});
+
+  expect(await screen.findByTestId('todayPage.verse')).toHaveTextContent(
+    /…Psalm 119/,
+  );
 });
 
 it('starts Learn on the daily verse', async () => {
