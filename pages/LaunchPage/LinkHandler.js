@@ -8,6 +8,9 @@ import {useIsLocked} from '../LockPage/LockContext';
 function openRoute(navigationRef, {name, params}) {
   if (name === 'Today') {
     navigationRef.dispatch(StackActions.popTo('Tabs', {screen: name}));
+  } else if (name === navigationRef.getCurrentRoute()?.name) {
+    // The open screen may hold an earlier day's finished practice.
+    navigationRef.dispatch(StackActions.replace(name, params));
   } else {
     navigationRef.navigate(name, params);
   }

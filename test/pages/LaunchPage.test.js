@@ -2,6 +2,10 @@ import {act, screen} from '@testing-library/react-native';
 
 import {createFakeLinks} from '../../dev/fakes/createFakeLinks';
 import {createTestStorage} from '../factories/createTestStorage';
+import {
+  createMemorizationRecord,
+  createVerseRecord,
+} from '../factories/verseRecords';
 import {renderApp} from '../renderApp';
 
 describe('a failed read at launch', () => {
@@ -46,6 +50,22 @@ describe('links', () => {
     });
 
     expect(await screen.findByTestId('practicePage')).toBeOnTheScreen();
+  });
+
+  it('restarts a practice that was left open', async () => {
+    const verse = createVerseRecord('John 11:35');
+    const links = createFakeLinks({initialUrl: 'lamplit://practice'});
+    const app = await renderApp({
+      records: [verse, createMemorizationRecord(verse)],
+      services: {links},
+    });
+    await app.pressButton('Reveal');
+
+    await act(async () => links.openLink('lamplit://practice'));
+
+    expect(
+      await screen.findByRole('button', {name: 'Reveal'}),
+    ).toBeOnTheScreen();
   });
 
   it('returns to Today on an unknown link', async () => {

@@ -35,3 +35,16 @@ it('delivers a notification that was pressed before the app subscribed', async (
 
   expect(await waitForLink(links)).toBe('lamplit://today');
 });
+
+it('ignores a notification that was dismissed', async () => {
+  const listener = jest.fn();
+  createLinks().subscribeToLinks(listener);
+
+  const [emitEvent] = notifee.onForegroundEvent.mock.lastCall;
+  await emitEvent({
+    type: EventType.DISMISSED,
+    detail: {notification: {data: {url: 'lamplit://today'}}},
+  });
+
+  expect(listener).not.toHaveBeenCalled();
+});
