@@ -5,11 +5,11 @@ import {updateWidgets} from './widgets/updateWidgets';
 /** Android runs this at midnight, after a failed fetch or a clock change, and twice a day. */
 export async function runBackgroundTask({services, getTheme}) {
   const stores = await getStores(services);
-  try {
-    await updateWidgets({services, stores, getTheme});
-  } finally {
-    await refreshReminder(stores, services.reminders);
-    // Last, because it can outlast the task. An interrupted sync resumes later.
-    await stores.syncStore.syncNow();
-  }
+  // Neither waits for the other, and the next task repeats one that fails.
+  await Promise.allSettled([
+    refreshReminder(stores, services.reminders),
+    updateWidgets({services, stores, getTheme}),
+  ]);
+  // Last, because it can outlast the task. An interrupted sync resumes later.
+  await stores.syncStore.syncNow();
 }

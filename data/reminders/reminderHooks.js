@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {useServices, useStores} from '../AppContext';
 import {useDeviceValue} from '../stores/deviceStore';
@@ -9,17 +9,16 @@ import {
   refreshReminder,
 } from './refreshReminder';
 
+const QUERY_KEY = ['reminder'];
+
 // One query owns the scheduling, so that Settings shows the outcome of the
 // latest attempt, whatever started it.
 function useReminderQuery() {
   const {reminders} = useServices();
   const stores = useStores();
   return useQuery({
-    queryKey: ['reminder'],
-    queryFn: async () => {
-      await refreshReminder(stores, reminders);
-      return reminders.getPermissionStatus();
-    },
+    queryKey: QUERY_KEY,
+    queryFn: () => refreshReminder(stores, reminders),
   });
 }
 
@@ -32,16 +31,13 @@ export function useReminder() {
   const {reminders} = useServices();
   const stores = useStores();
   const reminder = useDeviceValue('reminder') ?? DEFAULT_REMINDER;
-  const {
-    data: permissionStatus,
-    isError,
-    isFetching,
-    refetch,
-  } = useReminderQuery();
+  const queryClient = useQueryClient();
+  const {data: permissionStatus, isError, refetch} = useReminderQuery();
 
   async function updateReminder(changes) {
     if (changes.reminderEnabled) {
-      await reminders.requestPermission();
+      // Android reports `denied` until it has asked.
+      queryClient.setQueryData(QUERY_KEY, await reminders.requestPermission());
     }
     await stores.deviceStore.saveValue('reminder', {
       ...getReminder(stores),
@@ -53,7 +49,7 @@ export function useReminder() {
   return {
     ...reminder,
     isPermissionDenied:
-      reminder.reminderEnabled && permissionStatus === 'denied' && !isFetching,
+      reminder.reminderEnabled && permissionStatus === 'denied',
     hasSchedulingFailed: isError,
     retryScheduling: refetch,
     updateReminder,

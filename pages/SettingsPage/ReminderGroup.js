@@ -3,6 +3,7 @@ import ListRow from '../../components/cards/ListRow';
 import SwitchRow from '../../components/cards/SwitchRow';
 import DateTimeRow from '../../components/inputs/DateTimeRow';
 import {useAction} from '../../components/popups/useAction';
+import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {useServices} from '../../data/AppContext';
 import {useReminder} from '../../data/reminders/reminderHooks';
 import {translate} from '../../logic/localization/translate';
@@ -11,6 +12,10 @@ export default function ReminderGroup({title}) {
   const {DateTimeInput, systemSettings} = useServices();
   const runAction = useAction();
   const reminder = useReminder();
+  const deniedMessage = reminder.isPermissionDenied
+    ? translate('reminder.denied')
+    : undefined;
+  useAnnouncement(deniedMessage);
 
   function saveChanges(changes) {
     return runAction(
@@ -24,9 +29,7 @@ export default function ReminderGroup({title}) {
       <SwitchRow
         icon="notifications"
         label={translate('reminder.toggle')}
-        description={
-          reminder.isPermissionDenied ? translate('reminder.denied') : undefined
-        }
+        description={deniedMessage}
         isOn={reminder.reminderEnabled}
         onChange={reminderEnabled => saveChanges({reminderEnabled})}
       />
