@@ -1,19 +1,13 @@
 import Button from '../../components/buttons/Button';
 import ThemeGrid from '../../components/inputs/ThemeGrid';
 import WelcomeLayout from '../../components/layout/WelcomeLayout';
-import {useAction} from '../../components/popups/useAction';
-import {useStores} from '../../data/AppContext';
-import {saveSetting, useSetting} from '../../data/stores/settings';
+import {useSetting} from '../../data/stores/settings';
 import {translate} from '../../logic/localization/translate';
+import {useSaveSetting} from '../SettingsPage/useSaveSetting';
 
 export default function ThemeStep({onContinue}) {
-  const stores = useStores();
-  const runAction = useAction();
   const themeId = useSetting('appTheme');
-
-  function selectTheme(selectedThemeId) {
-    return runAction(() => saveSetting(stores, 'appTheme', selectedThemeId));
-  }
+  const saveAppTheme = useSaveSetting('appTheme');
 
   return (
     <WelcomeLayout
@@ -22,7 +16,7 @@ export default function ThemeStep({onContinue}) {
       footer={
         <Button label={translate('actions.continue')} onPress={onContinue} />
       }>
-      <ThemeGrid selectedThemeId={themeId} onSelect={selectTheme} />
+      <ThemeGrid selectedThemeId={themeId} onSelect={saveAppTheme} />
     </WelcomeLayout>
   );
 }

@@ -9,15 +9,14 @@ import GroupHeading from '../../components/layout/GroupHeading';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageList from '../../components/layout/PageList';
-import {useAction} from '../../components/popups/useAction';
-import {useStores} from '../../data/AppContext';
 import {useRecord, useRecords} from '../../data/stores/recordHooks';
-import {saveSetting, useSetting} from '../../data/stores/settings';
+import {useSetting} from '../../data/stores/settings';
 import {formatCitation} from '../../logic/bible/formatCitation';
 import {translate} from '../../logic/localization/translate';
 import {truncateAtWord} from '../../logic/text/truncateAtWord';
 import {filterVersesByText, sortVerses} from '../../logic/verses/verseLists';
 import {SPACING} from '../../styles/spacing';
+import {useSaveSetting} from '../SettingsPage/useSaveSetting';
 import NoVerses from './NoVerses';
 
 const EXCERPT_LENGTH = 80;
@@ -34,17 +33,15 @@ function useMatchingVerses(verses, query) {
 }
 
 export default function WidgetVersePage({navigation}) {
-  const stores = useStores();
-  const runAction = useAction();
   const [query, setQuery] = useState('');
   const verses = useRecords('memoryVerse');
   const matchingVerses = useMatchingVerses(verses, useDeferredValue(query));
   const pinnedVerseId = useSetting('widgetPinnedVerseId');
   const pinnedVerse = useRecord('memoryVerse', pinnedVerseId);
+  const savePinnedVerseId = useSaveSetting('widgetPinnedVerseId');
 
   async function selectVerse(verseId) {
-    const savePin = () => saveSetting(stores, 'widgetPinnedVerseId', verseId);
-    if ((await runAction(savePin)) && navigation.isFocused()) {
+    if ((await savePinnedVerseId(verseId)) && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -4,11 +4,10 @@ import SwitchRow from '../../components/cards/SwitchRow';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageScrollView from '../../components/layout/PageScrollView';
-import {useAction} from '../../components/popups/useAction';
-import {useStores} from '../../data/AppContext';
-import {saveSetting, useSetting} from '../../data/stores/settings';
+import {useSetting} from '../../data/stores/settings';
 import {useMemoryVerse} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
+import {useSaveSetting} from '../SettingsPage/useSaveSetting';
 import PracticeWidgetPreview from './PracticeWidgetPreview';
 import PreviewSection from './PreviewSection';
 import {useWidgetPreview} from './useWidgetPreview';
@@ -16,15 +15,10 @@ import VerseWidgetPreview from './VerseWidgetPreview';
 import WidgetInstructions from './WidgetInstructions';
 
 export default function WidgetsPage({navigation}) {
-  const stores = useStores();
-  const runAction = useAction();
   const preview = useWidgetPreview();
   const pinnedVerse = useMemoryVerse(useSetting('widgetPinnedVerseId'));
   const isPracticeEnabled = useSetting('practiceWidgetEnabled');
-
-  function setPracticeEnabled(isEnabled) {
-    runAction(() => saveSetting(stores, 'practiceWidgetEnabled', isEnabled));
-  }
+  const savePracticeEnabled = useSaveSetting('practiceWidgetEnabled');
 
   return (
     <Page testID="widgetsPage">
@@ -50,7 +44,7 @@ export default function WidgetsPage({navigation}) {
             label={translate('widgetsPage.practiceToggle')}
             description={translate('widgetsPage.practiceDescription')}
             isOn={isPracticeEnabled}
-            onChange={setPracticeEnabled}
+            onChange={savePracticeEnabled}
           />
         </ListGroup>
         <WidgetInstructions />
