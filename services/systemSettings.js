@@ -1,8 +1,9 @@
 import {Appearance, Linking} from 'react-native';
-import {uses24HourClock} from 'react-native-localize';
+import {getTimeZone, uses24HourClock} from 'react-native-localize';
 
 export function createSystemSettings() {
   return {
+    getTimeZone,
     uses24HourClock,
     /** Makes system dialogs and bars follow the app's appearance setting. */
     applyAppearance: appearance =>

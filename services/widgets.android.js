@@ -2,8 +2,9 @@ import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
 } from 'react-native-android-widget';
+import {getTimeZone} from 'react-native-localize';
 
-import {getLocalDate} from '../logic/dates/localDates';
+import {getZonedDate} from '../logic/dates/timeZones';
 import {
   WIDGET_NAMES,
   createWidgetElements,
@@ -15,7 +16,7 @@ const TIMELINE_KEY = 'widgetTimeline';
 export function createWidgets({cache}) {
   async function loadWidgetElements(widgetInfo, stepIndex) {
     const timeline = JSON.parse(await cache.getItem(TIMELINE_KEY));
-    const localDate = getLocalDate(Date.now());
+    const localDate = getZonedDate(Date.now(), getTimeZone());
     return createWidgetElements({timeline, localDate, widgetInfo, stepIndex});
   }
 

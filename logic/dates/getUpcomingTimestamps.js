@@ -1,10 +1,11 @@
-import {addDays, createDate, getLocalDate} from './localDates';
+import {addDays} from './localDates';
+import {getZonedDate, getZonedTimestamp} from './timeZones';
 
 /** Returns the next `count` epoch times after `now` at which the clock reads `localTime`. */
-export function getUpcomingTimestamps(localTime, now, count) {
-  const localDate = getLocalDate(now);
+export function getUpcomingTimestamps({localTime, timeZone, now, count}) {
+  const localDate = getZonedDate(now, timeZone);
   return Array.from({length: count + 1}, (_, dayOffset) =>
-    createDate(addDays(localDate, dayOffset), localTime).getTime(),
+    getZonedTimestamp(addDays(localDate, dayOffset), localTime, timeZone),
   )
     .filter(timestamp => timestamp > now)
     .slice(0, count);

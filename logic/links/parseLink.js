@@ -1,5 +1,3 @@
-export const TODAY_LINK = 'lamplit://today';
-
 const LINK_PATTERN = /^lamplit:\/\/([^?#]*?)\/?(?:[?#].*)?$/;
 const VERSE_PATH_PATTERN = /^verse\/([0-9a-f-]{36})$/;
 

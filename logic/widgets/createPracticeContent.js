@@ -1,9 +1,8 @@
 import {getEpochDay} from '../dates/localDates';
-import {TODAY_LINK} from '../links/parseLink';
+import {PRACTICE_LINK, TODAY_LINK} from '../links/appLinks';
 import {translate} from '../localization/translate';
 import {getFirstLetters} from '../memorization/getFirstLetters';
 import {getDueVerses} from '../memorization/reviewSchedule';
-import {PRACTICE_LINK} from './widgetLinks';
 import {getWidgetText} from './widgetText';
 
 function translatePractice(name, values) {

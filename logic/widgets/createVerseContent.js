@@ -1,7 +1,6 @@
 import {formatCitation} from '../bible/formatCitation';
-import {TODAY_LINK} from '../links/parseLink';
+import {TODAY_LINK, getVerseLink} from '../links/appLinks';
 import {translate} from '../localization/translate';
-import {getVerseLink} from './widgetLinks';
 import {getWidgetText} from './widgetText';
 
 function describePassage(passage, headingName, url) {
@@ -16,7 +15,7 @@ function describePassage(passage, headingName, url) {
 /** Returns content that shows `text` in place of a verse and opens the app. */
 export function createMessageContent(text) {
   return {
-    heading: translate('widgets.appName'),
+    heading: translate('appName'),
     text,
     caption: translate('widgets.openApp'),
     url: TODAY_LINK,

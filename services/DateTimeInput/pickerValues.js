@@ -1,8 +1,14 @@
+import {getTimeZone} from 'react-native-localize';
+
 import {
-  createDate,
-  getLocalDate,
-  getLocalTime,
-} from '../../logic/dates/localDates';
+  getZonedDate,
+  getZonedTime,
+  getZonedTimestamp,
+} from '../../logic/dates/timeZones';
+
+function createPickerDate(localDate, localTime) {
+  return new Date(getZonedTimestamp(localDate, localTime, getTimeZone()));
+}
 
 /** Converts DateTimeRow's strings to the Date props of the native picker. */
 export function createPickerProps({mode, value, maximumDate}) {
@@ -10,12 +16,14 @@ export function createPickerProps({mode, value, maximumDate}) {
     mode,
     value:
       mode === 'time'
-        ? createDate(getLocalDate(Date.now()), value)
-        : createDate(value, '12:00'),
-    maximumDate: maximumDate && createDate(maximumDate, '23:59'),
+        ? createPickerDate(getZonedDate(Date.now(), getTimeZone()), value)
+        : createPickerDate(value, '12:00'),
+    maximumDate: maximumDate && createPickerDate(maximumDate, '23:59'),
   };
 }
 
 export function readPickerValue(mode, date) {
-  return mode === 'time' ? getLocalTime(date) : getLocalDate(date);
+  return mode === 'time'
+    ? getZonedTime(date, getTimeZone())
+    : getZonedDate(date, getTimeZone());
 }

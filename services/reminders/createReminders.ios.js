@@ -1,6 +1,7 @@
 import notifee, {RepeatFrequency, TriggerType} from '@notifee/react-native';
+import {getTimeZone} from 'react-native-localize';
 
-import {getLocalTime} from '../../logic/dates/localDates';
+import {getZonedTime} from '../../logic/dates/timeZones';
 import {
   createReminderNotification,
   getPermissionStatus,
@@ -12,7 +13,7 @@ import {
 async function scheduleReminder(localTime) {
   // A clock change can skip localTime on one of the two days.
   const timestamp = getReminderTimestamps(localTime, 2).find(
-    candidate => getLocalTime(candidate) === localTime,
+    candidate => getZonedTime(candidate, getTimeZone()) === localTime,
   );
   await notifee.createTriggerNotification(
     {

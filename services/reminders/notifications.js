@@ -1,7 +1,8 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
+import {getTimeZone} from 'react-native-localize';
 
 import {getUpcomingTimestamps} from '../../logic/dates/getUpcomingTimestamps';
-import {TODAY_LINK} from '../../logic/links/parseLink';
+import {TODAY_LINK} from '../../logic/links/appLinks';
 import {translate} from '../../logic/localization/translate';
 
 // Notifee throws for a timestamp that has passed by the time of the call.
@@ -25,11 +26,12 @@ export async function getPermissionStatus() {
 }
 
 export function getReminderTimestamps(localTime, count) {
-  return getUpcomingTimestamps(
+  return getUpcomingTimestamps({
     localTime,
-    Date.now() + SCHEDULING_MARGIN_MS,
+    timeZone: getTimeZone(),
+    now: Date.now() + SCHEDULING_MARGIN_MS,
     count,
-  );
+  });
 }
 
 /** The text is fixed, because a notification shows on the lock screen. */

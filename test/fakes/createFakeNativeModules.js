@@ -46,7 +46,10 @@ function createSharedModules(storage) {
     }),
     RNHapticFeedback: {},
     RNKeychainManager: {getConstants: () => ({})},
-    RNLocalize: {uses24HourClock: () => false},
+    RNLocalize: {
+      getTimeZone: () => 'America/New_York',
+      uses24HourClock: () => false,
+    },
     RNShare: {getConstants: () => ({})},
     RNSpeech: {getConstants: () => ({})},
     RNViewShot: {},

@@ -1,7 +1,11 @@
 import {name as appName} from '../../app.json';
-import {TODAY_LINK, parseLink} from '../../logic/links/parseLink';
+import {
+  PRACTICE_LINK,
+  TODAY_LINK,
+  getVerseLink,
+} from '../../logic/links/appLinks';
+import {parseLink} from '../../logic/links/parseLink';
 import {translate} from '../../logic/localization/translate';
-import {PRACTICE_LINK, getVerseLink} from '../../logic/widgets/widgetLinks';
 import {FONT_FAMILIES} from '../../styles/typography';
 import {
   FRIDAY_VERSE,

@@ -6,6 +6,7 @@ import DateTimeInput from '../../services/DateTimeInput/DateTimeInput';
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: {open: jest.fn()},
 }));
+jest.mock('react-native-localize', () => require('../fakes/localizeMock'));
 
 function openDateDialog() {
   const handlers = {onChange: jest.fn(), onClose: jest.fn()};

@@ -5,6 +5,7 @@ import DateTimeInput from '../../services/DateTimeInput/DateTimeInput';
 import {getTheme} from '../../styles/themes';
 
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('react-native-localize', () => require('../fakes/localizeMock'));
 
 it.each([
   ['date', '2027-01-01', '2027-01-08'],

@@ -1,10 +1,13 @@
 import notifee, {AlarmType, RepeatFrequency} from '@notifee/react-native';
+import {getTimeZone} from 'react-native-localize';
 
 import {getLocalTime} from '../../logic/dates/localDates';
+import {getZonedTime} from '../../logic/dates/timeZones';
 import {createReminders} from '../../services/reminders/createReminders';
 import {scheduledTriggers} from '../fakes/notifeeMock';
 
 jest.mock('@notifee/react-native', () => require('../fakes/notifeeMock'));
+jest.mock('react-native-localize', () => require('../fakes/localizeMock'));
 
 function getDistinctValues(selectValue) {
   return [
@@ -18,6 +21,7 @@ function getDistinctValues(selectValue) {
 
 beforeEach(() => {
   scheduledTriggers.clear();
+  getTimeZone.mockReturnValue('America/New_York');
   jest.useFakeTimers({now: new Date('2027-03-10T08:00:00')});
 });
 
@@ -27,6 +31,18 @@ it('stays at 09:00 across the clock change of March 14', async () => {
   expect(getDistinctValues(({timestamp}) => getLocalTime(timestamp))).toEqual([
     '09:00',
   ]);
+});
+
+it('moves to 09:00 in the new time zone after travel', async () => {
+  const reminders = createReminders();
+  await reminders.scheduleReminder('09:00');
+
+  getTimeZone.mockReturnValue('Europe/Paris');
+  await reminders.scheduleReminder('09:00');
+
+  expect(
+    getDistinctValues(({timestamp}) => getZonedTime(timestamp, 'Europe/Paris')),
+  ).toEqual(['09:00']);
 });
 
 it('uses no repeat interval, which a reboot would shift', async () => {

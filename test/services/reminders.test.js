@@ -2,11 +2,13 @@ import notifee, {
   AuthorizationStatus,
   RepeatFrequency,
 } from '@notifee/react-native';
+import {getTimeZone} from 'react-native-localize';
 
 import {createReminders} from '../../services/reminders/createReminders';
 import {scheduledTriggers} from '../fakes/notifeeMock';
 
 jest.mock('@notifee/react-native', () => require('../fakes/notifeeMock'));
+jest.mock('react-native-localize', () => require('../fakes/localizeMock'));
 
 function getTriggers() {
   return Array.from(scheduledTriggers.values(), ({trigger}) => trigger);
@@ -14,6 +16,7 @@ function getTriggers() {
 
 beforeEach(() => {
   scheduledTriggers.clear();
+  getTimeZone.mockReturnValue('America/New_York');
   jest.useFakeTimers({now: new Date('2027-03-13T10:00:00')});
 });
 
@@ -46,6 +49,16 @@ it('does not start on a day whose clock change skips the time', async () => {
 
   expect(getTriggers()).toMatchObject([
     {timestamp: Date.parse('2027-03-15T02:30:00')},
+  ]);
+});
+
+it('repeats at the time in the new time zone after travel', async () => {
+  getTimeZone.mockReturnValue('Europe/Paris');
+
+  await createReminders().scheduleReminder('09:00');
+
+  expect(getTriggers()).toMatchObject([
+    {timestamp: Date.parse('2027-03-14T09:00+01:00')},
   ]);
 });
 

@@ -9,6 +9,8 @@ import {
 } from '../factories/createWidgetTimeline';
 import {createFakeStorage} from '../fakes/createFakeStorage';
 
+jest.mock('react-native-localize', () => require('../fakes/localizeMock'));
+
 const MEDIUM = {width: 340, height: 160};
 const VERSE_WIDGET = {widgetName: 'VerseWidget', widgetId: 1, ...MEDIUM};
 const PRACTICE_WIDGET = {widgetName: 'PracticeWidget', widgetId: 2, ...MEDIUM};

@@ -8,6 +8,7 @@ import {createWidgetUpdater} from '../../../data/widgets/createWidgetUpdater';
 import {subscribeToWidgetRecords} from '../../../data/widgets/subscribeToWidgetRecords';
 import {updateWidgets} from '../../../data/widgets/updateWidgets';
 import {createFakeBackgroundTasks} from '../../../dev/fakes/createFakeBackgroundTasks';
+import {createFakeSystemSettings} from '../../../dev/fakes/createFakeSystemSettings';
 import {createFakeWidgets} from '../../../dev/fakes/createFakeWidgets';
 import {getTheme} from '../../../styles/themes';
 import {createRecord} from '../../factories/createRecord';
@@ -24,6 +25,7 @@ async function createContext({errorCode, records} = {}) {
     storage,
     backgroundTasks: createFakeBackgroundTasks(),
     bibleSources: [createFakeBibleSource({errorCode})],
+    systemSettings: createFakeSystemSettings(),
     widgets: createFakeWidgets(),
   };
   return {services, stores: await createTestStores({storage}), getTheme};
@@ -119,6 +121,17 @@ describe('updateWidgets', () => {
 
     expect(context.services.backgroundTasks.scheduledTimes).toEqual([
       new Date(expectedTime),
+    ]);
+  });
+
+  it('runs again at midnight in the new time zone after travel', async () => {
+    const context = await createContext();
+    context.services.systemSettings.setTimeZone('Asia/Tokyo');
+
+    await updateWidgets(context);
+
+    expect(context.services.backgroundTasks.scheduledTimes).toEqual([
+      new Date('2027-01-09T00:00+09:00'),
     ]);
   });
 

@@ -26,7 +26,11 @@ it.each([
     expected: '2027-01-09T00:00-05:00',
   },
 ])('updates $description', ({now, hasFetchFailed, expected}) => {
-  expect(getNextUpdateTime({now: Date.parse(now), hasFetchFailed})).toBe(
-    Date.parse(expected),
-  );
+  expect(
+    getNextUpdateTime({
+      now: Date.parse(now),
+      timeZone: 'America/New_York',
+      hasFetchFailed,
+    }),
+  ).toBe(Date.parse(expected));
 });

@@ -1,3 +1,4 @@
+export const TODAY_LINK = 'lamplit://today';
 export const PRACTICE_LINK = 'lamplit://practice';
 
 export function getVerseLink(verseId) {

@@ -1,0 +1,1 @@
+export const getTimeZone = jest.fn(() => 'America/New_York');
