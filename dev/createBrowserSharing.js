@@ -12,5 +12,5 @@ function shareText(text) {
 
 /** The preview's `sharing` service: whatever is shared is downloaded. */
 export function createBrowserSharing() {
-  return {shareFile, shareText};
+  return {removeSharedFiles: async () => {}, shareFile, shareText};
 }

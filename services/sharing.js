@@ -1,6 +1,8 @@
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
+const SHARE_DIRECTORY = `${RNFS.CachesDirectoryPath}/share`;
+
 async function openShareSheet(options) {
   try {
     const {success} = await Share.open({...options, failOnCancel: false});
@@ -14,16 +16,19 @@ async function openShareSheet(options) {
   }
 }
 
+async function removeSharedFiles() {
+  if (await RNFS.exists(SHARE_DIRECTORY)) {
+    await RNFS.unlink(SHARE_DIRECTORY);
+  }
+}
+
 // On Android the library serves only the internal cache. The receiving app can
 // read the copy after the sheet closes, so it is kept until the next share.
 async function copyToCache(uri, fileName) {
-  const directory = `${RNFS.CachesDirectoryPath}/share`;
-  if (await RNFS.exists(directory)) {
-    await RNFS.unlink(directory);
-  }
-  await RNFS.mkdir(directory);
-  await RNFS.copyFile(uri, `${directory}/${fileName}`);
-  return encodeURI(`file://${directory}/${fileName}`);
+  await removeSharedFiles();
+  await RNFS.mkdir(SHARE_DIRECTORY);
+  await RNFS.copyFile(uri, `${SHARE_DIRECTORY}/${fileName}`);
+  return encodeURI(`file://${SHARE_DIRECTORY}/${fileName}`);
 }
 
 async function shareFile({uri, fileName, mimeType}) {
@@ -37,7 +42,7 @@ function shareText(text) {
   return openShareSheet({message: text});
 }
 
-/** Opens the system share sheet. Each operation resolves to `shared` or `cancelled`. */
+/** Opens the system share sheet. Each share resolves to `shared` or `cancelled`. */
 export function createSharing() {
-  return {shareFile, shareText};
+  return {removeSharedFiles, shareFile, shareText};
 }

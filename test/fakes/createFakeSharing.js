@@ -5,6 +5,9 @@ export function createFakeSharing({result = 'shared'} = {}) {
   return {
     sharedFiles,
     sharedTexts,
+    async removeSharedFiles() {
+      sharedFiles.length = 0;
+    },
     async shareFile(file) {
       sharedFiles.push(file);
       return result;

@@ -45,6 +45,14 @@ it('deletes the copy that the previous share left', async () => {
   expect(RNFS.unlink).toHaveBeenCalledWith('/cache/share');
 });
 
+it('removes the shared copies on request', async () => {
+  RNFS.exists.mockResolvedValueOnce(true);
+
+  await createSharing().removeSharedFiles();
+
+  expect(RNFS.unlink).toHaveBeenCalledWith('/cache/share');
+});
+
 it('shares text as the message', async () => {
   await createSharing().shareText('Jesus wept.');
 
