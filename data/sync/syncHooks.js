@@ -1,10 +1,14 @@
 import {useStore} from 'zustand';
 
-import {getSyncStatus} from '../../logic/sync/syncStatus';
+import {getSyncStatus, isCloudOutOfSync} from '../../logic/sync/syncStatus';
 import {useStores} from '../AppContext';
 
 export function useSyncStatus() {
   return useStore(useStores().syncStore, getSyncStatus);
+}
+
+export function useIsCloudOutOfSync() {
+  return useStore(useStores().syncStore, isCloudOutOfSync);
 }
 
 /** `name` is a key of the sync store's state. */

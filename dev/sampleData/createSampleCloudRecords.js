@@ -2,6 +2,10 @@ import {addDays, createDate, getLocalDate} from '../../logic/dates/localDates';
 import {createJournalEntryFields} from '../../logic/journal/createJournalEntryFields';
 import {createRecord} from '../../test/factories/createRecord';
 
+// Two versions of this answer together exceed TEXT_LIMITS.answerText.
+const LONG_ANSWER =
+  'The results came back clear. We had waited eleven days, and by the end I had stopped asking for good news and started asking only that she would not be afraid. She told me afterwards that she slept through the night before the appointment for the first time since October, and woke with Psalm 121 in her head. The doctor read the letter twice, took off his glasses and said that he does not get to say this often enough. We sat in the car for a long while before either of us could drive, and then we called everyone who had prayed.';
+
 function getPastDate(dayCount) {
   return addDays(getLocalDate(Date.now()), -dayCount);
 }
@@ -36,6 +40,13 @@ function createRequest(id, fields) {
   });
 }
 
+function createAnswer(requestId, fields) {
+  return createRecord('prayerAnswer', requestId, {
+    answeredAt: getPastDate(1),
+    ...fields,
+  });
+}
+
 /** Returns the records of two devices that changed the same items while apart. */
 export function createConflictingRecords() {
   const morning = {updatedBy: 'tablet', updatedAt: getPastTimestamp(1)};
@@ -59,6 +70,7 @@ export function createConflictingRecords() {
         text: 'Rain on the garden at last, and the first tomatoes',
         ...morning,
       }),
+      createAnswer('scan', {answerText: LONG_ANSWER, ...morning}),
     ],
     [
       createPerson('miriam', {name: 'Aunt Miriam'}),
@@ -77,6 +89,11 @@ export function createConflictingRecords() {
         ...blessing,
         ...evening,
         deletedAt: evening.updatedAt,
+      }),
+      createRequest('scan', {personId: 'miriam', text: 'A clear scan'}),
+      createAnswer('scan', {
+        answerText: `Thank you, Lord. ${LONG_ANSWER}`,
+        ...evening,
       }),
     ],
   ];

@@ -1,4 +1,5 @@
 const {openTab, pressButton} = require('../fixtures');
+const {openRecentlyDeleted} = require('../syncSteps');
 
 async function openSyncPage(page) {
   await openTab(page, 'Settings');
@@ -8,11 +9,6 @@ async function openSyncPage(page) {
 async function connectDrive(page) {
   await openSyncPage(page);
   await pressButton(page, 'Connect Google Drive');
-}
-
-async function openRecentlyDeleted(page) {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Recently Deleted/i);
 }
 
 async function openErasePage(page) {
@@ -79,6 +75,12 @@ module.exports = [
     /^Prayer request, /,
   ),
   createState('conflictDeleted', 'conflicts', openSyncPage, /^Blessing, /),
+  createState(
+    'conflictTooLong',
+    'conflicts',
+    openSyncPage,
+    /^Answer to prayer, /,
+  ),
   createState('deletedEmpty', 'signed-out', openRecentlyDeleted),
   createState('deletedList', 'deleted', openRecentlyDeleted),
   createState('deletedItem', 'deleted', openRecentlyDeleted, /^Person, /),
@@ -89,5 +91,6 @@ module.exports = [
     'Delete all for good',
   ),
   createState('erase', 'signed-in', openErasePage),
+  createState('eraseOffline', 'offline', openErasePage),
   createState('erasePrompt', 'signed-in', openErasePage, 'Erase everything'),
 ];

@@ -27,33 +27,37 @@ export default function ConflictPage({navigation, route}) {
       return;
     }
     setResolvedConflict(conflict);
-    if (await runAction(() => recordStore.writeRecords(edits))) {
-      showToast({message: translate('conflictPage.resolved')});
-      navigation.goBack();
-    } else {
+    if (!(await runAction(() => recordStore.writeRecords(edits)))) {
       setResolvedConflict(null);
+      return;
+    }
+    showToast({message: translate('conflictPage.resolved')});
+    if (navigation.isFocused()) {
+      navigation.goBack();
     }
   }
 
   return (
     <Page testID="conflictPage">
       <PageHeader isModal title={translate('conflictPage.title')} />
-      <PageScrollView>
-        {conflict === undefined && <SkeletonCards cardCount={2} />}
-        {conflict === null && (
-          <EmptyState
-            title={translate('conflictPage.emptyTitle')}
-            message={translate('conflictPage.emptyMessage')}>
-            <Button
-              label={translate('actions.done')}
-              onPress={navigation.goBack}
-            />
-          </EmptyState>
-        )}
-        {conflict && (
-          <ConflictChoices conflict={conflict} onResolve={resolveConflict} />
-        )}
-      </PageScrollView>
+      {conflict ? (
+        <ConflictChoices conflict={conflict} onResolve={resolveConflict} />
+      ) : (
+        <PageScrollView>
+          {conflict === undefined ? (
+            <SkeletonCards cardCount={2} />
+          ) : (
+            <EmptyState
+              title={translate('conflictPage.emptyTitle')}
+              message={translate('conflictPage.emptyMessage')}>
+              <Button
+                label={translate('actions.done')}
+                onPress={navigation.goBack}
+              />
+            </EmptyState>
+          )}
+        </PageScrollView>
+      )}
     </Page>
   );
 }

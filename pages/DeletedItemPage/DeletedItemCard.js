@@ -3,21 +3,14 @@ import {StyleSheet} from 'react-native';
 import Card from '../../components/cards/Card';
 import AppText from '../../components/text/AppText';
 import {useLocalDate} from '../../data/stores/clockStore';
-import {translate} from '../../logic/localization/translate';
 import {describeRecord} from '../../logic/records/describeRecord';
 import {SPACING} from '../../styles/spacing';
 import {describeRemainingTime} from '../RecentlyDeletedPage/describeRemainingTime';
+import DeletedChildren from './DeletedChildren';
 
-const CHILD_TYPES = {
-  collection: 'collectionMembership',
-  person: 'prayerRequest',
-  prayerRequest: 'prayerAnswer',
-};
-
-export default function DeletedItemCard({deletedItem: {record, tombstones}}) {
+export default function DeletedItemCard({deletedItem}) {
+  const {record} = deletedItem;
   const localDate = useLocalDate();
-  const childType = CHILD_TYPES[record.type];
-  const count = tombstones.filter(({type}) => type === childType).length;
 
   return (
     <Card style={styles.card}>
@@ -27,11 +20,7 @@ export default function DeletedItemCard({deletedItem: {record, tombstones}}) {
       <AppText selectable variant="reading">
         {describeRecord(record).text}
       </AppText>
-      {count > 0 && (
-        <AppText variant="caption" color="textMuted">
-          {translate(`recentlyDeletedPage.children.${childType}`, {count})}
-        </AppText>
-      )}
+      <DeletedChildren deletedItem={deletedItem} />
     </Card>
   );
 }

@@ -18,10 +18,13 @@ export default function DeletedItemPage({navigation, route}) {
   const confirmPurge = usePurgePrompt();
 
   async function restoreItem() {
-    if (!(await runAction(() => restoreDeletedItem(stores, deletedItem)))) {
+    const isRestored = await runAction(() =>
+      restoreDeletedItem(stores, deletedItem),
+    );
+    if (!isRestored || !navigation.isFocused()) {
       return;
     }
-    // Other text has taken this version's place, so the user chooses between them.
+    // A restored conflict copy is an open conflict again.
     if (record.type === 'conflictCopy') {
       navigation.replace('Conflict', {conflictCopyId: record.id});
     } else {

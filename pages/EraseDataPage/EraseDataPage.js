@@ -1,20 +1,19 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import ListGroup from '../../components/cards/ListGroup';
 import ListRow from '../../components/cards/ListRow';
+import Notice from '../../components/cards/Notice';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageScrollView from '../../components/layout/PageScrollView';
-import {usePopups} from '../../components/popups/PopupContext';
-import {useAction} from '../../components/popups/useAction';
 import AppText from '../../components/text/AppText';
-import {useStores} from '../../data/AppContext';
-import {eraseAllData} from '../../data/stores/deletionActions';
+import {useIsCloudOutOfSync} from '../../data/sync/syncHooks';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import ExportRow from '../ImportPage/ExportRow';
+import {useCloudName} from '../SyncPage/useSyncText';
+import {useErasePrompt} from './useErasePrompt';
 
 const EFFECT_ICONS = {
   content: 'auto-stories',
@@ -23,34 +22,13 @@ const EFFECT_ICONS = {
 };
 
 export default function EraseDataPage({navigation}) {
-  const stores = useStores();
-  const {confirmAction, showToast} = usePopups();
-  const runAction = useAction();
-  const [isErasing, setIsErasing] = useState(false);
+  const {isErasing, confirmErase} = useErasePrompt();
+  const isCloudOutOfSync = useIsCloudOutOfSync();
+  const cloudName = useCloudName();
 
   async function eraseData() {
-    setIsErasing(true);
-    const isErased = await runAction(
-      () => eraseAllData(stores),
-      translate('eraseDataPage.failed'),
-    );
-    setIsErasing(false);
-    if (isErased) {
-      showToast({message: translate('eraseDataPage.erased')});
-    }
-    if (isErased && navigation.isFocused()) {
+    if ((await confirmErase()) && navigation.isFocused()) {
       navigation.goBack();
-    }
-  }
-
-  async function confirmErase() {
-    const isConfirmed = await confirmAction({
-      title: translate('eraseDataPage.confirmTitle'),
-      message: translate('eraseDataPage.confirmMessage'),
-      confirmLabel: translate('eraseDataPage.confirm'),
-    });
-    if (isConfirmed) {
-      await eraseData();
     }
   }
 
@@ -61,6 +39,12 @@ export default function EraseDataPage({navigation}) {
         <AppText role="heading" variant="headline">
           {translate('eraseDataPage.heading')}
         </AppText>
+        {isCloudOutOfSync && (
+          <Notice
+            icon="cloud-off"
+            message={translate('eraseDataPage.outOfSync', {cloudName})}
+          />
+        )}
         <ListGroup>
           {Object.entries(EFFECT_ICONS).map(([name, icon]) => (
             <ListRow
@@ -82,7 +66,7 @@ export default function EraseDataPage({navigation}) {
             isErasing ? 'eraseDataPage.erasing' : 'eraseDataPage.erase',
           )}
           disabled={isErasing}
-          onPress={confirmErase}
+          onPress={eraseData}
           style={styles.button}
         />
       </PageScrollView>

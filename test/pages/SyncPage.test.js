@@ -156,13 +156,29 @@ describe('Recently Deleted', () => {
   });
 });
 
-it('says that an erase reaches synced devices before it erases anything', async () => {
-  const app = await openSettingsRow('Erase all data', {records: [BLESSING]});
+describe('Erase all data', () => {
+  it('says that it reaches synced devices before it erases anything', async () => {
+    const app = await openSettingsRow('Erase all data', {records: [BLESSING]});
 
-  await app.pressButton('Erase everything');
+    await app.pressButton('Erase everything');
 
-  expect(screen.getByText(/on all your synced devices/)).toBeOnTheScreen();
-  expect(await app.services.storage.records.getItem('blessing:rain')).toContain(
-    'Rain at last',
-  );
+    expect(screen.getByText(/on all your synced devices/)).toBeOnTheScreen();
+    expect(
+      await app.services.storage.records.getItem('blessing:rain'),
+    ).toContain('Rain at last');
+  });
+
+  it('says that the cloud still has the data after an offline erase', async () => {
+    const app = await openSettingsRow('Erase all data', {
+      account: createFakeCloudAccount(),
+      errorCode: 'offline',
+    });
+
+    await app.pressButton('Erase everything');
+    await app.pressButton('Erase');
+
+    expect(
+      screen.getByText(/Sync to erase it from iCloud too/),
+    ).toBeOnTheScreen();
+  });
 });
