@@ -30,6 +30,10 @@ export function useEditorForm({
     setValues(currentValues => ({...currentValues, ...changedValues}));
   }
 
+  function focusField(fieldName) {
+    inputsByFieldName.current[fieldName]?.focus();
+  }
+
   function getTextFieldProps(fieldName) {
     return {
       ref: input => {
@@ -46,7 +50,7 @@ export function useEditorForm({
     if (!validValues) {
       // Focus scrolls the field and its error into view.
       const [firstInvalidFieldName] = Object.keys(errors);
-      inputsByFieldName.current[firstInvalidFieldName]?.focus();
+      focusField(firstInvalidFieldName);
       return;
     }
     if (await runAction(() => saveValues(validValues))) {
@@ -58,6 +62,7 @@ export function useEditorForm({
     values,
     errors: visibleErrors,
     updateValues,
+    focusField,
     getTextFieldProps,
     submitForm,
     leaveScreen,

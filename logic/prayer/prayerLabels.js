@@ -1,5 +1,5 @@
-import {formatRelativeDate} from '../dates/formatDates';
-import {countDaysBetween} from '../dates/localDates';
+import {formatDate, formatRelativeDate} from '../dates/formatDates';
+import {countDaysBetween, getLocalDate} from '../dates/localDates';
 import {translate} from '../localization/translate';
 import {describeSchedule, getScheduleKind} from './schedules';
 
@@ -28,6 +28,21 @@ export function describePerson(person, lastPrayedDate, localDate) {
     return describeLastPrayed(lastPrayedDate, localDate);
   }
   return translate('prayer.requestCount', {count});
+}
+
+/** Returns the closing message of Pray now for the day's progress. */
+export function describeSessionResult({prayedCount, personCount}) {
+  if (prayedCount === personCount) {
+    return translate('prayNowPage.summary.complete');
+  }
+  return prayedCount === 0
+    ? translate('prayNowPage.summary.skipped')
+    : translate('prayNowPage.summary.partial', {prayedCount, personCount});
+}
+
+export function describeCreationDate(request) {
+  const date = formatDate(getLocalDate(request.createdAt), 'shortDate');
+  return translate('prayer.createdOn', {date});
 }
 
 export function getInitial(name) {

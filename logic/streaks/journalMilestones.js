@@ -11,3 +11,9 @@ export function getJournalMilestones({best}) {
     isReached: best >= dayCount,
   }));
 }
+
+/** Returns the first milestone beyond `best`, or null after the last one. */
+export function getNextJournalMilestone({current, best}) {
+  const dayCount = MILESTONE_DAY_COUNTS.find(count => count > best);
+  return dayCount ? {dayCount, remainingDayCount: dayCount - current} : null;
+}

@@ -4,15 +4,14 @@ import Card from '../../components/cards/Card';
 import SceneBanner from '../../components/scenes/SceneBanner';
 import AppText from '../../components/text/AppText';
 import {formatDate} from '../../logic/dates/formatDates';
-import {getLocalDate} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
 import {describePrayerDuration} from '../../logic/prayer/answeredPrayers';
+import {describeCreationDate} from '../../logic/prayer/prayerLabels';
 import {SPACING} from '../../styles/spacing';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
 import RequestDetails from '../PrayerPage/RequestDetails';
 
 export default function AnswerDetails({request}) {
-  const createdDate = formatDate(getLocalDate(request.createdAt), 'shortDate');
   const answeredDate = formatDate(request.answeredAt, 'shortDate');
 
   return (
@@ -23,7 +22,7 @@ export default function AnswerDetails({request}) {
       />
       <Card style={styles.card}>
         <AppText variant="overline" color="textMuted">
-          {translate('answeredPrayerPage.createdOn', {date: createdDate})}
+          {describeCreationDate(request)}
         </AppText>
         <RequestDetails request={request} />
       </Card>

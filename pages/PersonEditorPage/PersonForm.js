@@ -49,6 +49,9 @@ export default function PersonForm({personId, baseRecord}) {
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={isNewPerson}
+        returnKeyType={isNewPerson ? 'next' : 'done'}
+        submitBehavior={isNewPerson ? 'submit' : 'blurAndSubmit'}
+        onSubmitEditing={() => form.focusField('requestText')}
         characterLimit={TEXT_LIMITS.personName}
         {...form.getTextFieldProps('name')}
       />

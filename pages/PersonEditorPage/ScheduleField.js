@@ -1,12 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import Chip from '../../components/buttons/Chip';
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import AppText from '../../components/text/AppText';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
-import {formatWeekday, WEEKDAYS} from '../../logic/prayer/schedules';
 import {SPACING} from '../../styles/spacing';
+import WeekdayPicker from './WeekdayPicker';
 
 const SCHEDULE_KINDS = ['daily', 'weekly', 'paused'];
 
@@ -17,14 +16,6 @@ export default function ScheduleField({
   onChange,
 }) {
   useAnnouncement(error);
-
-  function toggleWeekday(weekday) {
-    onChange({
-      weekdays: weekdays.includes(weekday)
-        ? weekdays.filter(selectedDay => selectedDay !== weekday)
-        : [...weekdays, weekday],
-    });
-  }
 
   return (
     <View style={styles.field}>
@@ -40,23 +31,10 @@ export default function ScheduleField({
         onChange={value => onChange({scheduleKind: value})}
       />
       {scheduleKind === 'weekly' && (
-        <View style={styles.weekdays}>
-          {WEEKDAYS.map(weekday => {
-            const isSelected = weekdays.includes(weekday);
-            return (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                aria-checked={isSelected}
-                aria-label={formatWeekday(weekday, 'weekday')}
-                label={formatWeekday(weekday, 'shortWeekday')}
-                icon={isSelected ? 'check-circle' : 'radio-button-unchecked'}
-                isHighlighted={isSelected}
-                onPress={() => toggleWeekday(weekday)}
-              />
-            );
-          })}
-        </View>
+        <WeekdayPicker
+          weekdays={weekdays}
+          onChange={selectedWeekdays => onChange({weekdays: selectedWeekdays})}
+        />
       )}
       <AppText variant="caption" color={error ? 'danger' : 'textMuted'}>
         {error ?? translate(`personEditorPage.scheduleHints.${scheduleKind}`)}
@@ -66,6 +44,5 @@ export default function ScheduleField({
 }
 
 const styles = StyleSheet.create({
-  field: {gap: 6},
-  weekdays: {columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap'},
+  field: {gap: SPACING.sm},
 });

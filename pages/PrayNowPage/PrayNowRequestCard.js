@@ -3,7 +3,10 @@ import {StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
+import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
+import {describeCreationDate} from '../../logic/prayer/prayerLabels';
 import {SPACING} from '../../styles/spacing';
 import RequestDetails from '../PrayerPage/RequestDetails';
 
@@ -12,22 +15,28 @@ export default function PrayNowRequestCard({request}) {
   return (
     <Card style={styles.card}>
       <RequestDetails request={request} />
-      <Button
-        isCompact
-        variant="soft"
-        icon="task-alt"
-        label={translate('prayer.markAnswered')}
-        aria-label={translate('prayNowPage.markAnswered', {text: request.text})}
-        onPress={() =>
-          navigation.navigate('MarkAnswered', {requestId: request.id})
-        }
-        style={styles.button}
-      />
+      <AdaptiveRow>
+        <AppText variant="caption" color="textMuted" style={styles.date}>
+          {describeCreationDate(request)}
+        </AppText>
+        <Button
+          isCompact
+          variant="soft"
+          icon="task-alt"
+          label={translate('prayer.markAnswered')}
+          aria-label={translate('prayNowPage.markAnswered', {
+            text: request.text,
+          })}
+          onPress={() =>
+            navigation.navigate('MarkAnswered', {requestId: request.id})
+          }
+        />
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.md, marginTop: SPACING.md},
-  button: {alignSelf: 'flex-start'},
+  date: {flexGrow: 1, flexShrink: 1},
 });

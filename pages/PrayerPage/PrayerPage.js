@@ -1,16 +1,15 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
-import IconButton from '../../components/buttons/IconButton';
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import TabHeader from '../../components/layout/TabHeader';
-import {usePopups} from '../../components/popups/PopupContext';
 import {translate} from '../../logic/localization/translate';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import SearchButton from '../SearchPage/SearchButton';
+import AddMenuButton from './AddMenuButton';
 import AnsweredList from './AnsweredList';
 import BlessingList from './BlessingList';
 import PeopleList from './PeopleList';
@@ -22,45 +21,9 @@ const LISTS_BY_SEGMENT = {
   blessings: BlessingList,
 };
 
-const ADD_MENU_ITEMS = [
-  {
-    labelKey: 'prayer.addPerson',
-    icon: 'person-add',
-    routeName: 'PersonEditor',
-    segment: 'people',
-  },
-  {
-    labelKey: 'prayer.addRequest',
-    icon: 'volunteer-activism',
-    routeName: 'RequestEditor',
-    segment: 'people',
-  },
-  {
-    labelKey: 'prayer.addBlessing',
-    icon: 'wb-sunny',
-    routeName: 'BlessingEditor',
-    segment: 'blessings',
-  },
-];
-
-export default function PrayerPage({navigation}) {
-  const {showMenu} = usePopups();
+export default function PrayerPage() {
   const isLargeText = useIsLargeText();
   const [selectedSegment, setSelectedSegment] = useState('people');
-
-  function showAddMenu() {
-    showMenu({
-      title: translate('prayerPage.add'),
-      items: ADD_MENU_ITEMS.map(({labelKey, icon, routeName, segment}) => ({
-        label: translate(labelKey),
-        icon,
-        onPress: () => {
-          setSelectedSegment(segment);
-          navigation.navigate(routeName);
-        },
-      })),
-    });
-  }
 
   const List = LISTS_BY_SEGMENT[selectedSegment];
   const segmentedControl = (
@@ -79,12 +42,7 @@ export default function PrayerPage({navigation}) {
     <Page testID="prayerPage">
       <TabHeader title={translate('prayerPage.title')}>
         <SearchButton />
-        <IconButton
-          icon="add"
-          variant="filled"
-          label={translate('prayerPage.add')}
-          onPress={showAddMenu}
-        />
+        <AddMenuButton onSelectSegment={setSelectedSegment} />
       </TabHeader>
       {!isLargeText && <Column>{segmentedControl}</Column>}
       <List

@@ -6,10 +6,11 @@ import {useStores} from '../../data/AppContext';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePrayerRequest} from '../../data/stores/prayerHooks';
 import {deleteRequest} from '../../data/stores/prayerRequestActions';
-import {formatDate} from '../../logic/dates/formatDates';
-import {getLocalDate} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
-import {describeLastPrayed} from '../../logic/prayer/prayerLabels';
+import {
+  describeCreationDate,
+  describeLastPrayed,
+} from '../../logic/prayer/prayerLabels';
 import PrayerCelebration from '../PrayerPage/PrayerCelebration';
 import QuickPrayButton from '../PrayerPage/QuickPrayButton';
 import RequestDetails from '../PrayerPage/RequestDetails';
@@ -50,7 +51,7 @@ export default function PrayerRequestPage({navigation, route}) {
       <RequestDetails request={request} />
       <AppText variant="caption" color="textMuted">
         {translate('prayerRequestPage.history', {
-          date: formatDate(getLocalDate(request.createdAt), 'shortDate'),
+          created: describeCreationDate(request),
           lastPrayed: describeLastPrayed(request.lastPrayedDate, localDate),
         })}
       </AppText>

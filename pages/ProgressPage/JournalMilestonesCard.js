@@ -3,7 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/text/AppText';
 import {useStreak} from '../../data/stores/streakHooks';
 import {translate} from '../../logic/localization/translate';
-import {getJournalMilestones} from '../../logic/streaks/journalMilestones';
+import {
+  getJournalMilestones,
+  getNextJournalMilestone,
+} from '../../logic/streaks/journalMilestones';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import ChartCard from './ChartCard';
@@ -18,10 +21,10 @@ export default function JournalMilestonesCard() {
     return null;
   }
   const milestones = getJournalMilestones(streak);
-  const nextMilestone = milestones.find(({isReached}) => !isReached);
+  const nextMilestone = getNextJournalMilestone(streak);
   const caption = nextMilestone
     ? translate('progressPage.milestones.next', {
-        count: nextMilestone.dayCount - streak.current,
+        count: nextMilestone.remainingDayCount,
         dayCount: nextMilestone.dayCount,
       })
     : translate('progressPage.milestones.allReached');

@@ -16,6 +16,7 @@ export default function PersonField({
   personId,
   value: personName,
   onChange,
+  onSubmit,
   ...fieldProps
 }) {
   const suggestedPeople = useMemo(
@@ -34,6 +35,11 @@ export default function PersonField({
     });
   }
 
+  function selectPerson({id, name}) {
+    onChange({personId: id, personName: name});
+    onSubmit();
+  }
+
   return (
     <View>
       <TextField
@@ -45,15 +51,18 @@ export default function PersonField({
         autoCorrect={false}
         characterLimit={TEXT_LIMITS.personName}
         value={personName}
+        returnKeyType="next"
+        submitBehavior="submit"
         onChangeText={handleChangeText}
+        onSubmitEditing={onSubmit}
       />
       {suggestedPeople.length > 0 && (
         <View style={styles.suggestions}>
-          {suggestedPeople.map(({id, name}) => (
+          {suggestedPeople.map(person => (
             <Chip
-              key={id}
-              label={name}
-              onPress={() => onChange({personId: id, personName: name})}
+              key={person.id}
+              label={person.name}
+              onPress={() => selectPerson(person)}
             />
           ))}
         </View>

@@ -68,6 +68,7 @@ export default function RequestForm({baseRecord, people, initialPersonId}) {
         {...form.getTextFieldProps('personName')}
         autoFocus={!initialPerson}
         onChange={form.updateValues}
+        onSubmit={() => form.focusField('text')}
       />
       <TextField
         multiline

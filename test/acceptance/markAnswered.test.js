@@ -26,7 +26,7 @@ describe('acceptance check 6: dismissing and saving a typed answer', () => {
     expect(screen.getByRole('checkbox', OPEN_REQUEST)).toBeOnTheScreen();
   });
 
-  it('moves the request to Answered when the answer is saved', async () => {
+  it('takes the request off the open list when the answer is saved', async () => {
     const app = await renderTypedAnswer({
       requestText: 'A new job',
       answerText: 'Hired',
@@ -35,7 +35,17 @@ describe('acceptance check 6: dismissing and saving a typed answer', () => {
     await app.pressButton('Save');
 
     expect(screen.queryByRole('checkbox', OPEN_REQUEST)).not.toBeOnTheScreen();
+  });
+
+  it('lists the saved answer under Answered', async () => {
+    const app = await renderTypedAnswer({
+      requestText: 'A new job',
+      answerText: 'Hired',
+    });
+    await app.pressButton('Save');
+
     await app.pressControl('radio', 'Answered');
+
     expect(screen.getByText('Hired')).toBeOnTheScreen();
   });
 });

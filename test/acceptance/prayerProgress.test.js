@@ -28,9 +28,14 @@ describe('acceptance check 5: praying for two people', () => {
     expect(screen.getByText('2 of 2 prayed today')).toBeOnTheScreen();
   });
 
-  it('celebrates only after the last person', async () => {
-    const app = await renderAfterPrayingForMom();
+  it('does not celebrate while a person is left', async () => {
+    await renderAfterPrayingForMom();
+
     expect(screen.queryByText(CELEBRATION)).not.toBeOnTheScreen();
+  });
+
+  it('celebrates after the last person', async () => {
+    const app = await renderAfterPrayingForMom();
 
     await app.pressButton('Pray for all, Ben');
 

@@ -14,7 +14,7 @@ import {
   loadPrayerList,
 } from '../../factories/prayerRecords';
 
-async function getQueuesOfSpreadWeek(personCount) {
+async function getWeeklyQueues(personCount) {
   const stores = await createTestStores({
     records: createPeopleWithRequests(personCount),
   });
@@ -28,13 +28,13 @@ async function getQueuesOfSpreadWeek(personCount) {
 
 describe('acceptWeeklySchedule', () => {
   it('brings all of 60 people up in Pray now within seven days', async () => {
-    const queues = await getQueuesOfSpreadWeek(60);
+    const queues = await getWeeklyQueues(60);
 
     expect(new Set(queues.flat().map(person => person.id)).size).toBe(60);
   });
 
   it('gives each day eight or nine of 60 people', async () => {
-    const queues = await getQueuesOfSpreadWeek(60);
+    const queues = await getWeeklyQueues(60);
 
     expect(new Set(queues.map(queue => queue.length))).toEqual(new Set([8, 9]));
   });

@@ -1,6 +1,7 @@
 import {
   describeLastPrayed,
   describePerson,
+  describeSessionResult,
   getInitial,
 } from '../../../logic/prayer/prayerLabels';
 
@@ -35,6 +36,16 @@ describe('describePerson', () => {
       expect(describePerson(person, lastPrayedDate, FRIDAY)).toBe(expected);
     },
   );
+});
+
+describe('describeSessionResult', () => {
+  it.each([
+    [0, 'Your list will be here whenever you’re ready.'],
+    [1, '1 of 2 prayed today. The rest will be here whenever you’re ready.'],
+    [2, 'Everyone on today’s list is in God’s hands.'],
+  ])('describes %i of 2 people prayed for', (prayedCount, expected) => {
+    expect(describeSessionResult({prayedCount, personCount: 2})).toBe(expected);
+  });
 });
 
 describe('getInitial', () => {

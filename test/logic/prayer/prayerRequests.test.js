@@ -1,8 +1,12 @@
-import {selectPrayerRequests} from '../../../logic/prayer/prayerRequests';
+import {
+  getRequestText,
+  selectPrayerRequests,
+} from '../../../logic/prayer/prayerRequests';
 import {
   createAnswer,
   createPrayerActivity,
   createPrayerMaps,
+  createPurgedRequest,
   createRequest,
 } from '../../factories/prayerRecords';
 
@@ -61,5 +65,11 @@ describe('selectPrayerRequests', () => {
     ]);
 
     expect(selectPrayerRequests(maps)).toMatchObject([{status: 'answered'}]);
+  });
+});
+
+describe('getRequestText', () => {
+  it('returns a label for a purged request', () => {
+    expect(getRequestText(createPurgedRequest('job'))).toBe('Deleted request');
   });
 });

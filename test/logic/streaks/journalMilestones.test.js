@@ -1,5 +1,6 @@
 import {
   getJournalMilestones,
+  getNextJournalMilestone,
   isJournalMilestone,
 } from '../../../logic/streaks/journalMilestones';
 
@@ -23,5 +24,18 @@ describe('getJournalMilestones', () => {
       {dayCount: 100, isReached: false},
       {dayCount: 365, isReached: false},
     ]);
+  });
+});
+
+describe('getNextJournalMilestone', () => {
+  it('counts from the current streak to the first milestone never reached', () => {
+    expect(getNextJournalMilestone({current: 2, best: 3})).toEqual({
+      dayCount: 7,
+      remainingDayCount: 5,
+    });
+  });
+
+  it('is null once 365 days are reached', () => {
+    expect(getNextJournalMilestone({current: 0, best: 365})).toBeNull();
   });
 });
