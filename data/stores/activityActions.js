@@ -1,10 +1,9 @@
 import {
   addActiveDate,
   createMonthlyActivityId,
-  removeActiveDate,
 } from '../../logic/streaks/monthlyActivity';
 
-function createMonthlyEdit({recordStore}, localDate, fields) {
+export function createMonthlyEdit({recordStore}, localDate, fields) {
   const id = createMonthlyActivityId(localDate, recordStore.installationId);
   return {type: 'monthlyActivity', id, fields};
 }
@@ -17,12 +16,6 @@ export function createActivityEdit(
 ) {
   return createMonthlyEdit(stores, localDate, monthlyActivity =>
     addActiveDate(monthlyActivity, kind, localDate),
-  );
-}
-
-export function createActivityRemovalEdit(stores, kind, localDate) {
-  return createMonthlyEdit(stores, localDate, monthlyActivity =>
-    removeActiveDate(monthlyActivity, kind, localDate),
   );
 }
 

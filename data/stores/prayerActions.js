@@ -1,4 +1,5 @@
-import {createActivityEdit, createActivityRemovalEdit} from './activityActions';
+import {removeActiveDate} from '../../logic/streaks/monthlyActivity';
+import {createActivityEdit, createMonthlyEdit} from './activityActions';
 
 function createPrayEdit(requestId, localDate) {
   function getFields(activity) {
@@ -30,24 +31,33 @@ export function prayForRequests(stores, requestIds) {
   ]);
 }
 
+function hasPrayerAfterUndo(activities, undoneRequestIds, localDate) {
+  const remainingDates = activities.map(
+    ({id, lastPrayedDate, previousPrayedDate}) =>
+      undoneRequestIds.includes(id) ? previousPrayedDate : lastPrayedDate,
+  );
+  // After a move to an earlier time zone, a later date may have replaced `localDate`.
+  return remainingDates.some(date => date && date >= localDate);
+}
+
 /** Undoing the only prayers of the day also takes the day off the streak. */
 export async function undoPrayers(stores, requestIds) {
   const {recordStore, clockStore} = stores;
   const {localDate} = clockStore.getState();
   await recordStore.loadRecordTypes(['prayerActivity']);
-  const remainingDates = recordStore
-    .getRecords('prayerActivity')
-    .map(({id, lastPrayedDate, previousPrayedDate}) =>
-      requestIds.includes(id) ? previousPrayedDate : lastPrayedDate,
-    );
-  // After a move to an earlier time zone, a later date may have replaced today's.
-  const hasOtherPrayer = remainingDates.some(date => date && date >= localDate);
 
-  const edits = requestIds.map(id => createUndoEdit(id, localDate));
-  if (!hasOtherPrayer) {
-    edits.push(createActivityRemovalEdit(stores, 'prayer', localDate));
+  // This runs inside the write queue, so it sees every earlier pray tap.
+  function getMonthlyFields(monthlyActivity) {
+    const activities = recordStore.getRecords('prayerActivity');
+    return hasPrayerAfterUndo(activities, requestIds, localDate)
+      ? null
+      : removeActiveDate(monthlyActivity, 'prayer', localDate);
   }
-  return recordStore.writeRecords(edits);
+
+  return recordStore.writeRecords([
+    ...requestIds.map(requestId => createUndoEdit(requestId, localDate)),
+    createMonthlyEdit(stores, localDate, getMonthlyFields),
+  ]);
 }
 
 export async function saveCarouselState({deviceStore}, carouselState) {

@@ -70,6 +70,7 @@ async function openWeeklyOffer(page) {
 module.exports = [
   {...createTabState('prayer.people', ONE_YEAR), hasTabletCapture: true},
   createTabState('prayer.peopleEmpty', EMPTY),
+  createTabState('prayer.loading', `${EMPTY}&records=loading`),
   {name: 'prayer.longContent', query: EMPTY, open: addLongRequest},
   {name: 'prayer.celebration', query: EMPTY, open: openCelebration},
   {

@@ -107,6 +107,19 @@ describe('undoPrayers', () => {
     expect(await getPrayerStreak(stores)).toMatchObject({current: 2});
   });
 
+  it('keeps the day on the streak when another prayer is still being saved', async () => {
+    const stores = await createTestStores();
+    await stores.recordStore.loadRecordTypes(['prayerActivity']);
+    await prayForRequests(stores, ['sleep']);
+
+    await Promise.all([
+      prayForRequests(stores, ['surgery']),
+      undoPrayers(stores, ['sleep']),
+    ]);
+
+    expect(await getPrayerStreak(stores)).toMatchObject({current: 1});
+  });
+
   it('keeps the day on the streak when another request was prayed for', async () => {
     const stores = await createTestStores();
     await prayForRequests(stores, ['sleep', 'surgery']);
