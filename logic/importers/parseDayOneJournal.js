@@ -11,6 +11,9 @@ const MEDIA_LINK = /!\[[^\]]*\]\(dayone-moment:[^)]*\)/g;
 const MEDIA_FIELD_NAMES = ['photos', 'videos', 'audios', 'pdfAttachments'];
 // Day One escapes all punctuation. After a letter these marks are never syntax.
 const NEEDLESS_ESCAPE = /(?<=\p{L} ?)\\([-.()]|!(?!\[))/gu;
+// iOS names a zone that has only an offset `GMT+0200`, which Intl rejects.
+const OFFSET_TIME_ZONE = /^(?:GMT|UTC)([+-])(\d\d):?(\d\d)$/;
+const MS_PER_MINUTE = 60_000;
 
 const ENTRY_SCHEMA = v.object({
   creationDate: v.fallback(v.string(), ''),
@@ -34,12 +37,22 @@ function countMedia(entry) {
   return Math.max(attachments.length, links.length);
 }
 
+function getEntryDate(time, timeZone) {
+  const match = OFFSET_TIME_ZONE.exec(timeZone);
+  if (!match) {
+    return getZonedDate(time, timeZone);
+  }
+  const [, sign, hours, minutes] = match;
+  const offsetMs = (Number(hours) * 60 + Number(minutes)) * MS_PER_MINUTE;
+  return getZonedDate(sign === '+' ? time + offsetMs : time - offsetMs, 'UTC');
+}
+
 function parseEntry(entry) {
   const {success, output} = v.safeParse(ENTRY_SCHEMA, entry);
   const markdown = success ? cleanMarkdown(output.text) : '';
   const hasIsoDate = success && isLocalDate(output.creationDate.slice(0, 10));
   const time = hasIsoDate ? Date.parse(output.creationDate) : NaN;
-  const date = Number.isNaN(time) ? '' : getZonedDate(time, output.timeZone);
+  const date = Number.isNaN(time) ? '' : getEntryDate(time, output.timeZone);
   if (!isLocalDate(date)) {
     return {skippedRow: createSkippedRow({label: markdown}, 'noDate')};
   }

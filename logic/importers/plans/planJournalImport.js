@@ -1,42 +1,50 @@
 import {formatDate} from '../../dates/formatDates';
 import {createJournalEntryFields} from '../../journal/createJournalEntryFields';
-import {markEmptyLines} from '../../journal/markEmptyLines';
 import {TEXT_LIMITS} from '../../records/textLimits';
 import {countCodePoints} from '../../text/countCodePoints';
 import {createSkippedRow} from '../importResult';
+import {markEmptyLines} from '../markEmptyLines';
 import {getImportChange} from './importChanges';
 
-const EMPTY_LINE = '\n\n<br>\n\n';
-
 /** Surrounds each line with single line breaks, so that only whole lines match. */
-function delimitLines(plainText) {
-  return `\n${plainText}\n`.replace(/\s*\n\s*/g, '\n');
+function delimitLines(text) {
+  return `\n${text}\n`.replace(/\s*\n\s*/g, '\n');
 }
 
-// Plain text is compared, because the editor rewrites the Markdown on a save.
-function holdsText(entryFields, sectionFields) {
-  return (
-    delimitLines(entryFields.body).includes(delimitLines(sectionFields.body)) ||
-    delimitLines(entryFields.plainText).includes(
-      delimitLines(sectionFields.plainText),
-    )
-  );
+function includesLines(text, searchText) {
+  return delimitLines(text).includes(delimitLines(searchText));
+}
+
+// Parsing Markdown is most of an import's time, so no text is parsed twice.
+function joinEntryFields(first, second) {
+  return {
+    date: second.date,
+    body: `${first.body}\n\n<br>\n\n${second.body}`,
+    insertedRefs: [...new Set([...first.insertedRefs, ...second.insertedRefs])],
+    plainText: `${first.plainText}\n\n${second.plainText}`,
+  };
 }
 
 /** Returns `entryFields` itself if it holds the section, and null if it is full. */
-function appendSection(entryFields, {date, markdown: sourceMarkdown}) {
-  const markdown = markEmptyLines(sourceMarkdown);
-  const sectionFields = createJournalEntryFields(date, markdown);
-  if (entryFields && holdsText(entryFields, sectionFields)) {
+function appendSection(entryFields, section) {
+  const markdown = markEmptyLines(section.markdown);
+  if (entryFields && includesLines(entryFields.body, markdown)) {
     return entryFields;
   }
-  const body = [entryFields?.body, markdown].filter(Boolean).join(EMPTY_LINE);
-  if (countCodePoints(body) > TEXT_LIMITS.journalEntry) {
-    return null;
+  const sectionFields = createJournalEntryFields(section.date, markdown);
+  // The editor rewrites the Markdown on a save, but keeps the plain text.
+  if (
+    entryFields &&
+    includesLines(entryFields.plainText, sectionFields.plainText)
+  ) {
+    return entryFields;
   }
-  return body === markdown
-    ? sectionFields
-    : createJournalEntryFields(date, body);
+  const fields = entryFields?.body
+    ? joinEntryFields(entryFields, sectionFields)
+    : sectionFields;
+  return countCodePoints(fields.body) > TEXT_LIMITS.journalEntry
+    ? null
+    : fields;
 }
 
 /** Plans the import of one date. `storedEntry` is its live entry, or null. */

@@ -34,6 +34,20 @@ it('keeps the escapes that stop text from becoming a list', () => {
   expect(parseDayOneJournal({entries}).journalEntries[0].body).toBe(text);
 });
 
+it.each([
+  ['GMT+0530', '2024-07-01T18:45:00Z', '2024-07-02'],
+  ['GMT-0800', '2024-07-02T07:00:00Z', '2024-07-01'],
+])(
+  'dates an entry at the offset %s',
+  (timeZone, creationDate, expectedDate) => {
+    const entries = [{creationDate, timeZone, text: 'Landed'}];
+
+    expect(parseDayOneJournal({entries}).journalEntries[0].date).toBe(
+      expectedDate,
+    );
+  },
+);
+
 it('uses the device’s time zone for an unknown one', () => {
   const entries = [
     {creationDate: '2024-07-02T01:00:00Z', timeZone: 'Mars/Gale', text: 'Hi'},
