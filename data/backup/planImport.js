@@ -60,7 +60,7 @@ async function planVerses(stores, importedVerses, options) {
       .map(({rowNumber, reference}) =>
         createSkippedRow({rowNumber, label: reference}, 'omittedVerse'),
       ),
-    verses,
+    substitutedCount: verses.filter(verse => verse.isSubstituted).length,
   };
 }
 
@@ -88,12 +88,8 @@ async function planJournal({recordStore}, journalEntries, options) {
 }
 
 async function planThirdPartyImport(stores, importResult, options) {
-  const {memoryVerses, journalEntries, omittedMediaCount} = importResult;
-  const {verses, ...versePlan} = await planVerses(
-    stores,
-    memoryVerses,
-    options,
-  );
+  const {memoryVerses, journalEntries} = importResult;
+  const versePlan = await planVerses(stores, memoryVerses, options);
   return {
     ...joinPlans([
       {skippedRows: importResult.skippedRows},
@@ -101,9 +97,10 @@ async function planThirdPartyImport(stores, importResult, options) {
       await planPrayers(stores, importResult),
       ...(await planJournal(stores, journalEntries, options)),
     ]),
-    learningVerses: verses.filter(verse => verse.status === 'learning'),
-    substitutedCount: verses.filter(verse => verse.isSubstituted).length,
-    omittedMediaCount,
+    learningVerses: versePlan.learningVerses,
+    substitutedCount: versePlan.substitutedCount,
+    omittedColumnNames: importResult.omittedColumnNames,
+    omittedMediaCount: importResult.omittedMediaCount,
   };
 }
 
@@ -115,6 +112,7 @@ async function planBackupImport({recordStore}, records) {
     skippedRows: [],
     learningVerses: [],
     substitutedCount: 0,
+    omittedColumnNames: [],
     omittedMediaCount: 0,
   };
 }

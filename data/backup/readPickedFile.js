@@ -2,6 +2,7 @@ import {parseBackupFile} from '../../logic/backup/parseBackupFile';
 import {ImportError} from '../../logic/importers/ImportError';
 import {mergeImportResults} from '../../logic/importers/mergeImportResults';
 import {parseImportFile} from '../../logic/importers/parseImportFile';
+import {validateFileName} from '../../logic/importers/validateFileName';
 
 const MAX_MEGABYTES = 100;
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -89,6 +90,7 @@ export async function readPickedFile(pickedFile) {
         `fileName ${pickedFile.fileName} is empty`,
       );
     }
+    validateFileName(pickedFile.fileName);
     const zipEntries = await pickedFile.listZipEntries();
     return await (zipEntries
       ? readZipFile(pickedFile, zipEntries)

@@ -65,7 +65,7 @@ const OPEN_FUNCTIONS = {
     await previewList(
       page,
       'Paste verses',
-      'Psalm 46:1 (NIV)\nJohn 3:16-99\nHezekiah 3:1',
+      'Verse,Notes\nPsalm 46:1 (NIV),From camp\nJohn 3:16-99,\nHezekiah 3:1,',
     );
     await page.getByText('Ready to import').waitFor();
   },

@@ -12,6 +12,7 @@ export function createImportResult(parts) {
     prayerRequests: [],
     journalEntries: [],
     skippedRows: [],
+    omittedColumnNames: [],
     omittedMediaCount: 0,
     ...parts,
   };

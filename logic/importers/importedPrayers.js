@@ -15,7 +15,7 @@ function splitAtLimit(text, limit) {
   return [text.slice(0, headLength).trim(), text.slice(headLength).trim()];
 }
 
-/** `sourceKey` tells apart people of the same name in one file. */
+/** `sourceKey` distinguishes people of the same name in one file. */
 export function createImportedPerson(fullName, sourceKey = '') {
   const [name] = splitAtLimit(fullName, TEXT_LIMITS.personName);
   return {

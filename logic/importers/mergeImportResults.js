@@ -1,10 +1,10 @@
+import {createImportResult} from './importResult';
 import {joinJournalSections} from './parseDayOneJournal';
 
-/** Combines the results of the files in one zip. */
+/** Combines the results of the JSON files in one zip. */
 export function mergeImportResults(results) {
   const concatenate = name => results.flatMap(result => result[name]);
-  return {
-    memoryVerses: concatenate('memoryVerses'),
+  return createImportResult({
     people: concatenate('people'),
     prayerRequests: concatenate('prayerRequests'),
     journalEntries: joinJournalSections(
@@ -15,5 +15,5 @@ export function mergeImportResults(results) {
       (count, result) => count + result.omittedMediaCount,
       0,
     ),
-  };
+  });
 }

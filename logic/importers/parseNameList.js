@@ -8,9 +8,9 @@ import {
 import {createSkippedRow} from './importResult';
 import {cleanText, hasLetter, splitListLines} from './textLines';
 
-const REQUEST_SEPARATOR = /\t|:\s|\s[-–—]\s/;
-const HEADING_NAME =
-  /^(names?|people|person|(my |our )?prayer (list|requests))$/i;
+// A colon before a digit is part of a time or a reference.
+const REQUEST_SEPARATOR = /\t|:(?!\d)|\s[-–—]\s/;
+const TITLE = /^(names?|people|person|(my |our )?prayer (list|requests))$/i;
 
 /** A single line with no request lists its names between commas or semicolons. */
 function splitInlineNames(lines) {
@@ -33,8 +33,8 @@ function splitRequest(text) {
   };
 }
 
-function isHeading({text}) {
-  return /^#|:$/.test(text) || HEADING_NAME.test(splitRequest(text).name);
+function isTitle({text}) {
+  return text.startsWith('#') || TITLE.test(splitRequest(text).name);
 }
 
 function parseLine({rowNumber, text}) {
@@ -42,6 +42,10 @@ function parseLine({rowNumber, text}) {
   const row = {rowNumber, label: text};
   if (name === '') {
     return {skippedRows: [createSkippedRow(row, 'noName')]};
+  }
+  // `Family:` above names and `Mom:` above requests cannot be distinguished.
+  if (text.endsWith(':')) {
+    return {skippedRows: [createSkippedRow(row, 'heading')]};
   }
   const limit = TEXT_LIMITS.personName;
   if (countCodePoints(name) > limit) {
@@ -53,6 +57,6 @@ function parseLine({rowNumber, text}) {
 
 /** Reads pasted names. A line may add a request, as in `Mom: a good night`. */
 export function parseNameList(text) {
-  const lines = splitListLines(text).filter(line => !isHeading(line));
+  const lines = splitListLines(text).filter(line => !isTitle(line));
   return collectPrayerList(splitInlineNames(lines).map(parseLine));
 }

@@ -54,7 +54,9 @@ function getWeekdays(cards) {
 function createRequests(subject, person, card) {
   // A name that had to be shortened is kept whole in the request.
   const title = person.name === subject.name ? '' : subject.name;
-  const text = normalizeLineBreaks(`${title}\n${card.text}`).trim();
+  const text = normalizeLineBreaks(`${title}\n${card.text}`)
+    .normalize('NFC')
+    .trim();
   return createImportedRequests(person.id, text).map(request => ({
     ...request,
     createdAt: parseDateTime(subject.createdDate)?.timestamp,

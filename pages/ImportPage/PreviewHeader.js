@@ -1,17 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
 import ListGroup from '../../components/cards/ListGroup';
-import Notice from '../../components/cards/Notice';
 import SwitchRow from '../../components/cards/SwitchRow';
-import {useBibleSource} from '../../data/queries/useBibleSource';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import ChangeSummary from './ChangeSummary';
 import ImportHeading from './ImportHeading';
+import PreviewNotices from './PreviewNotices';
 
 export default function PreviewHeader({flow}) {
   const {plan, marksMemorized = false} = flow.state;
-  const translation = useBibleSource().translation.id;
 
   if (plan.changes.length === 0) {
     return (
@@ -40,22 +38,7 @@ export default function PreviewHeader({flow}) {
           />
         </ListGroup>
       )}
-      {plan.substitutedCount > 0 && (
-        <Notice
-          message={translate('importSteps.substituted', {
-            count: plan.substitutedCount,
-            translation,
-          })}
-        />
-      )}
-      {plan.omittedMediaCount > 0 && (
-        <Notice
-          icon="hide-image"
-          message={translate('importSteps.omittedMedia', {
-            count: plan.omittedMediaCount,
-          })}
-        />
-      )}
+      <PreviewNotices plan={plan} />
     </View>
   );
 }

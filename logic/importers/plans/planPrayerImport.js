@@ -11,18 +11,19 @@ import {
 /** Maps imported ids to people, giving someone already listed their stored id. */
 function matchPeople(people, personMap) {
   const importedIds = new Set(people.map(person => person.id));
-  const storedIdsByName = findIdsByName(personMap);
+  const otherIdsByName = findIdsByName(
+    Array.from(personMap.values()).filter(({id}) => !importedIds.has(id)),
+  );
   return new Map(
     people.map(person => {
+      if (getLiveRecord(personMap, person.id)) {
+        return [person.id, person];
+      }
       const name = normalizeSearchText(person.name);
-      const storedId = storedIdsByName.get(name);
+      const id = otherIdsByName.get(name) ?? person.id;
       // Two imported people of one name stay two people.
-      storedIdsByName.delete(name);
-      const isMatch =
-        storedId &&
-        !importedIds.has(storedId) &&
-        !getLiveRecord(personMap, person.id);
-      return [person.id, isMatch ? {...person, id: storedId} : person];
+      otherIdsByName.delete(name);
+      return [person.id, {...person, id}];
     }),
   );
 }

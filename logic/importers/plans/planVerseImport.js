@@ -28,9 +28,15 @@ function planCollections(verses, collectionMap, getCollectionId) {
     }));
 }
 
-function needsMemorization(verse, recordMaps) {
+function isStoredAsMemorized(verse, recordMaps) {
   const memorization = getLiveRecord(recordMaps.memorization, verse.id);
-  return verse.status === 'memorized' && memorization?.status !== 'memorized';
+  return memorization?.status === 'memorized';
+}
+
+function needsMemorization(verse, recordMaps) {
+  return (
+    verse.status === 'memorized' && !isStoredAsMemorized(verse, recordMaps)
+  );
 }
 
 function createMembershipEdits(verseId, collectionIds, membershipMap) {
@@ -89,7 +95,9 @@ function planVerse(verse, recordMaps, getCollectionId) {
  * stored records by type, and `clock` is `{localDate, timestamp}`.
  */
 export function planVerseImport(verses, recordMaps, clock) {
-  const collectionIdsByName = findIdsByName(recordMaps.collection);
+  const collectionIdsByName = findIdsByName(
+    Array.from(recordMaps.collection.values()),
+  );
 
   function getCollectionId(collectionName) {
     const name = normalizeSearchText(collectionName);
@@ -102,9 +110,14 @@ export function planVerseImport(verses, recordMaps, clock) {
   const memorizedVerses = verses.filter(verse =>
     needsMemorization(verse, recordMaps),
   );
-  return joinPlans([
+  const plan = joinPlans([
     ...planCollections(verses, recordMaps.collection, getCollectionId),
     ...verses.map(verse => planVerse(verse, recordMaps, getCollectionId)),
     {edits: createMemorizationEdits(memorizedVerses, clock)},
   ]);
+  const learningVerses = verses.filter(
+    verse =>
+      verse.status === 'learning' && !isStoredAsMemorized(verse, recordMaps),
+  );
+  return {...plan, learningVerses};
 }

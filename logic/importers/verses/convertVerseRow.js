@@ -6,7 +6,8 @@ import {countCodePoints} from '../../text/countCodePoints';
 import {truncateAtWord} from '../../text/truncateAtWord';
 import {createMemoryVerseId} from '../../verses/memoryVerses';
 import {createSkippedRow} from '../importResult';
-import {isTranslationName} from './splitReferenceLine';
+import {parseTranslationName} from './translationNames';
+import {removeVerseNumbers} from './verseText';
 
 // `1.234` and `1,234` do not match: each is either a fraction or a thousand.
 const DAY_COUNT =
@@ -77,10 +78,8 @@ function createVerse(row, verseRange) {
   const passage = {
     reference: formatReference(verseRange),
     ...verseRange,
-    text,
-    translation: isTranslationName(translation)
-      ? translation.toUpperCase()
-      : translation,
+    text: removeVerseNumbers(text, verseRange),
+    translation: parseTranslationName(translation) ?? translation,
     isOwnText: text !== '',
   };
   return {

@@ -1,13 +1,14 @@
-import {cleanText, hasLetter} from '../textLines';
-import {isReferenceOnly, isTranslationName} from './splitReferenceLine';
-import {parseDelimitedText} from './splitRows';
+import {hasLetter} from '../textLines';
+import {hasReference, isReferenceOnly} from './splitReferenceLine';
+import {cleanCell, parseDelimitedText} from './splitRows';
+import {isTranslationName} from './translationNames';
 import {countColumnNames, SAMPLE_ROW_COUNT} from './verseColumns';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const PUNCTUATION_DELIMITERS = [';', ','];
 
 function isOtherText(cell) {
-  return hasLetter(cell) && !isReferenceOnly(cell) && !isTranslationName(cell);
+  return hasLetter(cell) && !hasReference(cell) && !isTranslationName(cell);
 }
 
 // `John 3:16, 17` and `John 3:16; Romans 8:28` are lines of a list.
@@ -26,7 +27,7 @@ function readSampleRows(text, delimiter) {
   return parseDelimitedText(text, {delimiter, preview: SAMPLE_ROW_COUNT})
     .data.filter(cells => cells.length > 1)
     .map(cells => ({
-      cells: cells.map(cleanText),
+      cells: cells.map(cleanCell),
       hasLeadingSpace: cells.slice(1).some(cell => /^ +\S/.test(cell)),
     }));
 }

@@ -3,19 +3,19 @@ import {createImportResult} from '../importResult';
 import {normalizeLineBreaks} from '../textLines';
 import {convertVerseRow} from './convertVerseRow';
 import {findDelimiter} from './findDelimiter';
+import {isAnkiText, readAnkiNotes} from './readAnkiNotes';
 import {readVerseList} from './readVerseList';
 import {readVerseTable} from './readVerseTable';
-import {isAnkiText, splitAnkiRows} from './splitAnkiRows';
 import {splitRows} from './splitRows';
 
 function readVerseRows(text) {
   if (isAnkiText(text)) {
-    return readVerseTable(splitAnkiRows(text));
+    return {verseRows: readAnkiNotes(text)};
   }
   const delimiter = findDelimiter(text);
   return delimiter
     ? readVerseTable(splitRows(text, delimiter))
-    : readVerseList(text);
+    : {verseRows: readVerseList(text)};
 }
 
 /** An export repeats a verse once for each collection that holds it. */
@@ -37,7 +37,10 @@ export function mergeRepeatedVerses(memoryVerses) {
  * `translation` are empty where the source gave none.
  */
 export function parseVerseText(text) {
-  const results = readVerseRows(normalizeLineBreaks(text)).map(convertVerseRow);
+  const {verseRows, omittedColumnNames = []} = readVerseRows(
+    normalizeLineBreaks(text),
+  );
+  const results = verseRows.map(convertVerseRow);
   if (results.length === 0) {
     throw new ImportError('noReferences', 'text holds no Bible reference');
   }
@@ -46,5 +49,6 @@ export function parseVerseText(text) {
       results.flatMap(result => result.memoryVerses ?? []),
     ),
     skippedRows: results.flatMap(result => result.skippedRow ?? []),
+    omittedColumnNames,
   });
 }

@@ -1,10 +1,25 @@
 import {ImportError} from '../ImportError';
 import {cleanText, splitListLines} from '../textLines';
-import {hasChapterAndVerse, splitReferenceLine} from './splitReferenceLine';
-import {isColumnName, isVerseText} from './verseColumns';
+import {
+  hasChapterAndVerse,
+  hasReference,
+  splitReferenceLine,
+} from './splitReferenceLine';
+import {isTranslationName} from './translationNames';
+import {isColumnName} from './verseColumns';
+import {isSentence, isVerseText} from './verseText';
 
 // Bible apps append a link to a verse that is copied from them.
 const LINK_LINE = /^https?:\/\/\S+$/;
+const SEPARATOR_BEFORE_BOOK = /[,;] ?(?=\d? ?\p{L})/u;
+
+/** Splits `John 3:16, Romans 8:99`, so that an invalid reference is skipped alone. */
+function splitReferenceSeries({rowNumber, text}) {
+  const line = cleanText(text);
+  const parts = line.split(SEPARATOR_BEFORE_BOOK);
+  const isSeries = parts.length > 1 && parts.every(hasReference);
+  return (isSeries ? parts : [line]).map(part => ({rowNumber, text: part}));
+}
 
 function createReferenceRow({rowNumber, text}) {
   const parts = splitReferenceLine(text);
@@ -17,13 +32,18 @@ function createReferenceRow({rowNumber, text}) {
 /** Returns reference rows, and a `{paragraph}` for each run of other lines. */
 function groupLines(lines) {
   const items = [];
-  for (const {rowNumber, text: rawText} of lines) {
-    const text = cleanText(rawText);
+  for (const {rowNumber, text} of lines) {
     const row = createReferenceRow({rowNumber, text});
     const lastItem = items[items.length - 1];
     if (row) {
-      items.push(row);
-    } else if (lastItem?.lastRowNumber === rowNumber - 1) {
+      items.push({...row, lastRowNumber: rowNumber});
+    } else if (lastItem?.reference && isTranslationName(text)) {
+      lastItem.translation = text;
+      lastItem.lastRowNumber = rowNumber;
+    } else if (
+      lastItem?.paragraph &&
+      lastItem.lastRowNumber === rowNumber - 1
+    ) {
       lastItem.paragraph += ` ${text}`;
       lastItem.lastRowNumber = rowNumber;
     } else {
@@ -34,7 +54,7 @@ function groupLines(lines) {
 }
 
 function isTextItem(item) {
-  return Boolean(item?.paragraph) && isVerseText(item.paragraph);
+  return Boolean(item?.paragraph) && isSentence(item.paragraph);
 }
 
 /** Bible apps copy a verse as its text with the reference underneath. */
@@ -65,26 +85,51 @@ function moveReferencesAboveText(items) {
   return reorderedItems;
 }
 
-/**
- * Returns the verse rows of a list with a reference on each line. A verse's
- * text may share that line, or stand on the lines below or above it.
- */
-export function readVerseList(text) {
-  const lines = splitListLines(text).filter(line => !LINK_LINE.test(line.text));
-  const items = groupLines(lines);
-  const orderedItems = isTextAboveReferences(items)
-    ? moveReferencesAboveText(items)
-    : items;
+function isTextOfRow({paragraph, rowNumber}, row) {
+  const isAdjacent = rowNumber === row.lastRowNumber + 1;
+  return isAdjacent ? isVerseText(paragraph) : isSentence(paragraph);
+}
+
+/** Adds each paragraph to the reference above it, or makes it a row to report. */
+function attachParagraphs(items) {
   const rows = [];
-  for (const item of orderedItems) {
+  for (const item of items) {
     const lastRow = rows[rows.length - 1];
     if (item.reference) {
       rows.push(item);
-    } else if (lastRow && isTextItem(item)) {
+    } else if (lastRow && isTextOfRow(item, lastRow)) {
       lastRow.text = `${lastRow.text ?? ''} ${item.paragraph}`.trim();
     } else if (lastRow && !isColumnName(item.paragraph)) {
       rows.push({rowNumber: item.rowNumber, reference: item.paragraph});
     }
   }
   return rows;
+}
+
+/**
+ * A few words beside a reference are a label, as in `Week 1: John 3:16`, unless
+ * most of the list has the text of a verse there.
+ */
+function removeLabels(items) {
+  const texts = items.map(item => item.text).filter(Boolean);
+  if (texts.filter(isVerseText).length >= texts.length / 2) {
+    return items;
+  }
+  return items.map(item =>
+    item.text && !isVerseText(item.text) ? {...item, text: ''} : item,
+  );
+}
+
+/**
+ * Returns the verse rows of a list with a reference on each line. A verse's
+ * text may share that line, or stand on the lines below or above it.
+ */
+export function readVerseList(text) {
+  const lines = splitListLines(text)
+    .filter(line => !LINK_LINE.test(line.text))
+    .flatMap(splitReferenceSeries);
+  const items = removeLabels(groupLines(lines));
+  return attachParagraphs(
+    isTextAboveReferences(items) ? moveReferencesAboveText(items) : items,
+  );
 }

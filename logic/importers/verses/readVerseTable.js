@@ -1,20 +1,17 @@
+import {hasLetter} from '../textLines';
 import {
-  hasChapterAndVerse,
+  hasReference,
   isReferenceOnly,
-  splitReferenceLine,
+  splitReferenceCell,
 } from './splitReferenceLine';
+import {isTranslationName} from './translationNames';
 import {
   countColumnNames,
   findVerseColumns,
-  isVerseText,
   SAMPLE_ROW_COUNT,
 } from './verseColumns';
 
 const CHAPTER_AND_VERSES = /^\d+(:\d[\d ,–-]*[a-c]?)?$/;
-
-function hasReference(cell) {
-  return hasChapterAndVerse(cell) || isReferenceOnly(cell);
-}
 
 /** Drops the title rows, and returns the header's cells (or none) and the rest. */
 function splitHeader(rows) {
@@ -50,31 +47,19 @@ function readSplitReference(getCell) {
   };
 }
 
-function readReference(getCell) {
-  const cell = getCell('reference');
-  const {
-    reference = cell,
-    translation,
-    text = '',
-  } = splitReferenceLine(cell) ?? {};
-  return {reference, translation, text: isVerseText(text) ? text : ''};
-}
-
-function createVerseRow({rowNumber, cells, collectionNames = []}, columns) {
+function createVerseRow({rowNumber, cells}, columns, defaultTranslation) {
   const getCell = role => cells[columns[role]] ?? '';
   const {reference, translation, text, issueCode} =
     columns.book === undefined
-      ? readReference(getCell)
+      ? splitReferenceCell(getCell('reference'))
       : readSplitReference(getCell);
   return {
     rowNumber,
     reference,
     issueCode,
     text: getCell('text') || text,
-    translation: getCell('translation') || translation,
-    collectionNames: [...collectionNames, getCell('collection')].filter(
-      Boolean,
-    ),
+    translation: getCell('translation') || translation || defaultTranslation,
+    collectionNames: [getCell('collection')].filter(Boolean),
     daysUntilReview: getCell('daysUntilReview'),
     intervalDays: getCell('intervalDays'),
     status: getCell('status'),
@@ -88,17 +73,43 @@ function hasExtraCells({cells}, headerCells) {
   );
 }
 
-/** Converts the result of splitRows to the rows that convertVerseRow takes. */
+/** Names each column that holds words but has no role, by its header or first cell. */
+function findOmittedColumnNames({headerCells, dataRows}, columns) {
+  const usedIndexes = Object.values(columns);
+  const namesByIndex = [];
+  for (const row of dataRows) {
+    row.cells.forEach((cell, index) => {
+      if (hasLetter(cell) && !usedIndexes.includes(index)) {
+        namesByIndex[index] ??=
+          headerCells.length > 0 ? headerCells[index] : cell;
+      }
+    });
+  }
+  return namesByIndex.filter(Boolean);
+}
+
+/**
+ * Reads the result of splitRows. Returns `{verseRows, omittedColumnNames}`, with
+ * rows as convertVerseRow takes them.
+ */
 export function readVerseTable(rows) {
-  const {headerCells, dataRows} = splitHeader(rows);
+  const table = splitHeader(rows);
+  const {headerCells, dataRows} = table;
   const columns = findVerseColumns(
     headerCells,
     dataRows.slice(0, SAMPLE_ROW_COUNT).map(row => row.cells),
   );
-  return dataRows.map(row => {
-    const verseRow = createVerseRow(row, columns);
+  const headerTranslation = headerCells[columns.text]
+    ?.split(' ')
+    .find(isTranslationName);
+  const verseRows = dataRows.map(row => {
+    const verseRow = createVerseRow(row, columns, headerTranslation);
     return hasExtraCells(row, headerCells)
       ? {...verseRow, issueCode: 'extraCells'}
       : verseRow;
   });
+  return {
+    verseRows,
+    omittedColumnNames: findOmittedColumnNames(table, columns),
+  };
 }

@@ -1,23 +1,19 @@
 import {findReferenceMatches} from '../../bible/findReferenceMatches';
 import {hasLetter} from '../textLines';
+import {TRANSLATION_ABBREVIATION} from './translationNames';
+import {isSentence} from './verseText';
 
-const TRANSLATION =
-  '(?:AMP|ASV|BSB|CEB|CEV|CSB|ESV|GNT|HCSB|KJV|LSB|MSG|NABRE|NASB|NET|NIRV|NIV|NKJV|NLT|NRSV|RSV|TLB|WEB)(?:\\d{2,4})?';
-const TRANSLATION_ONLY = new RegExp(`^${TRANSLATION}$`, 'i');
-// Any abbreviation in brackets, or a well-known one without them.
-const LEADING_TRANSLATION = new RegExp(
-  `^[ ,]*(?:[([]([a-z]{2,6}\\d{0,4})[)\\]]|(${TRANSLATION})\\b)`,
+const KNOWN_TRANSLATION = new RegExp(
+  `^[ ,]*[([]?(${TRANSLATION_ABBREVIATION})\\b`,
   'i',
 );
+// Lower-case letters in brackets are a label, as in `Psalm 46:1 (hope)`.
+const OTHER_TRANSLATION = /^[ ,]*[([]([A-Z]{2,6}\d{0,4})[)\]]/;
 const LEADING_SEPARATOR = /^["”)\]]?[-–—\s:;,.|]*/;
 const TRAILING_SEPARATOR = /[-–—\s|([]*$/;
 const REFERENCE_CONJUNCTION = /^\W*(and|to|thru|through)?\W*$/i;
 // The parser's match can include a translation, or stop short of an odd dash.
 const REFERENCE_END = /^(?:[^\p{L}\s]*\d)?(?:[a-c]\b|ff\b)?/u;
-
-export function isTranslationName(text) {
-  return TRANSLATION_ONLY.test(text);
-}
 
 /** Joins matches such as `John 3:16, 18` into `{startIndex, endIndex}` spans. */
 function findReferenceSpans(line) {
@@ -39,17 +35,18 @@ function findReferenceSpans(line) {
 
 function splitAtSpan(line, {startIndex, endIndex}) {
   const suffix = line.slice(endIndex);
-  const [, bracketedName, bareName] = LEADING_TRANSLATION.exec(suffix) ?? [];
+  const [translationMatch = '', translation = ''] =
+    KNOWN_TRANSLATION.exec(suffix) ?? OTHER_TRANSLATION.exec(suffix) ?? [];
   const texts = [
     line.slice(0, startIndex).replace(TRAILING_SEPARATOR, ''),
-    suffix.replace(LEADING_TRANSLATION, '').replace(LEADING_SEPARATOR, ''),
+    suffix.slice(translationMatch.length).replace(LEADING_SEPARATOR, ''),
   ].filter(hasLetter);
   if (texts.length > 1) {
     return null;
   }
   return {
     reference: line.slice(startIndex, endIndex),
-    translation: bracketedName ?? bareName ?? '',
+    translation,
     text: texts[0] ?? '',
   };
 }
@@ -63,11 +60,25 @@ export function splitReferenceLine(line) {
   return spans.map(span => splitAtSpan(line, span)).find(Boolean) ?? null;
 }
 
+/** Like splitReferenceLine, for a `cell` that is expected to hold a reference. */
+export function splitReferenceCell(cell) {
+  const {
+    reference = cell,
+    translation = '',
+    text = '',
+  } = splitReferenceLine(cell) ?? {};
+  return {reference, translation, text: isSentence(text) ? text : ''};
+}
+
 export function isReferenceOnly(text) {
   return splitReferenceLine(text)?.text === '';
 }
 
-/** Tells a mistyped reference, which is reported, from a title, which is not. */
+/** Also true for a mistyped reference, which is reported where a title is not. */
 export function hasChapterAndVerse(text) {
   return /^\W*\d? ?\p{L}[\p{L} .]*\d{1,3} ?: ?\d/u.test(text);
+}
+
+export function hasReference(text) {
+  return hasChapterAndVerse(text) || isReferenceOnly(text);
 }

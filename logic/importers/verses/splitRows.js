@@ -1,7 +1,22 @@
 import Papa from 'papaparse';
 
+import {getLineText} from '../../journal/lines';
+import {parseHtml} from '../../journal/parseHtml';
 import {ImportError} from '../ImportError';
 import {cleanText, hasLetter} from '../textLines';
+
+const HTML_MARKUP = /<\/[a-z]+\d?>|<(br|img)\b[^>]*>|&(#x?)?\w+;/i;
+// Superscripts hold verse numbers and footnote marks.
+const SUPERSCRIPT_ELEMENT = /<sup\b.*?<\/sup>/gi;
+
+/** Returns `cell` as plain text on one line. Flashcard apps export HTML. */
+export function cleanCell(cell) {
+  if (!HTML_MARKUP.test(cell)) {
+    return cleanText(cell);
+  }
+  const lines = parseHtml(cell.replace(SUPERSCRIPT_ELEMENT, ''));
+  return cleanText(lines.map(getLineText).join(' '));
+}
 
 // Papa Parse reads a quote as opening a field only directly after the delimiter.
 function removeSpacesAroundQuotedFields(text, delimiter) {
@@ -42,7 +57,7 @@ export function splitRows(text, delimiter) {
   return parseCells(text, delimiter)
     .map((cells, index) => ({
       rowNumber: index + 1,
-      cells: cells.map(cleanText),
+      cells: cells.map(cleanCell),
     }))
     .filter(row => row.cells.some(hasLetter));
 }

@@ -1,8 +1,7 @@
-import {
-  hasChapterAndVerse,
-  isReferenceOnly,
-  isTranslationName,
-} from './splitReferenceLine';
+import {hasLetter} from '../textLines';
+import {hasChapterAndVerse, isReferenceOnly} from './splitReferenceLine';
+import {isTranslationName} from './translationNames';
+import {isVerseText} from './verseText';
 
 export const SAMPLE_ROW_COUNT = 30;
 
@@ -14,11 +13,11 @@ const NAME_PATTERNS = {
   verseNumbers: /^(vs?|verses?(number|start)?|(start|from|first)verse)$/,
   lastVerseNumber: /^(verseend|(end|to|last)verse)$/,
   reference:
-    /^(bible|memory|verse|scripture)?(ref|references?|citation|address|verses?|scriptures?|passages?)$/,
-  text: /^(bible|memory|verse|scripture|passage)?(text|content|words|wording|body|verses?|scriptures?|passages?)$/,
+    /^(bible|memory|verse|scripture)*(ref|references?|citation|address|verses?|scriptures?|passages?)$/,
+  text: /^(bible|memory|verse|scripture|passage|full)*(text|content|words|wording|body|verses?|scriptures?|passages?)$/,
   translation: /^(bible)?(version|translation)$|^bible$/,
   collection:
-    /^(collection|category|topic|theme|group|deck|folder|tag)(s|name)?$/,
+    /^(collection|category|categories|topic|theme|group|deck|folder|tag)(s|name)?$/,
   daysUntilReview: /^daysuntil(next)?(review|due)$/,
   intervalDays: /^(review)?interval(in)?(days)?$/,
   status: /^(status|memori[sz]ed|learned|mastered|known)$/,
@@ -38,11 +37,18 @@ const DETAIL_ROLES = [
   'intervalDays',
   'status',
 ];
-const MIN_UNPUNCTUATED_WORD_COUNT = 10;
-const MIN_CELL_WORD_COUNT = 5;
+// The last columns of `Reference,Content,Version,Collection,DaysUntilNextReview,Interval`.
+const BIBLE_MEMORY_COLUMNS = {
+  collection: 3,
+  daysUntilReview: 4,
+  intervalDays: 5,
+};
+// As in `Text (ESV)` and `Category / Topic`.
+const NAME_QUALIFIER = /[(/].*/;
 
 function hasRoleName(cell, role) {
-  return NAME_PATTERNS[role].test(cell.toLowerCase().replace(/[^a-z]/g, ''));
+  const name = cell.replace(NAME_QUALIFIER, '').toLowerCase();
+  return NAME_PATTERNS[role].test(name.replace(/[^a-z]/g, ''));
 }
 
 export function isColumnName(cell) {
@@ -54,20 +60,6 @@ export function countColumnNames(cells) {
   return nameCount > 0 && !cells.some(isReferenceOnly) ? nameCount : 0;
 }
 
-function countWords(text) {
-  return text.split(' ').length;
-}
-
-/** Tells the words of a verse from a title or a topic. */
-export function isVerseText(text) {
-  const isPunctuated = /[.,;!?][”’"')]*$/.test(text);
-  return countWords(text) >= (isPunctuated ? 2 : MIN_UNPUNCTUATED_WORD_COUNT);
-}
-
-function isVerseTextCell(cell) {
-  return isVerseText(cell) || countWords(cell) >= MIN_CELL_WORD_COUNT;
-}
-
 /** Returns the index in `indexes` with the most matching cells, if any match. */
 function findColumnByContent(rows, indexes, isMatch) {
   const counts = indexes.map(
@@ -75,6 +67,20 @@ function findColumnByContent(rows, indexes, isMatch) {
   );
   const maxCount = Math.max(...counts);
   return maxCount > 0 ? indexes[counts.indexOf(maxCount)] : undefined;
+}
+
+function hasBibleMemoryLayout({reference, text, translation}, sampleRows) {
+  const hasExpectedCells = ([, , , collection = '', ...dayCounts]) =>
+    (collection === '' || hasLetter(collection)) &&
+    !isVerseText(collection) &&
+    [0, 2].includes(dayCounts.length) &&
+    dayCounts.every(cell => /^(-?\d{1,3})?$/.test(cell));
+  return (
+    reference === 0 &&
+    text === 1 &&
+    translation === 2 &&
+    sampleRows.every(hasExpectedCells)
+  );
 }
 
 /**
@@ -115,9 +121,11 @@ export function findVerseColumns(headerCells, sampleRows) {
   for (const role of [...referenceRoles, ...DETAIL_ROLES]) {
     columns[role] ??= getNamedIndexes(role)[0];
   }
-  // An Anki cloze note holds its reference and text in one field.
+  // One cell can hold both the reference and the text.
   columns.reference ??= findUnnamedColumn(hasChapterAndVerse);
-  columns.text ??= findUnnamedColumn(isVerseTextCell);
+  columns.text ??= findUnnamedColumn(isVerseText);
   columns.translation ??= findUnnamedColumn(isTranslationName);
-  return columns;
+  return headerCells.length === 0 && hasBibleMemoryLayout(columns, sampleRows)
+    ? {...columns, ...BIBLE_MEMORY_COLUMNS}
+    : columns;
 }

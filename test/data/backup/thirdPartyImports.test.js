@@ -58,14 +58,19 @@ describe('verses', () => {
     ]);
   });
 
-  it('labels and counts text that stands in for an unavailable translation', async () => {
-    const {plan, readRecords} = await importIntoStores(
+  it('labels substituted text with the translation that it came from', async () => {
+    const {readRecords} = await importIntoStores(
       createList('John 11:35 (NIV)'),
     );
 
     expect(await readRecords('memoryVerse')).toMatchObject([
       {translation: 'WEB'},
     ]);
+  });
+
+  it('counts the verses whose translation is substituted', async () => {
+    const {plan} = await importIntoStores(createList('John 11:35 (NIV)'));
+
     expect(plan.substitutedCount).toBe(1);
   });
 
@@ -150,6 +155,16 @@ describe('verses', () => {
     ]);
   });
 
+  it('does not offer to mark a verse that is already memorized', async () => {
+    const {stores} = await importIntoStores(createList('John 3:16'), {
+      marksMemorized: true,
+    });
+
+    const plan = await planFile(stores, createList('John 3:16\nJohn 3:17'));
+
+    expect(plan.learningVerses).toMatchObject([{reference: 'John 3:17'}]);
+  });
+
   it('adds verses to an existing collection of the same name', async () => {
     const {readRecords} = await importIntoStores(
       createList('Verse,Topic\nJohn 3:16,LOVE'),
@@ -214,6 +229,18 @@ describe('Day One', () => {
     expect(await readRecords('journalEntry')).toMatchObject([
       {body: 'Tired but glad\n\n<br>\n\nTired'},
     ]);
+  });
+
+  it('gives a joined entry the fields that the editor derives from its body', async () => {
+    const {readRecords} = await importOverEntry(
+      '> Jesus wept.\n>\n> **John 11:35 (WEB)**',
+      '# Evening\n\n- one\n\n> Always rejoice.\n> 1 Thessalonians 5:16 (WEB)',
+    );
+
+    const [entry] = await readRecords('journalEntry');
+    expect(entry).toMatchObject(
+      createJournalEntryFields(entry.date, entry.body),
+    );
   });
 
   it('does not append text that the entry holds in other formatting', async () => {
@@ -289,6 +316,21 @@ describe('PrayerMate', () => {
     expect(await readRecords('prayerRequest')).toContainEqual(
       expect.objectContaining({personId: 'zoe', text: 'A settled first term'}),
     );
+  });
+
+  it('adds nobody the second time when two subjects share a listed name', async () => {
+    const subjects = [
+      {name: 'Sam', createdDate: '2017-09-27T16:29'},
+      {name: 'Sam', createdDate: '2019-02-03T08:00'},
+    ];
+    const namesakeFile = createJsonFile('export.json', {
+      Categories: [{subjects}],
+    });
+    const {stores} = await importIntoStores(namesakeFile, {
+      records: [createRecord('person', 'sam', {name: 'Sam'})],
+    });
+
+    expect((await planFile(stores, namesakeFile)).changes).toEqual([]);
   });
 
   it('adds no general request for someone who has an open one', async () => {

@@ -46,7 +46,7 @@ export default [
   },
   {
     name: 'reads a verse list',
-    run: () => listVerses('• \u202dJohn 11:35 (KJV) – Jesus wept.'),
+    run: () => listVerses('• \u202dJohn 11:35 (KJV)\n³⁵Jesus wept.'),
     expected: ['John 11:35 Jesus wept.'],
   },
   {

@@ -4,6 +4,7 @@ it.each([
   ['lines', 'Mom\r\n\r\nMary-Jo\r\n'],
   ['commas', 'Mom, Mary-Jo,'],
   ['bullets', '• Mom\n- Mary-Jo'],
+  ['a number column', '1\tMom\n2\tMary-Jo'],
   ['a title', 'Prayer list\n1. Mom\n2. Mary-Jo'],
   ['headings', 'Family:\nMom\nFriends:\nMary-Jo'],
   ['a repeated name', 'mom\nMary-Jo\nMom'],
@@ -14,7 +15,7 @@ it.each([
   ]);
 });
 
-it.each([': ', ' - ', '\t'])('reads a request after %j', separator => {
+it.each([': ', ':', ' - ', '\t'])('reads a request after %j', separator => {
   expect(
     parseNameList(`Mom${separator}Peace, at 6:30 - and rest`),
   ).toMatchObject({
@@ -26,5 +27,11 @@ it.each([': ', ' - ', '\t'])('reads a request after %j', separator => {
 it('reports a line that is too long for a name', () => {
   expect(parseNameList(`Mom\n${'a'.repeat(61)}`).skippedRows).toMatchObject([
     {rowNumber: 2, reason: expect.stringContaining('up to 60 characters')},
+  ]);
+});
+
+it('reports a heading, which could be a person with requests below', () => {
+  expect(parseNameList('Mom:\nSurgery').skippedRows).toMatchObject([
+    {label: 'Mom:', reason: expect.stringContaining('heading')},
   ]);
 });

@@ -30,8 +30,11 @@ it('gives a subject with only a name a general request', () => {
   expect(result.prayerRequests[1].text).toBe('God’s care and blessing');
 });
 
-it('pauses an archived subject and leaves the request unanswered', () => {
+it('pauses an archived subject', () => {
   expect(result.people[2].isPaused).toBe(true);
+});
+
+it('leaves the request of an archived subject unanswered', () => {
   expect(result.prayerRequests[2].status).toBe('open');
 });
 

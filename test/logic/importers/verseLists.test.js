@@ -7,12 +7,14 @@ it.each([
   ['bullets', '• John 3:16\n- [x] 1 John 1:9'],
   ['numbering', '1. John 3:16\n2) 1 John 1:9'],
   ['a title', 'Verses to learn in 2027!\n\nJohn 3:16\n1 John 1:9'],
+  ['bold marks', '- **John 3:16**\n**1 John 1:9**'],
+  ['labels', 'Week 1: John 3:16\n1 John 1:9 (grace)'],
   ['a header', '"Reference"\n"John 3:16"\n"1 John 1:9"'],
 ])('reads references with %s', (_, text) => {
   expect(parseVerseText(text)).toMatchObject({
     memoryVerses: [
-      {reference: 'John 3:16', text: ''},
-      {reference: '1 John 1:9', text: ''},
+      {reference: 'John 3:16', text: '', translation: ''},
+      {reference: '1 John 1:9', text: '', translation: ''},
     ],
     skippedRows: [],
   });
@@ -25,6 +27,10 @@ it.each([
   ['before the reference', 'Jesus, then, wept. — John 11:35 (KJV)'],
   ['below the reference', 'John 11:35 KJV\nJesus, then,\nwept.'],
   [
+    'below the title of its translation',
+    'John 11:35\nKing James Version\nJesus, then, wept.',
+  ],
+  [
     'above the reference',
     'Jesus, then, wept.\n\u202d\u202dJohn\u202c \u202d11\u202c:\u202d35\u202c \u202dKJV\nhttps://example.com/bible/1/jhn.11.35.KJV',
   ],
@@ -32,6 +38,45 @@ it.each([
   expect(parseVerseText(text).memoryVerses).toMatchObject([
     {reference: 'John 11:35', text: 'Jesus, then, wept.', translation: 'KJV'},
   ]);
+});
+
+it('keeps a short text in a list of longer ones', () => {
+  const text = 'John 11:35 Jesus wept\nPsalm 23:1 The Lord is my shepherd';
+
+  expect(parseVerseText(text).memoryVerses[0].text).toBe('Jesus wept');
+});
+
+it('keeps unpunctuated text directly below a reference', () => {
+  const text = 'Psalm 23:1\nThe Lord is my shepherd';
+
+  expect(parseVerseText(text).memoryVerses[0].text).toBe(
+    'The Lord is my shepherd',
+  );
+});
+
+it.each([
+  '16 Always rejoice. 17 Pray without ceasing.',
+  '[16] Always rejoice. [17] Pray without ceasing.',
+  '¹⁶Always rejoice. ¹⁷Pray without ceasing.',
+])('removes the verse numbers of %j', text => {
+  const {memoryVerses} = parseVerseText(`1 Thess 5:16-17\n${text}`);
+
+  expect(memoryVerses[0].text).toBe('Always rejoice. Pray without ceasing.');
+});
+
+it('keeps a number that is part of the wording', () => {
+  const {memoryVerses} = parseVerseText('Rev 21:12\nThe wall had 12 gates.');
+
+  expect(memoryVerses[0].text).toBe('The wall had 12 gates.');
+});
+
+it('skips only the invalid references of a line', () => {
+  expect(
+    parseVerseText('John 3:16, Romans 8:99; Hezekiah 3:1, Jude 20'),
+  ).toMatchObject({
+    memoryVerses: [{reference: 'John 3:16'}, {reference: 'Jude 1:20'}],
+    skippedRows: [{label: 'Romans 8:99'}, {label: 'Hezekiah 3:1'}],
+  });
 });
 
 it('splits a range across chapters into a verse for each chapter', () => {

@@ -32,6 +32,14 @@ describe('a Bible Memory export', () => {
     ]);
   });
 
+  it('keeps the collection and progress when the header was deleted', () => {
+    expect(
+      parseTable('John 11:35,Jesus wept.,KJV,Comfort,3,14').memoryVerses,
+    ).toMatchObject([
+      {collectionNames: ['Comfort'], daysUntilReview: 3, intervalDays: 14},
+    ]);
+  });
+
   it('keeps the review progress', () => {
     expect(memoryVerses).toMatchObject([
       {status: 'memorized', daysUntilReview: 3, intervalDays: 14},
@@ -63,6 +71,16 @@ describe('an Anki export', () => {
     ]);
   });
 
+  it('reads notes whose fields are in different orders', () => {
+    const text =
+      '#separator:tab\nJohn 11:35\tJesus wept\nAlways rejoice\t1 Thess 5:16';
+
+    expect(parseTable(text).memoryVerses).toMatchObject([
+      {reference: 'John 11:35', text: 'Jesus wept'},
+      {reference: '1 Thessalonians 5:16', text: 'Always rejoice'},
+    ]);
+  });
+
   it('turns decks and tags into collections', () => {
     expect(memoryVerses.map(verse => verse.collectionNames)).toEqual([
       ['Psalms', 'hard days'],
@@ -83,6 +101,15 @@ it.each([
     'REFERENCE,TEXT,VERSION\njohn 11:35,"Jesus, then, wept.",kjv',
   ],
   ['other headers', 'Bible,Verse,Passage\nKJV,"Jesus, then, wept.",Jn 11.35'],
+  [
+    'the translation in a header',
+    'Bible verse reference,Text (KJV)\nJohn 11:35,"Jesus, then, wept."',
+  ],
+  [
+    'the title of a translation',
+    'John 11:35,"Jesus, then, wept.",King James Version',
+  ],
+  ['HTML', '<b>John 11:35</b>\t<sup>35</sup>Jesus,&nbsp;then,<br>wept.\tKJV'],
   ['unknown headers', 'Front,Back,Src\nJohn 11:35,"Jesus, then, wept.",KJV'],
   [
     'a header sorted to the end',
@@ -116,6 +143,13 @@ it.each([
   ['an unlabelled topic', 'John 11:35,Grief and loss'],
 ])('does not take %s for the text of a verse', (_, text) => {
   expect(parseTable(text).memoryVerses).toMatchObject([{text: ''}]);
+});
+
+it.each([
+  ['its header', 'No,Reference,Notes\n1,John 11:35,From Grandma', 'Notes'],
+  ['its first cell', '1,John 11:35,Grief\n2,Jude 20,Faith', 'Grief'],
+])('names a column that it leaves out by %s', (_, text, expectedName) => {
+  expect(parseTable(text).omittedColumnNames).toEqual([expectedName]);
 });
 
 it('keeps a quotation mark that starts a tab-separated text', () => {

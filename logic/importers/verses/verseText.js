@@ -1,0 +1,36 @@
+const MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT = 10;
+const MIN_VERSE_WORD_COUNT = 5;
+// As in `16 For`, `16For`, `[16] For` and `¹⁶ For`.
+const VERSE_NUMBER = /(?<=^|[ “"])\[?(\p{N}{1,3})\]? ?(?=[\p{L}“‘"'(])/gu;
+
+function countWords(text) {
+  return text.split(' ').length;
+}
+
+/** Distinguishes a verse from a title, which can be several words long. */
+export function isSentence(text) {
+  const isPunctuated = /[.,;!?][”’"')]*$/.test(text);
+  const minWordCount = isPunctuated ? 2 : MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT;
+  return countWords(text) >= minWordCount;
+}
+
+/** Distinguishes a verse from a label beside its reference, such as `Week 1`. */
+export function isVerseText(text) {
+  return isSentence(text) || countWords(text) >= MIN_VERSE_WORD_COUNT;
+}
+
+/** Removes the verse numbers from a `text` that starts with `verseStart`. */
+export function removeVerseNumbers(text, {verseStart, verseEnd}) {
+  if (!/^[“"[]*\p{N}/u.test(text)) {
+    return text;
+  }
+  let expectedNumber = verseStart;
+  return text.replace(VERSE_NUMBER, (match, digits) => {
+    const number = Number(digits.normalize('NFKC'));
+    if (number !== expectedNumber || number > verseEnd) {
+      return match;
+    }
+    expectedNumber += 1;
+    return '';
+  });
+}
