@@ -1,21 +1,24 @@
 import {useEffect} from 'react';
 import {createStore, useStore} from 'zustand';
 
-import {getLocalDate} from '../../logic/dates/localDates';
+import {getZonedDate, getZonedTime} from '../../logic/dates/timeZones';
 import {useStores} from '../AppContext';
 import {useAppStateChange} from '../useAppStateChange';
 
 const MILLISECONDS_PER_MINUTE = 60 * 1000;
 
-function readClock() {
-  const now = new Date();
-  return {localDate: getLocalDate(now), localHour: now.getHours()};
+function readClock(timeZone) {
+  const now = Date.now();
+  return {
+    localDate: getZonedDate(now, timeZone),
+    localHour: Number(getZonedTime(now, timeZone).slice(0, 2)),
+  };
 }
 
-export function createClockStore() {
+export function createClockStore({getTimeZone}) {
   return createStore(setState => ({
-    ...readClock(),
-    updateClock: () => setState(readClock()),
+    ...readClock(getTimeZone()),
+    updateClock: () => setState(readClock(getTimeZone())),
   }));
 }
 

@@ -25,7 +25,8 @@ export async function createStores(services) {
     recordStore,
     storage: services.storage.records,
   });
-  return {recordStore, deviceStore, syncStore, clockStore: createClockStore()};
+  const clockStore = createClockStore(services.systemSettings);
+  return {recordStore, deviceStore, syncStore, clockStore};
 }
 
 /**

@@ -1,6 +1,7 @@
 import {createStores} from '../../data/stores/createStores';
 import {createFakeCloudSync} from '../../dev/fakes/createFakeCloudSync';
 import {createFakeInstallation} from '../../dev/fakes/createFakeInstallation';
+import {createFakeSystemSettings} from '../../dev/fakes/createFakeSystemSettings';
 import {createTestStorage} from './createTestStorage';
 
 export function createTestStores({
@@ -14,5 +15,6 @@ export function createTestStores({
     cloudSync,
     storage,
     installation: createFakeInstallation(installationId),
+    systemSettings: createFakeSystemSettings(),
   });
 }
