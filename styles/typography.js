@@ -37,16 +37,17 @@ export const TEXT_STYLES = {
   gridLabel: {...semiBold, fontSize: 15, lineHeight: 20},
 };
 
-// As in the system's text styles, large text grows less than body text and
-// meets it at about 50 pt. Bars and fixed grids neither scroll nor grow wider.
+// As in the system's text styles, large text grows less than body text, so that
+// a long word still fits a line. Bars and fixed grids neither scroll nor widen.
 export const MAX_FONT_SCALES = {
   display: 1.4,
   title: 1.8,
-  headline: 2.2,
-  section: 2.6,
-  hero: 1.9,
-  heroLong: 2.4,
-  reading: 2.7,
+  headline: 2,
+  section: 2.3,
+  hero: 1.7,
+  heroLong: 2.1,
+  reading: 2.3,
+  excerpt: 2.6,
   barTitle: 1.5,
   tabLabel: 1.25,
   gridLabel: 1.5,

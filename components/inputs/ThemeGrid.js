@@ -15,6 +15,7 @@ export default function ThemeGrid({selectedThemeId, onSelect}) {
         <ThemeSwatch
           key={themeId}
           theme={getTheme(themeId, colorScheme)}
+          aspectRatio={isLargeText ? 2.3 : undefined}
           isSelected={themeId === selectedThemeId}
           onPress={() => onSelect(themeId)}
           style={isLargeText ? styles.fullWidth : styles.quarterWidth}

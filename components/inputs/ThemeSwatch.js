@@ -10,6 +10,7 @@ export default function ThemeSwatch({
   theme,
   isSelected,
   showsName = true,
+  aspectRatio = 1.05,
   onPress,
   style,
 }) {
@@ -22,7 +23,7 @@ export default function ThemeSwatch({
       onPress={onPress}
       style={style}>
       <View style={[styles.ring, isSelected && styles.selected]}>
-        <Scene theme={theme} style={styles.scene} />
+        <Scene theme={theme} style={[styles.scene, {aspectRatio}]} />
       </View>
       {showsName && (
         <AppText
@@ -46,6 +47,6 @@ function createStyles({colors}) {
       padding: 2,
     },
     selected: {borderColor: colors.accent},
-    scene: {aspectRatio: 1.05, borderRadius: RADII.medium},
+    scene: {borderRadius: RADII.medium},
   });
 }

@@ -57,7 +57,7 @@ function createStyles({colors}) {
       borderWidth: 1,
       boxShadow: `0 12px 48px ${colors.backdrop}`,
       gap: SPACING.md,
-      maxWidth: 300,
+      maxWidth: '92%',
       padding: SPACING.xxl,
     },
     checkmark: {
