@@ -25,6 +25,7 @@ async function openLockPage(page, result) {
 }
 
 module.exports = [
+  {name: 'launch.unreadable', query: 'records=unreadable'},
   {name: 'onboarding.theme'},
   {name: 'onboarding.reminder', open: openReminderStep},
   {

@@ -1,4 +1,5 @@
-const {pressButton} = require('../fixtures');
+const {openTab, pressButton} = require('../fixtures');
+const {openLookup} = require('../scriptureSteps');
 
 function waitForVerse(page) {
   return page.getByTestId('todayPage.streakBadge').waitFor();
@@ -24,6 +25,19 @@ module.exports = [
     async open(page) {
       await pressButton(page, 'Pin');
       await page.getByText('Pinned verse').waitFor();
+    },
+  },
+  {
+    name: 'today.pinnedChapter',
+    query: 'sample=empty',
+    async open(page) {
+      await openLookup(page, 'Psalm 91');
+      await pressButton(page, 'Pin');
+      await pressButton(page, 'Close');
+      await openTab(page, 'Today');
+      await page
+        .getByRole('button', {name: 'Read all'})
+        .scrollIntoViewIfNeeded();
     },
   },
   {

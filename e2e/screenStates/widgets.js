@@ -50,6 +50,11 @@ module.exports = [
     },
   },
   {name: 'widgets.picker', query, open: openVersePicker},
+  {
+    name: 'widgets.pickerLoading',
+    query: 'sample=one-year&records=loading',
+    open: openVersePicker,
+  },
   {name: 'widgets.pickerEmpty', query: 'sample=empty', open: openVersePicker},
   {
     name: 'widgets.pickerNoMatches',

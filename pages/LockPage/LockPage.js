@@ -40,8 +40,11 @@ export default function LockPage({onUnlock}) {
             onPress={requestUnlock}
           />
         }>
-        <AppText color="textMuted">{translate('lockPage.message')}</AppText>
-        {hasFailed && <Notice isError message={translate('lockPage.failed')} />}
+        {hasFailed ? (
+          <Notice isError message={translate('lockPage.failed')} />
+        ) : (
+          <AppText color="textMuted">{translate('lockPage.message')}</AppText>
+        )}
       </WelcomeLayout>
     </View>
   );

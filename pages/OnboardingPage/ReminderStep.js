@@ -23,7 +23,6 @@ export default function ReminderStep({onBack}) {
 
   return (
     <WelcomeLayout
-      tagline={translate('onboardingPage.tagline')}
       title={translate('onboardingPage.reminderTitle')}
       footer={
         <Button

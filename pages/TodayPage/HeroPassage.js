@@ -32,7 +32,7 @@ export default function HeroPassage({passage}) {
         </AppText>
         <AppText variant="caption">
           <AppText variant="bodyStrong">{passage.reference}</AppText>
-          {` · ${passage.translation}`}
+          {`\u00a0· ${passage.translation}`}
         </AppText>
       </View>
       {isExcerpt && (

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import AppText from '../../components/text/AppText';
 import {useLocalDate, useLocalHour} from '../../data/stores/clockStore';
 import {formatDate} from '../../logic/dates/formatDates';
@@ -11,17 +12,18 @@ import {SPACING} from '../../styles/spacing';
 export default function TodayHeader({children}) {
   const localDate = useLocalDate();
   const partOfDay = getPartOfDay(useLocalHour());
+  const isNarrow = useIsNarrow();
   return (
     <AdaptiveRow style={styles.header}>
       <View style={styles.greeting}>
         <AppText variant="caption">
           {formatDate(localDate, 'weekdayMonthDay')}
         </AppText>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isNarrow ? 'headline' : 'title'}>
           {translate(`todayPage.greetings.${partOfDay}`)}
         </AppText>
       </View>
-      {children}
+      <View style={styles.trailing}>{children}</View>
     </AdaptiveRow>
   );
 }
@@ -29,4 +31,5 @@ export default function TodayHeader({children}) {
 const styles = StyleSheet.create({
   header: {paddingTop: SPACING.md},
   greeting: {flexGrow: 1, flexShrink: 1},
+  trailing: {flexDirection: 'row'},
 });

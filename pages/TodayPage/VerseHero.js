@@ -34,7 +34,9 @@ export default function VerseHero({todayVerse, style, children}) {
           <HeroPassage passage={passage} />
         )}
       </Column>
-      <Landscape theme={theme} style={styles.landscape} />
+      <View style={styles.landscape}>
+        <Landscape theme={theme} />
+      </View>
     </View>
   );
 }
@@ -42,5 +44,6 @@ export default function VerseHero({todayVerse, style, children}) {
 const styles = StyleSheet.create({
   content: {flexGrow: 1, zIndex: 1},
   overline: {marginBottom: SPACING.sm, marginTop: SPACING.xl},
-  landscape: {marginTop: -SPACING.xl},
+  // On a tablet the foreground is cropped, to keep the day's cards in view.
+  landscape: {marginTop: -SPACING.xl, maxHeight: 300, overflow: 'hidden'},
 });
