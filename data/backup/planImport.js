@@ -104,10 +104,11 @@ async function planThirdPartyImport(stores, importResult, options) {
   };
 }
 
-async function planBackupImport({recordStore}, records) {
+async function planBackupImport({recordStore}, {records, exportedAt}) {
   const changes = await recordStore.previewImport(records);
   return {
     records,
+    exportedAt,
     changes: changes.map(({record, change}) => ({type: record.type, change})),
     skippedRows: [],
     learningVerses: [],
@@ -119,14 +120,14 @@ async function planBackupImport({recordStore}, records) {
 
 /**
  * Resolves to what importing `source` would change, and writes nothing.
- * `source` is `{records}` or `{importResult}`. `options` is `{bible, onProgress}`,
- * with an optional AbortSignal as `signal`.
+ * `source` is `{records, exportedAt}` or `{importResult}`. `options` is
+ * `{bible, onProgress}`, with an optional AbortSignal as `signal`.
  */
 export async function planImport(stores, source, options) {
   // Another device may have deleted or changed what the file holds.
   await stores.syncStore.syncNow();
   return source.records
-    ? planBackupImport(stores, source.records)
+    ? planBackupImport(stores, source)
     : planThirdPartyImport(stores, source.importResult, options);
 }
 

@@ -21,8 +21,7 @@ function validateSize(byteCount) {
 }
 
 function parseFile(file) {
-  const records = parseBackupFile(file);
-  return records ? {records} : {importResult: parseImportFile(file)};
+  return parseBackupFile(file) ?? {importResult: parseImportFile(file)};
 }
 
 /** Resolves to `{}` for a JSON file that belongs to no known app. */
@@ -52,8 +51,9 @@ async function readZipFile(pickedFile, zipEntries) {
     sources.push(await parseZipEntry(pickedFile, entry));
   }
 
-  if (sources.some(source => source.records)) {
-    return {records: sources.flatMap(source => source.records ?? [])};
+  const backups = sources.filter(source => source.records);
+  if (backups.length > 0) {
+    return {...backups[0], records: backups.flatMap(backup => backup.records)};
   }
   const importResults = sources.flatMap(source => source.importResult ?? []);
   if (importResults.length === 0) {
@@ -79,8 +79,8 @@ async function readPlainFile(pickedFile) {
 }
 
 /**
- * Reads and validates a result of `files.pickFile`. Resolves to `{records}` for
- * a backup, or to `{importResult}` for another app's file.
+ * Reads and validates a result of `files.pickFile`. Resolves to the result of
+ * parseBackupFile, or to `{importResult}` for another app's file.
  */
 export async function readPickedFile(pickedFile) {
   try {

@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import {decodeFile} from '../importers/decodeFile';
 import {ImportError} from '../importers/ImportError';
+import {timestamp} from '../records/fieldSchemas';
 import {findRecordIssue} from '../records/recordSchemas';
 import {
   ARRAY_NAMES_BY_TYPE,
@@ -46,8 +49,8 @@ function parseRecords(data) {
 }
 
 /**
- * Returns the validated records of a backup's `data.json`, or null if `file`
- * (`{fileName, bytes}`) is something else. Throws an ImportError.
+ * Returns the validated `{records, exportedAt}` of a backup's `data.json`, or
+ * null if `file` (`{fileName, bytes}`) is something else. Throws an ImportError.
  */
 export function parseBackupFile(file) {
   const {json} = decodeFile(file);
@@ -55,5 +58,8 @@ export function parseBackupFile(file) {
     return null;
   }
   validateSchemaVersion(json.schemaVersion);
-  return parseRecords(json);
+  return {
+    records: parseRecords(json),
+    exportedAt: v.is(timestamp, json.exportedAt) ? json.exportedAt : null,
+  };
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import {formatDate} from '../dates/formatDates';
-import {getZonedDate} from '../dates/getZonedDate';
 import {isLocalDate} from '../dates/localDates';
+import {getZonedDate} from '../dates/timeZones';
 import {compareCodeUnits} from '../text/compareCodeUnits';
 import {createImportResult, createSkippedRow} from './importResult';
 import {normalizeLineBreaks} from './textLines';

@@ -2,14 +2,25 @@ import {StyleSheet, View} from 'react-native';
 
 import ListGroup from '../../components/cards/ListGroup';
 import SwitchRow from '../../components/cards/SwitchRow';
+import {formatDate} from '../../logic/dates/formatDates';
+import {getLocalDate} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import ChangeSummary from './ChangeSummary';
 import ImportHeading from './ImportHeading';
 import PreviewNotices from './PreviewNotices';
 
+function getReadyMessage({exportedAt}) {
+  if (!exportedAt) {
+    return translate('importSteps.readyMessage');
+  }
+  const date = formatDate(getLocalDate(exportedAt), 'longDate');
+  return translate('importSteps.backupReadyMessage', {date});
+}
+
 export default function PreviewHeader({flow}) {
   const {plan, marksMemorized = false} = flow.state;
+  const learningCount = plan.learningVerses.length;
 
   if (plan.changes.length === 0) {
     return (
@@ -23,15 +34,17 @@ export default function PreviewHeader({flow}) {
     <View style={styles.header}>
       <ImportHeading
         title={translate('importSteps.readyTitle')}
-        message={translate('importSteps.readyMessage')}
+        message={getReadyMessage(plan)}
       />
       <ChangeSummary changes={plan.changes} />
-      {plan.learningVerses.length > 0 && (
+      {learningCount > 0 && (
         <ListGroup>
           <SwitchRow
-            label={translate('importSteps.marksMemorized')}
+            label={translate('importSteps.marksMemorized', {
+              count: learningCount,
+            })}
             description={translate('importSteps.marksMemorizedDescription', {
-              count: plan.learningVerses.length,
+              count: learningCount,
             })}
             isOn={marksMemorized}
             onChange={flow.setMarksMemorized}

@@ -98,7 +98,7 @@ it('adds pasted names to the prayer list', async () => {
 it('marks pasted verses as memorized when the user knows them', async () => {
   const app = await renderVersePreview('John 3:16');
 
-  await app.pressControl('switch', 'I already know these by heart');
+  await app.pressControl('switch', 'I know it by heart');
   await app.pressButton('Import');
 
   expect(

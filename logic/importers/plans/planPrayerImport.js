@@ -1,4 +1,5 @@
 import {getLiveRecord} from '../../prayer/prayerRequests';
+import {describeSchedule, getScheduleKind} from '../../prayer/schedules';
 import {isLiveRecord} from '../../records/recordFields';
 import {normalizeSearchText} from '../../text/normalizeSearchText';
 import {findIdsByName} from './findIdsByName';
@@ -37,20 +38,34 @@ function planPerson({id, name, weekdays, isPaused}, creationTime, personMap) {
   };
 }
 
-function planRequest(request, person, requestMap) {
+function describeRequest({text}, person) {
+  const isDaily = getScheduleKind(person) === 'daily';
+  return {
+    title: person.name,
+    text,
+    caption: isDaily ? '' : describeSchedule(person),
+  };
+}
+
+function planRequest(request, importedPerson, recordMaps) {
+  // Someone who is already listed keeps their name and schedule.
+  const person =
+    getLiveRecord(recordMaps.person, importedPerson.id) ?? importedPerson;
   const {id, text, notes, createdAt, lastPrayedDate} = request;
   const fields = {personId: person.id, text, notes, passage: null, createdAt};
   const activityFields = {lastPrayedDate, previousPrayedDate: null};
   const activityEdits = lastPrayedDate
     ? [createMissingRecordEdit('prayerActivity', id, activityFields)]
     : [];
-  const change = getImportChange(requestMap.get(id));
+  const change = getImportChange(recordMaps.prayerRequest.get(id));
   return {
     edits: [
       createMissingRecordEdit('prayerRequest', id, fields),
       ...activityEdits,
     ],
-    changes: [{type: 'prayerRequest', change, title: person.name, text}],
+    changes: [
+      {type: 'prayerRequest', change, ...describeRequest(request, person)},
+    ],
   };
 }
 
@@ -92,11 +107,7 @@ export function planPrayerImport({people, prayerRequests}, recordMaps, clock) {
     );
   const newRequests = selectNewRequests(prayerRequests, peopleById, recordMaps);
   const requestPlans = newRequests.map(request =>
-    planRequest(
-      request,
-      peopleById.get(request.personId),
-      recordMaps.prayerRequest,
-    ),
+    planRequest(request, peopleById.get(request.personId), recordMaps),
   );
   return joinPlans([...personPlans, ...requestPlans]);
 }

@@ -185,6 +185,15 @@ describe('import of a backup', () => {
     ]);
   });
 
+  it('previews when it was exported', async () => {
+    const plan = await planFile(
+      await createTestStores(),
+      await exportRecords([]),
+    );
+
+    expect(plan.exportedAt).toBe('2027-01-08T14:00:00.000Z');
+  });
+
   it('keeps an edit that is newer than the backup', async () => {
     const file = await exportRecords([createBlessing('a')]);
     const stores = await createTestStores({

@@ -308,6 +308,14 @@ describe('PrayerMate', () => {
     ]);
   });
 
+  it('previews a schedule other than every day', async () => {
+    const {changes} = await planFile(await createTestStores(), file);
+
+    expect(changes).toContainEqual(
+      expect.objectContaining({title: 'Zoë', caption: 'Sun, Sat'}),
+    );
+  });
+
   it('adds requests to someone who is already listed', async () => {
     const {readRecords} = await importIntoStores(file, {
       records: [createRecord('person', 'zoe', {name: 'zoe'})],

@@ -28,9 +28,11 @@ function countRestoredEntries() {
     localDate,
     settings: DEFAULT_SETTINGS,
   });
-  return parseBackupFile({fileName: path, bytes: utf8fromString(text)}).filter(
-    record => record.type === 'journalEntry',
-  ).length;
+  const backup = parseBackupFile({
+    fileName: path,
+    bytes: utf8fromString(text),
+  });
+  return backup.records.filter(record => record.type === 'journalEntry').length;
 }
 
 export default [
