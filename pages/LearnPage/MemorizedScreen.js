@@ -3,10 +3,10 @@ import {useNavigation} from '@react-navigation/native';
 import PageHeader from '../../components/layout/PageHeader';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
+import SceneBanner from '../../components/scenes/SceneBanner';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {addDays} from '../../logic/dates/localDates';
 import {translate} from '../../logic/localization/translate';
-import SceneBanner from '../PrayerPage/SceneBanner';
 import HeroPassage from '../TodayPage/HeroPassage';
 
 export default function MemorizedScreen({memoryVerse}) {

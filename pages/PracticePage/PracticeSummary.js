@@ -6,10 +6,10 @@ import CardSegment from '../../components/cards/CardSegment';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import PageFooter from '../../components/layout/PageFooter';
 import PageList from '../../components/layout/PageList';
+import SceneBanner from '../../components/scenes/SceneBanner';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
-import SceneBanner from '../PrayerPage/SceneBanner';
 import AnswerRow from './AnswerRow';
 import CountTile from './CountTile';
 
