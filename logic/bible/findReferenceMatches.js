@@ -13,6 +13,9 @@ const CHAPTER_END_VERSE = 999;
 
 const RANGE_SEPARATOR_PATTERN = /^ ?(-+|to|thru|through) ?$/i;
 
+// Within a sentence, `is 12` and `am 5` are not Isaiah and Amos.
+const VERB_AND_NUMBER_PATTERN = /^(is|am) \d+$/;
+
 let parser = null;
 
 // Loading the parser takes 100 to 200 ms on Hermes, so it loads on first use.
@@ -46,6 +49,10 @@ function createMatch({type, start, end, indices}, text) {
   };
 }
 
+function isOrdinaryPhrase({text, startIndex}) {
+  return startIndex > 0 && VERB_AND_NUMBER_PATTERN.test(text);
+}
+
 // The parser reads the reversed range `John 3:18-16` as two separate verses.
 function joinSplitRanges(matches, text) {
   const joinedMatches = [];
@@ -74,6 +81,7 @@ export function findReferenceMatches(text) {
     .parse(text)
     .parsed_entities()
     .flatMap(sequence => sequence.entities)
-    .map(entity => createMatch(entity, text));
+    .map(entity => createMatch(entity, text))
+    .filter(match => !isOrdinaryPhrase(match));
   return joinSplitRanges(matches, text);
 }

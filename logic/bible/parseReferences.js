@@ -1,21 +1,14 @@
 import {getVerseCount} from './books';
 import {findReferenceMatches} from './findReferenceMatches';
 import {findVerseError} from './findVerseError';
+import {normalizeReferenceText} from './normalizeReferenceText';
 
 const BOOK_NUMBER_PATTERN = /^(\d|i|first|second|third)/i;
 const CHAPTER_AND_VERSE_PATTERN = /\d:\d/;
 const TRAILING_RANGE_PATTERN = /(\d+) ?-+ ?(\d+)$/;
 // A number of four or more digits, which the parser leaves out of its match.
 const UNMATCHED_NUMBER_PATTERN = /^([:.,-]| ?[:-] ?)?\d{4,}/;
-
-// Text copied from other Bible apps holds invisible direction marks and several kinds of dash.
-function normalizeText(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[ \t]+/g, ' ');
-}
+const MISTYPED_COLON_PATTERN = /^\d?\D+\d+;\d+(-\d+)?\D*$/;
 
 function isReversed({text, start, end}) {
   if (start.chapter !== end.chapter) {
@@ -85,13 +78,18 @@ function findUnrecognizedTexts(line, matches) {
     .map(gap => gap.replace(/^[ ,;]+|[ ,;]+$/g, ''));
 }
 
+// The parser knows `Cor 13:4` only with a book number.
+function createUnrecognizedError(text) {
+  const [match] = findReferenceMatches(`1 ${text}`);
+  return match?.startIndex === 0 && match.start.book?.startsWith('1')
+    ? {code: 'missingBookNumber', book: match.start.book, text}
+    : {code: 'unrecognized', text};
+}
+
 function parseLine(line, translationId) {
   const matches = findReferenceMatches(line);
   const references = [];
-  const errors = findUnrecognizedTexts(line, matches).map(text => ({
-    code: 'unrecognized',
-    text,
-  }));
+  const errors = findUnrecognizedTexts(line, matches).map(createUnrecognizedError);
   for (const match of matches) {
     const error = findMatchError(match, line);
     if (error) {
@@ -103,17 +101,26 @@ function parseLine(line, translationId) {
   return {references, errors};
 }
 
+// `John 3;16` is a verse, but `Psalm 23;91` can only be two chapters.
+function correctMistypedColon(line) {
+  if (!MISTYPED_COLON_PATTERN.test(line)) {
+    return line;
+  }
+  const correctedLine = line.replace(';', ':');
+  return parseLine(correctedLine).errors.length === 0 ? correctedLine : line;
+}
+
 /**
  * Reads references as a user types them. `references` holds one verse range per
  * chapter, and `errors` holds a `{code, text, ...details}` for each invalid
  * one. The optional `translationId` decides where a whole chapter ends.
  */
 export function parseReferences(text, translationId) {
-  const results = normalizeText(text)
+  const results = normalizeReferenceText(text)
     .split(/[\r\n]+/)
     .map(line => line.trim())
     .filter(line => line !== '')
-    .map(line => parseLine(line, translationId));
+    .map(line => parseLine(correctMistypedColon(line), translationId));
   return {
     references: results.flatMap(result => result.references),
     errors: results.flatMap(result => result.errors),

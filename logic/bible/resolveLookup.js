@@ -1,5 +1,6 @@
 import {BOOKS} from './books';
-import {getReferenceBookName} from './formatReference';
+import {findReferenceMatches} from './findReferenceMatches';
+import {formatReference, getReferenceBookName} from './formatReference';
 import {parseReferences} from './parseReferences';
 
 // A digit after a letter is a chapter number; a leading digit belongs to the book.
@@ -25,8 +26,11 @@ function findBooksByName(text) {
 
 // The parser knows abbreviations and misspellings, but only before a chapter number.
 function findBooksByAbbreviation(text) {
-  const {references} = parseReferences(`${text} 1`);
-  return BOOKS.filter(book => book.id === references[0]?.book);
+  const [match] = findReferenceMatches(`${text} 1`);
+  // A later match is the last word of a phrase, as in `lost my job`.
+  return match?.startIndex === 0
+    ? BOOKS.filter(book => book.id === match.start.book)
+    : [];
 }
 
 function resolveBook(text) {
@@ -34,11 +38,17 @@ function resolveBook(text) {
   const books =
     namedBooks.length > 0 ? namedBooks : findBooksByAbbreviation(text);
   if (books.length === 0) {
-    return {step: 'error', error: {code: 'unrecognized', text}};
+    return {step: 'search', query: text};
   }
   return books.length === 1
     ? {step: 'chapter', book: books[0].id}
     : {step: 'book', books};
+}
+
+// Text shared from another Bible app names its verse twice: in words and in a link.
+function removeDuplicates(verseRanges) {
+  const entries = verseRanges.map(range => [formatReference(range), range]);
+  return [...new Map(entries).values()];
 }
 
 function resolveReference(text, translationId) {
@@ -46,10 +56,11 @@ function resolveReference(text, translationId) {
   if (errors.length > 0) {
     return {step: 'error', error: errors[0]};
   }
-  if (references.length > 1) {
-    return {step: 'range', verseRanges: references};
+  const verseRanges = removeDuplicates(references);
+  if (verseRanges.length > 1) {
+    return {step: 'range', verseRanges};
   }
-  const [verseRange] = references;
+  const [verseRange] = verseRanges;
   // `Jude 20` has one number too, but it names a verse.
   const isChapterOnly =
     !HAS_VERSE_PATTERN.test(text) &&
@@ -63,10 +74,12 @@ function resolveReference(text, translationId) {
  * - `{step: 'chapter', book}`
  * - `{step: 'verse', verseRange, isChapterOnly}`
  * - `{step: 'range', verseRanges}` when it names several passages
+ * - `{step: 'search', query}` when it holds words that name no book
  * - `{step: 'error', error}`
  */
 export function resolveLookup(text, translationId) {
-  return HAS_CHAPTER_PATTERN.test(text)
-    ? resolveReference(text, translationId)
-    : resolveBook(text);
+  const line = text.replace(/\s+/g, ' ').trim();
+  return HAS_CHAPTER_PATTERN.test(line)
+    ? resolveReference(line, translationId)
+    : resolveBook(line);
 }
