@@ -9,8 +9,15 @@ async function openStep(page, stepIndex) {
   }
 }
 
-module.exports = STEP_NAMES.map((stepName, stepIndex) => ({
-  name: `quietTime.${stepName}`,
-  query: 'sample=one-year',
-  open: page => openStep(page, stepIndex),
-}));
+module.exports = [
+  {
+    name: 'quietTime.loading',
+    query: 'sample=empty&records=loading',
+    open: page => openStep(page, 0),
+  },
+  ...STEP_NAMES.map((stepName, stepIndex) => ({
+    name: `quietTime.${stepName}`,
+    query: 'sample=one-year',
+    open: page => openStep(page, stepIndex),
+  })),
+];
