@@ -81,6 +81,11 @@ module.exports = [
     openSyncPage,
     /^Answer to prayer, /,
   ),
+  {
+    name: 'sync.deletedLoading',
+    query: 'sample=empty&records=loading',
+    open: openRecentlyDeleted,
+  },
   createState('deletedEmpty', 'signed-out', openRecentlyDeleted),
   createState('deletedList', 'deleted', openRecentlyDeleted),
   createState('deletedItem', 'deleted', openRecentlyDeleted, /^Person, /),

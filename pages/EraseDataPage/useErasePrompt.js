@@ -10,7 +10,7 @@ import {useCloudName} from '../SyncPage/useSyncText';
 
 /** `confirmErase` asks first, and resolves to true once the data is erased. */
 export function useErasePrompt() {
-  const {files} = useServices();
+  const {files, sharing} = useServices();
   const stores = useStores();
   const {confirmAction, showToast} = usePopups();
   const runAction = useAction();
@@ -20,6 +20,7 @@ export function useErasePrompt() {
   async function eraseData() {
     await eraseAllData(stores);
     await files.removeTemporaryFiles();
+    await sharing.removeSharedFiles();
     const messageKey = isCloudOutOfSync(stores.syncStore.getState())
       ? 'eraseDataPage.erasedLocally'
       : 'eraseDataPage.erased';

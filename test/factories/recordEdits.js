@@ -22,10 +22,6 @@ export function createBlessingEdits(editCount) {
   );
 }
 
-export function createDeletionEdit(type, id) {
-  return {type, id, isDeleted: true};
-}
-
 export function createAnswerEdit(requestId, answerText) {
   return {
     type: 'prayerAnswer',

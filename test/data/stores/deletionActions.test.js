@@ -8,6 +8,7 @@ import {
 import {deletePerson} from '../../../data/stores/personActions';
 import {deleteRequest} from '../../../data/stores/prayerRequestActions';
 import {createConflictCopy} from '../../../logic/records/conflictCopies';
+import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {
   createSyncDevice,
   createSyncedDevices,
@@ -17,7 +18,6 @@ import {
 import {
   createAnswerEdit,
   createBlessingEdit,
-  createDeletionEdit,
   createEntryEdit,
 } from '../../factories/recordEdits';
 import {BLESSING, PERSON, REQUEST} from '../../factories/syncRecords';
@@ -56,7 +56,7 @@ describe('deleted items', () => {
 
   it('lists separately a request that was deleted before its person', async () => {
     const phone = await createSyncDevice({records: RECORDS});
-    await phone.writeEdits(createDeletionEdit('prayerRequest', 'job'));
+    await phone.writeEdits(createDeletionEdit(REQUEST));
     jest.advanceTimersByTime(1000);
     await deletePerson(phone, {id: 'ann', requestIds: []});
 
@@ -68,7 +68,7 @@ describe('deleted items', () => {
 
   it('removes purged text from both devices and the cloud', async () => {
     const {phone, tablet, account} = await createSyncedDevices(RECORDS);
-    await phone.writeEdits(createDeletionEdit('blessing', 'rain'));
+    await phone.writeEdits(createDeletionEdit(BLESSING));
     await syncDevices(phone, tablet);
 
     await purgeDeletedItems(phone, await readDeletedItems(phone));
@@ -90,7 +90,7 @@ describe('deleted items', () => {
 
   it('restores the listed text of an item that was purged meanwhile', async () => {
     const phone = await createSyncDevice({records: [PERSON]});
-    await phone.writeEdits(createDeletionEdit('person', 'ann'));
+    await phone.writeEdits(createDeletionEdit(PERSON));
     const [deletedItem] = await readDeletedItems(phone);
     await purgeDeletedItems(phone, [deletedItem]);
 
@@ -113,7 +113,7 @@ describe('deleted items', () => {
         updatedBy: 'tablet',
       });
       const phone = await createSyncDevice({records: [BLESSING, conflictCopy]});
-      await phone.writeEdits(createDeletionEdit('blessing', 'rain'));
+      await phone.writeEdits(createDeletionEdit(BLESSING));
 
       await purgeDeletedItems(phone, await readDeletedItems(phone));
 
@@ -130,7 +130,7 @@ describe('purgeExpiredTombstones', () => {
     'on %s keeps text that was deleted on January 8: %s',
     async (localDate, isKept) => {
       const phone = await createSyncDevice({records: RECORDS});
-      await phone.writeEdits(createDeletionEdit('blessing', 'rain'));
+      await phone.writeEdits(createDeletionEdit(BLESSING));
 
       await purgeOnDate(phone, localDate);
 
@@ -140,7 +140,7 @@ describe('purgeExpiredTombstones', () => {
 
   it('keeps the name of a deleted person who has a live request', async () => {
     const phone = await createSyncDevice({records: RECORDS});
-    await phone.writeEdits(createDeletionEdit('person', 'ann'));
+    await phone.writeEdits(createDeletionEdit(PERSON));
 
     await purgeOnDate(phone, '2027-06-01');
 

@@ -2,10 +2,10 @@ import {NewerFormatError} from '../../../data/storage/migrateStorage';
 import {serializeRecords} from '../../../data/storage/serializeRecords';
 import {createRecordStore} from '../../../data/stores/recordStore';
 import {addDays} from '../../../logic/dates/localDates';
+import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {createRecord} from '../../factories/createRecord';
 import {
   createBlessingEdit,
-  createDeletionEdit,
   createEntryEdit,
   createEntryFields,
   ENTRY_DATE,
@@ -143,7 +143,7 @@ describe('writing', () => {
     const {store} = await createStoreWithRain();
     await store.loadRecordTypes(['blessing']);
 
-    await store.writeRecords([createDeletionEdit('blessing', 'rain')]);
+    await store.writeRecords([createDeletionEdit(RAIN)]);
 
     expect(store.getRecords('blessing')).toEqual([]);
     expect(store.getRecordMap('blessing').get('rain').text).toBe('Rain');

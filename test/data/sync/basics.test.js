@@ -1,5 +1,6 @@
 import {purgeExpiredTombstones} from '../../../data/stores/deletionActions';
 import {prayForRequests} from '../../../data/stores/prayerActions';
+import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {
   createSyncDevice,
   createSyncedDevices,
@@ -10,7 +11,6 @@ import {
   createAnswerEdit,
   createBlessingEdit,
   createBlessingEdits,
-  createDeletionEdit,
   createEntryEdit,
 } from '../../factories/recordEdits';
 import {BLESSING, PERSON, REQUEST} from '../../factories/syncRecords';
@@ -48,7 +48,7 @@ it('keeps a request answered when a stale device prays for it', async () => {
 
 it('keeps a record deleted when a device returns after 60 days', async () => {
   const {phone, tablet} = await createSyncedDevices([BLESSING]);
-  await phone.writeEdits(createDeletionEdit('blessing', 'rain'));
+  await phone.writeEdits(createDeletionEdit(BLESSING));
   jest.setSystemTime(new Date('2027-03-09T07:05:00'));
   phone.clockStore.getState().updateClock();
   await purgeExpiredTombstones(phone);

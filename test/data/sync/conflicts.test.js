@@ -5,6 +5,7 @@ import {
   createKeepOtherEdits,
   getKeepBothMode,
 } from '../../../logic/records/conflicts';
+import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {
   createSyncDevice,
   createSyncedDevices,
@@ -13,7 +14,6 @@ import {
 import {
   createAnswerEdit,
   createBlessingEdit,
-  createDeletionEdit,
   createEntryEdit,
 } from '../../factories/recordEdits';
 import {BLESSING, PERSON, REQUEST} from '../../factories/syncRecords';
@@ -123,7 +123,7 @@ it('keeps both versions of a blessing as two blessings', async () => {
 it('revives a deleted record with the edit that lost to the deletion', async () => {
   const {phone, conflict} = await createConflict(
     createBlessingEdit('rain', 'Drizzle'),
-    createDeletionEdit('blessing', 'rain'),
+    createDeletionEdit(BLESSING),
   );
 
   await phone.writeEdits(...createKeepOtherEdits(conflict));

@@ -1,7 +1,7 @@
 import {applyEdit} from '../../../logic/records/applyEdit';
+import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {createRecord} from '../../factories/createRecord';
 import {
-  createDeletionEdit,
   createEntryEdit,
   createEntryFields,
   ENTRY_DATE,
@@ -54,7 +54,7 @@ it('keeps unknown fields', () => {
 
 it('writes nothing for the deletion of an absent record', () => {
   expect(
-    applyEdit(null, createDeletionEdit('blessing', 'rain'), AUTHOR),
+    applyEdit(null, createDeletionEdit({type: 'blessing', id: 'rain'}), AUTHOR),
   ).toEqual({});
 });
 

@@ -10,11 +10,11 @@ import {
   createKeepCurrentEdits,
   createKeepOtherEdits,
 } from '../../../../logic/records/conflicts';
+import {createDeletionEdit} from '../../../../logic/records/deletionEdits';
 import {describeRecord} from '../../../../logic/records/describeRecord';
 import {
   createAnswerEdit,
   createBlessingEdit,
-  createDeletionEdit,
   createEntryEdit,
 } from '../../../factories/recordEdits';
 
@@ -69,7 +69,7 @@ async function editRecord(device, choice, model) {
 async function deleteRecord(device, choice, model) {
   const {type, id} = selectItem(EDIT_CREATORS, choice)('');
   const record = await readRecord(device, {type, id});
-  await device.writeEdits(createDeletionEdit(type, id));
+  await device.writeEdits(createDeletionEdit({type, id}));
   model.discardedWords.push(...getWords(record));
 }
 
