@@ -64,7 +64,7 @@ async function openWeeklyOffer(page) {
   await pressButton(page, 'Preview');
   await pressButton(page, 'Import');
   await pressButton(page, 'Done');
-  await page.getByRole('button', {name: 'Spread them out'}).waitFor();
+  await page.getByRole('button', {name: 'Spread out'}).waitFor();
 }
 
 module.exports = [
@@ -87,7 +87,7 @@ module.exports = [
     query: EMPTY,
     async open(page) {
       await openWeeklyOffer(page);
-      await pressButton(page, 'Spread them out');
+      await pressButton(page, 'Spread out');
     },
   },
   createSegmentState('prayer.answered', ONE_YEAR, 'Answered'),

@@ -52,7 +52,7 @@ export default function AnswerSheet({request, baseRecord}) {
         <Button label={translate('actions.save')} onPress={form.submitForm} />
       }
       onClose={navigation.goBack}>
-      <AppText variant="excerpt" color="textMuted" numberOfLines={2}>
+      <AppText variant="excerpt" color="textMuted" numberOfLines={3}>
         {request.text}
       </AppText>
       <TextField

@@ -23,7 +23,7 @@ export default function PersonForm({personId, baseRecord}) {
     const fields = {name, ...createScheduleFields(scheduleKind, weekdays)};
     await savePerson(stores, {id: personId, fields, baseRecord, requestText});
     if (isNewPerson) {
-      showToast({message: translate('personEditorPage.added', {name})});
+      showToast({message: translate('personEditorPage.added')});
     }
   }
 
@@ -45,7 +45,7 @@ export default function PersonForm({personId, baseRecord}) {
       }>
       <TextField
         label={translate('personEditorPage.name')}
-        placeholder={translate('prayer.namePlaceholder')}
+        hint={translate('personEditorPage.nameHint')}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={isNewPerson}

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
 import {describeCreationDate} from '../../logic/prayer/prayerLabels';
@@ -12,6 +13,7 @@ import RequestDetails from '../PrayerPage/RequestDetails';
 
 export default function PrayNowRequestCard({request}) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <RequestDetails request={request} />
@@ -22,7 +24,7 @@ export default function PrayNowRequestCard({request}) {
         <Button
           isCompact
           variant="soft"
-          icon="task-alt"
+          icon={isNarrow ? undefined : 'task-alt'}
           label={translate('prayer.markAnswered')}
           aria-label={translate('prayNowPage.markAnswered', {
             text: request.text,

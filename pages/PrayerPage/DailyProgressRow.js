@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import Notice from '../../components/cards/Notice';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import AppText from '../../components/text/AppText';
 import {useCanPrayNow, useDailyProgress} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
@@ -12,6 +13,7 @@ import DailyProgressBar from './DailyProgressBar';
 
 export default function DailyProgressRow({people}) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const progress = useDailyProgress();
   const canPrayNow = useCanPrayNow();
 
@@ -42,7 +44,7 @@ export default function DailyProgressRow({people}) {
       {canPrayNow && (
         <Button
           isCompact
-          icon="play-arrow"
+          icon={isNarrow ? undefined : 'play-arrow'}
           label={translate('prayNowPage.title')}
           onPress={() => navigation.navigate('PrayNow')}
         />

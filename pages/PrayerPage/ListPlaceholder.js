@@ -7,6 +7,7 @@ import {translate} from '../../logic/localization/translate';
 export default function ListPlaceholder({
   header,
   isLoading,
+  skeleton = <SkeletonCards />,
   segment,
   children,
 }) {
@@ -14,7 +15,7 @@ export default function ListPlaceholder({
     <PageScrollView>
       {header}
       {isLoading ? (
-        <SkeletonCards />
+        skeleton
       ) : (
         <EmptyState
           title={translate(`prayerPage.empty.${segment}.title`)}

@@ -10,6 +10,7 @@ import {createPeopleRows} from '../../logic/prayer/prayerRows';
 import {SPACING} from '../../styles/spacing';
 import DailyProgressRow from './DailyProgressRow';
 import ListPlaceholder from './ListPlaceholder';
+import PeopleSkeleton from './PeopleSkeleton';
 import PrayerRowList from './PrayerRowList';
 import WeeklyScheduleOffer from './WeeklyScheduleOffer';
 
@@ -24,7 +25,11 @@ export default function PeopleList({header}) {
 
   if (!people?.length) {
     return (
-      <ListPlaceholder header={header} isLoading={!people} segment="people">
+      <ListPlaceholder
+        header={header}
+        isLoading={!people}
+        skeleton={<PeopleSkeleton />}
+        segment="people">
         <Button
           label={translate('prayer.addPerson')}
           onPress={() => navigation.navigate('PersonEditor')}

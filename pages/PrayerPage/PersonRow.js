@@ -29,10 +29,10 @@ export default function PersonRow({person}) {
     usePersonProgress(person);
   const {id: personId, name} = person;
   const description = describePerson(person, lastPrayedDate, localDate);
-  const isInline =
-    !isLargeText &&
-    width >= MIN_INLINE_WINDOW_WIDTH &&
-    name.length <= MAX_INLINE_NAME_LENGTH;
+  const hasRequests = requestCount > 0;
+  const hasRoomForLabel =
+    width >= MIN_INLINE_WINDOW_WIDTH && name.length <= MAX_INLINE_NAME_LENGTH;
+  const isInline = !isLargeText && (hasRoomForLabel || !hasRequests);
 
   return (
     <View testID="prayerPage.personRow" style={styles.container}>
@@ -40,7 +40,7 @@ export default function PersonRow({person}) {
         <Touchable
           aria-label={`${name}, ${description}`}
           accessibilityHint={
-            requestCount > 0
+            hasRequests
               ? translate('prayerPage.personProgress', {
                   prayedCount,
                   requestCount,
@@ -51,7 +51,7 @@ export default function PersonRow({person}) {
           style={[styles.summary, !isLargeText && styles.row]}>
           <ProgressRing
             key={personId}
-            progress={requestCount > 0 ? prayedCount / requestCount : 0}>
+            progress={hasRequests ? prayedCount / requestCount : 0}>
             <AppText variant="gridLabel" color="accent" style={styles.initial}>
               {getInitial(name)}
             </AppText>
@@ -63,7 +63,7 @@ export default function PersonRow({person}) {
             </AppText>
           </View>
         </Touchable>
-        {requestCount > 0 ? (
+        {hasRequests ? (
           <PrayForAllButton
             name={name}
             unprayedRequestIds={unprayedRequestIds}

@@ -5,7 +5,7 @@ import IconTile from '../../components/text/IconTile';
 import {usePrayerList} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 
-/** Takes the place of the daily progress while nobody is on today's list. */
+/** Replaces the daily progress while nobody is on today's list. */
 export default function PrayerInvitation() {
   const navigation = useNavigation();
   const hasPeople = usePrayerList().length > 0;

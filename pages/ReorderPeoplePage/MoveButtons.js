@@ -6,7 +6,7 @@ import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 
-/** The buttons stay under the thumb while the selected row moves. `selectedIndex` is -1 without one. */
+/** Moves the selected person. `selectedIndex` is -1 while nobody is selected. */
 export default function MoveButtons({selectedIndex, personCount, onMove}) {
   const hasSelection = selectedIndex !== -1;
   const lastIndex = personCount - 1;

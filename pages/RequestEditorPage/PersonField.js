@@ -45,7 +45,7 @@ export default function PersonField({
       <TextField
         {...fieldProps}
         label={translate('requestEditorPage.person')}
-        placeholder={translate('prayer.namePlaceholder')}
+        placeholder={translate('requestEditorPage.personPlaceholder')}
         hint={isNewPerson && translate('requestEditorPage.newPersonHint')}
         autoCapitalize="words"
         autoCorrect={false}

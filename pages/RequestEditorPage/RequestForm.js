@@ -29,9 +29,7 @@ export default function RequestForm({baseRecord, people, initialPersonId}) {
       personName,
     });
     if (!baseRecord) {
-      showToast({
-        message: translate('requestEditorPage.added', {name: personName}),
-      });
+      showToast({message: translate('requestEditorPage.added')});
     }
   }
 

@@ -93,7 +93,7 @@ describe('people', () => {
 
     await app.pressButton('No thanks');
 
-    expect(screen.queryByText('Spread them out')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Spread out')).not.toBeOnTheScreen();
   });
 });
 
