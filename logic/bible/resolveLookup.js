@@ -3,8 +3,8 @@ import {findReferenceMatches} from './findReferenceMatches';
 import {formatReference, getReferenceBookName} from './formatReference';
 import {parseReferences} from './parseReferences';
 
-// A digit after a letter is a chapter number; a leading digit belongs to the book.
-const HAS_CHAPTER_PATTERN = /\p{L}.*\p{N}/u;
+// A digit after a letter or a colon is a chapter or verse; a leading digit belongs to the book.
+const HAS_CHAPTER_PATTERN = /[\p{L}:].*\p{N}/u;
 const HAS_VERSE_PATTERN = /\p{L}.*\p{N}\P{N}+\p{N}/u;
 
 function normalizeName(name) {
@@ -51,10 +51,21 @@ function removeDuplicates(verseRanges) {
   return [...new Map(entries).values()];
 }
 
+function resolveError(error, translationId) {
+  const verseRanges =
+    error.code === 'missingBookNumber'
+      ? parseReferences(`1 ${error.text}\n2 ${error.text}`, translationId)
+          .references
+      : [];
+  return verseRanges.length > 0
+    ? {step: 'bookNumber', verseRanges}
+    : {step: 'error', error};
+}
+
 function resolveReference(text, translationId) {
   const {references, errors} = parseReferences(text, translationId);
   if (errors.length > 0) {
-    return {step: 'error', error: errors[0]};
+    return resolveError(errors[0], translationId);
   }
   const verseRanges = removeDuplicates(references);
   if (verseRanges.length > 1) {
@@ -71,6 +82,7 @@ function resolveReference(text, translationId) {
 /**
  * Returns what is left to choose for the partly typed reference `text`:
  * - `{step: 'book', books}`
+ * - `{step: 'bookNumber', verseRanges}` for a reference such as `Timothy 3:16`
  * - `{step: 'chapter', book}`
  * - `{step: 'verse', verseRange, isChapterOnly}`
  * - `{step: 'range', verseRanges}` when it names several passages

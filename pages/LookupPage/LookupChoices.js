@@ -1,55 +1,43 @@
-import ListGroup from '../../components/cards/ListGroup';
-import ListRow from '../../components/cards/ListRow';
-import Notice from '../../components/cards/Notice';
 import BookGrid from '../../components/inputs/BookGrid';
-import ChapterGrid from '../../components/inputs/ChapterGrid';
-import {describeReferenceError} from '../../logic/bible/describeReferenceError';
-import {
-  formatChapter,
-  formatReference,
-  getReferenceBookName,
-} from '../../logic/bible/formatReference';
+import {getReferenceBookName} from '../../logic/bible/formatReference';
 import {translate} from '../../logic/localization/translate';
-
-function PassageChoices({verseRanges, onChoose}) {
-  const references = [...new Set(verseRanges.map(formatReference))];
-  return (
-    <ListGroup
-      title={translate('lookupPage.choosePassage')}
-      footnote={translate('lookupPage.onePassage')}>
-      {references.map(reference => (
-        <ListRow
-          key={reference}
-          label={reference}
-          onPress={() => onChoose(reference)}
-        />
-      ))}
-    </ListGroup>
-  );
-}
+import ChapterChoices from './ChapterChoices';
+import InvalidReference from './InvalidReference';
+import PassageChoices from './PassageChoices';
+import UnknownBook from './UnknownBook';
 
 /** The steps before the verses. `onChoose` receives the new text of the field. */
-export default function LookupChoices({lookup, onChoose}) {
-  const {step, books, book, verseRanges, error} = lookup;
-  switch (step) {
+export default function LookupChoices({lookup, isPicker, onChoose}) {
+  switch (lookup.step) {
     case 'book':
       return (
         <BookGrid
-          books={books}
+          books={lookup.books}
           onSelect={id => onChoose(`${getReferenceBookName(id)} `)}
         />
       );
-    case 'chapter':
+    case 'bookNumber':
       return (
-        <ChapterGrid
-          book={book}
-          onSelect={chapter => onChoose(formatChapter({book, chapter}))}
-          onBack={() => onChoose('')}
+        <PassageChoices
+          title={translate('lookupPage.didYouMean')}
+          verseRanges={lookup.verseRanges}
+          onChoose={onChoose}
         />
       );
+    case 'chapter':
+      return <ChapterChoices book={lookup.book} onChoose={onChoose} />;
     case 'range':
-      return <PassageChoices verseRanges={verseRanges} onChoose={onChoose} />;
+      return (
+        <PassageChoices
+          title={translate('lookupPage.choosePassage')}
+          footnote={translate('lookupPage.onePassage')}
+          verseRanges={lookup.verseRanges}
+          onChoose={onChoose}
+        />
+      );
+    case 'search':
+      return <UnknownBook query={lookup.query} isPicker={isPicker} />;
     default:
-      return <Notice isError message={describeReferenceError(error)} />;
+      return <InvalidReference error={lookup.error} onChoose={onChoose} />;
   }
 }

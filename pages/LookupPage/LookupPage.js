@@ -17,6 +17,7 @@ import VerseStep from './VerseStep';
 
 /** The field's text is the whole state: the grids write a reference into it. */
 export default function LookupPage({route}) {
+  const callerRouteKey = route.params?.callerRouteKey;
   const [text, setText] = useState('');
   const [selectedTranslationId, setSelectedTranslationId] = useState(null);
   const {translation} = useBibleSource(selectedTranslationId);
@@ -50,13 +51,17 @@ export default function LookupPage({route}) {
           key={formatChapter(lookup.verseRange)}
           lookup={lookup}
           translationId={translation.id}
-          callerRouteKey={route.params?.callerRouteKey}
+          callerRouteKey={callerRouteKey}
           onChoose={fillField}
           onSelectTranslation={setSelectedTranslationId}
         />
       ) : (
         <PageScrollView key={lookup.step}>
-          <LookupChoices lookup={lookup} onChoose={fillField} />
+          <LookupChoices
+            lookup={lookup}
+            isPicker={Boolean(callerRouteKey)}
+            onChoose={fillField}
+          />
         </PageScrollView>
       )}
     </Page>

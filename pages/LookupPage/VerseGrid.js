@@ -13,19 +13,23 @@ import {
 } from '../../logic/bible/verseSelection';
 import {translate} from '../../logic/localization/translate';
 
-export default function VerseGrid({lookup, translationId, onChoose}) {
-  const {verseRange, isChapterOnly} = lookup;
-  const selection = isChapterOnly ? null : verseRange;
+export default function VerseGrid({
+  book,
+  chapter,
+  selection,
+  translationId,
+  onChoose,
+}) {
   const verseNumbers = listVerseNumbers(
-    getChapterRange(verseRange, translationId),
+    getChapterRange({book, chapter}, translationId),
   );
 
   function chooseVerse(verseNumber) {
     const nextSelection = toggleVerse(selection, verseNumber, verseNumbers);
     onChoose(
       nextSelection
-        ? formatReference({...verseRange, ...nextSelection})
-        : formatChapter(verseRange),
+        ? formatReference({book, chapter, ...nextSelection})
+        : formatChapter({book, chapter}),
     );
   }
 
@@ -35,9 +39,8 @@ export default function VerseGrid({lookup, translationId, onChoose}) {
         title={translate('lookupPage.chooseVerses')}
         hint={translate('lookupPage.rangeHint')}
         backLabel={translate('lookupPage.chapters')}
-        onBack={() => onChoose(`${getReferenceBookName(verseRange.book)} `)}
+        onBack={() => onChoose(`${getReferenceBookName(book)} `)}
       />
-
       <NumberGrid
         numbers={verseNumbers}
         getLabel={number => translate('references.verse', {number})}

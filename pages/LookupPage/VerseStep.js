@@ -1,11 +1,10 @@
-import Notice from '../../components/cards/Notice';
 import PageScrollView from '../../components/layout/PageScrollView';
 import SkeletonCards from '../../components/layout/SkeletonCards';
 import {useChapter} from '../../data/queries/useChapter';
 import {slicePassage} from '../../logic/bible/createPassage';
-import {describeOmittedVerses} from '../../logic/bible/describeOmittedVerses';
 import PassageError from '../ReaderPage/PassageError';
 import LookupFooter from './LookupFooter';
+import OmissionNotice from './OmissionNotice';
 import PassagePreview from './PassagePreview';
 import VerseGrid from './VerseGrid';
 
@@ -17,9 +16,9 @@ export default function VerseStep({
   onChoose,
   onSelectTranslation,
 }) {
-  const query = useChapter(lookup.verseRange, translationId);
-  const passage = query.data && slicePassage(query.data, lookup.verseRange);
-  const omissionNote = passage && describeOmittedVerses(passage);
+  const {verseRange, isChapterOnly} = lookup;
+  const query = useChapter(verseRange, translationId);
+  const passage = query.data && slicePassage(query.data, verseRange);
   const hasText = Boolean(passage?.text);
 
   return (
@@ -38,9 +37,16 @@ export default function VerseStep({
             isPicker={Boolean(callerRouteKey)}
           />
         )}
-        {omissionNote && <Notice message={omissionNote} />}
+        {passage && (
+          <OmissionNotice
+            passage={passage}
+            onSelectTranslation={onSelectTranslation}
+          />
+        )}
         <VerseGrid
-          lookup={lookup}
+          book={verseRange.book}
+          chapter={verseRange.chapter}
+          selection={isChapterOnly ? null : verseRange}
           translationId={translationId}
           onChoose={onChoose}
         />

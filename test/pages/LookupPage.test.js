@@ -50,6 +50,22 @@ it.each([
   expect(screen.queryByRole('button', {name: 'Save to memory'})).toBeNull();
 });
 
+it('offers the KJV for a verse that the WEB omits', async () => {
+  const app = await renderLookup('Acts 8:37');
+
+  await app.pressButton('Read in the KJV');
+
+  expect(screen.getByText(/If thou believest/)).toBeOnTheScreen();
+});
+
+it('hands words that name no book to Topic Search', async () => {
+  const app = await renderLookup('anxiety');
+
+  await app.pressButton('Search topics and words');
+
+  expect(await screen.findByText(/^Philippians 4:6/)).toBeOnTheScreen();
+});
+
 it('stays open with the reference when the verse cannot be stored', async () => {
   const app = await renderLookup('John 3:16');
   jest

@@ -40,6 +40,15 @@ it.each([
   ['John 3:16, 17', 'John 3:16–17'],
   ['John 3:16a', 'John 3:16'],
   ['John 3:35ff', 'John 3:35–36'],
+  ['John 3:35-end', 'John 3:35–36'],
+  ['Gal 5:22f', 'Galatians 5:22–23'],
+  ['Proverbs 3:5+6', 'Proverbs 3:5–6'],
+  ['John 3:16~18', 'John 3:16–18'],
+  ['john 3;16', 'John 3:16'],
+  ['1-John 1:9', '1 John 1:9'],
+  ['Luke 2:42 when he is 12', 'Luke 2:42'],
+  ['https://bible.example/?search=Romans+8%3A28-30', 'Romans 8:28–30'],
+  ['https://bible.example/1_john/1-9.htm', '1 John 1:9'],
   ['Ps 119:105-12', 'Psalm 119:105–112'],
   ['  JOHN\u00a03：16 ', 'John 3:16'],
   ['\u202dJohn\u202c \u202d3\u202c:\u202d16\u202c', 'John 3:16'],
@@ -64,6 +73,7 @@ it.each([
   ['John 3:16 - Romans 8:28', 'A range has to stay within one book.'],
   ['Timothy 3:16', 'Is that 1 Timothy or 2 Timothy?'],
   ['Corinthians 13:4-7', 'Is that 1 Corinthians or 2 Corinthians?'],
+  ['Cor 13:4', 'Is that 1 Corinthians or 2 Corinthians?'],
   ['3 Peter 1:1', 'Is that 1 Peter or 2 Peter?'],
   [
     'Hezekiah 4:12',
@@ -93,6 +103,20 @@ it('reads each line on its own', () => {
   expect(readReferences('Psalm 23\r\n\r\n1 John 1:9').references).toEqual([
     'Psalm 23:1–6',
     '1 John 1:9',
+  ]);
+});
+
+it('does not read the number of a list item as the number of a book', () => {
+  expect(readReferences('1. John 3:16\n2. 1 John 1:9').references).toEqual([
+    'John 3:16',
+    '1 John 1:9',
+  ]);
+});
+
+it('reads a semicolon as a separator where it cannot be a colon', () => {
+  expect(readReferences('Psalm 23;91').references).toEqual([
+    'Psalm 23:1–6',
+    'Psalm 91:1–16',
   ]);
 });
 

@@ -63,12 +63,36 @@ it('offers each passage of a range across chapters', () => {
 });
 
 it.each([
-  ['Hezekiah', 'unrecognized'],
+  ['Hezekiah 4:12', 'unrecognized'],
   ['3:16', 'unrecognized'],
   ['John 3:16,99', 'verseOutOfRange'],
 ])('reports %j as %s', (text, code) => {
   expect(resolveLookup(text, 'WEB')).toMatchObject({
     step: 'error',
     error: {code},
+  });
+});
+
+it.each(['Hezekiah', 'lost my job'])('offers a search for %j', text => {
+  expect(resolveLookup(text, 'WEB')).toEqual({step: 'search', query: text});
+});
+
+it.each([
+  ['Timothy 3:16', [{book: '1Tim'}, {book: '2Tim'}]],
+  ['Cor 15:58', [{book: '1Cor'}]],
+])('offers the numbered books that have %j', (text, verseRanges) => {
+  expect(resolveLookup(text, 'WEB')).toMatchObject({
+    step: 'bookNumber',
+    verseRanges,
+  });
+});
+
+it('finds the one verse in text shared from another Bible app', () => {
+  const text =
+    'Jesus wept.\nJohn 11:35 WEB\nhttps://bible.example/jhn.11.35.WEB';
+
+  expect(resolveLookup(text, 'WEB')).toMatchObject({
+    step: 'verse',
+    verseRange: {book: 'John', chapter: 11, verseStart: 35, verseEnd: 35},
   });
 });
