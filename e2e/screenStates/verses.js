@@ -29,6 +29,7 @@ async function openEmptyCollection(page) {
 }
 
 module.exports = [
+  createState('loading', `${EMPTY}&records=loading`),
   createState('empty', EMPTY),
   {...createState('filled', FILLED), hasTabletCapture: true},
   createState('sortMenu', FILLED, /^Sort by/),

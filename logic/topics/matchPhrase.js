@@ -1,21 +1,38 @@
-import {isStopWord} from './queryWords';
+import {isStopWord, isWordClass} from './queryWords';
 
 const MAX_INTERVENING_WORD_COUNT = 2;
 
-function containsInOrder(phrase, wordMatches) {
-  return wordMatches
-    .get(phrase[0])
-    ?.termIndexes.some(startIndex =>
-      phrase.every((word, offset) =>
-        wordMatches.get(word)?.termIndexes.includes(startIndex + offset),
-      ),
-    );
+function getTermIndexes(word, wordMatches) {
+  return wordMatches.get(word)?.termIndexes ?? [];
+}
+
+/** `maxGap` is the number of other terms that may stand between `words` in total. */
+function containsInOrder(words, wordMatches, maxGap) {
+  const findNextIndex = (previousIndex, word) =>
+    getTermIndexes(word, wordMatches).find(index => index > previousIndex) ??
+    Infinity;
+  return getTermIndexes(words[0], wordMatches).some(startIndex => {
+    const endIndex = words.slice(1).reduce(findNextIndex, startIndex);
+    return endIndex - startIndex < words.length + maxGap;
+  });
 }
 
 function containsNearby(words, wordMatches) {
-  const indexes = words.map(word => wordMatches.get(word).termIndexes[0]);
-  const spanLength = Math.max(...indexes) - Math.min(...indexes) + 1;
-  return spanLength <= words.length + MAX_INTERVENING_WORD_COUNT;
+  const indexLists = words.map(word => getTermIndexes(word, wordMatches));
+  const windowLength = words.length + MAX_INTERVENING_WORD_COUNT;
+  return indexLists.flat().some(startIndex => {
+    const isInWindow = index =>
+      index >= startIndex && index < startIndex + windowLength;
+    return indexLists.every(termIndexes => termIndexes.some(isInWindow));
+  });
+}
+
+// A final stop word carries meaning: "can’t go on" is not "can’t go to church".
+function containsEnding(phrase, wordMatches) {
+  return (
+    !isStopWord(phrase[phrase.length - 1]) ||
+    containsInOrder(phrase.slice(-2), wordMatches, 0)
+  );
 }
 
 /**
@@ -27,11 +44,19 @@ export function matchPhrase(phrase, wordMatches) {
   if (!phrase.every(word => wordMatches.has(word) || isStopWord(word))) {
     return [];
   }
-  if (containsInOrder(phrase, wordMatches)) {
+  // Order and stop words give a person's role: "scared for" is not "scared of".
+  if (phrase.some(isWordClass)) {
+    return containsInOrder(phrase, wordMatches, MAX_INTERVENING_WORD_COUNT)
+      ? phrase
+      : [];
+  }
+  if (containsInOrder(phrase, wordMatches, 0)) {
     return phrase;
   }
   const contentWords = phrase.filter(word => !isStopWord(word));
   const isMatch =
-    contentWords.length >= 2 && containsNearby(contentWords, wordMatches);
+    contentWords.length >= 2 &&
+    containsNearby(contentWords, wordMatches) &&
+    containsEnding(phrase, wordMatches);
   return isMatch ? contentWords : [];
 }

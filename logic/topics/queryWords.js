@@ -1,31 +1,72 @@
-function createWordSet(text) {
-  return new Set(text.trim().split(/\s+/));
+function splitWordList(text) {
+  return text.trim().split(/\s+/);
 }
 
-const STOP_WORDS = createWordSet(`
-  a about am an and are at be been by do does feel feeling feels for from had
-  has have having her him his how i if im in is it its ive just me my of on or
-  our really so that the their them they this to too very was we what when with
-  you your
-`);
+const STOP_WORDS = new Set(
+  splitWordList(`
+    a about am an and are at be been by do does even feel feeling feels for from
+    had has have having her him his how i if im in is it its ive just me my of on
+    or our really so that the their them they this to too very was we what when
+    with you your
+  `),
+);
 
-// These name who or where. In "my dad has dementia", the topic is the dementia.
-const CONTEXT_WORDS = createWordSet(`
-  baby bible boss boyfriend brother child children church college coworker dad
-  daughter faith family father friend friends girlfriend god gods grandma
-  grandpa help home husband jesus job kids kind life lord mind mom mother mum
-  neighbor night parents phone pray prayer praying problems relationship school
-  scripture sister son spouse struggle struggling teen teenager time tomorrow
-  trouble wife work
-`);
+// These occur in queries about any topic.
+const GENERIC_WORDS = new Set(
+  splitWordList(`
+    all being bible cannot cant didnt doesnt dont get getting give go god gods
+    going got help isnt keep kind know life like lord need no not one scripture
+    should stop time want wants wont
+  `),
+);
 
-// One stem for all of them lets "lost his job" match the keyword "lost my job".
-const POSSESSIVES = createWordSet('her his my our their your');
+// A keyword such as "lost my <relative>" matches any word of the class.
+const WORD_CLASSES = {
+  '<body>': splitWordList(`
+    ankle arm back body bone chest ear feet foot hand head hip joint knee leg neck
+    rib shoulder stomach tooth wrist
+  `),
+  '<child>': splitWordList(`
+    baby child children daughter kid son teen teenager toddler
+  `),
+  '<partner>': splitWordList('bf boyfriend fiance fiancee gf girlfriend'),
+  '<relative>': splitWordList(`
+    aunt brother cousin dad daddy father friend granddaughter grandfather grandma
+    grandmother grandpa grandson granny mama mom mother mum nana nephew niece papa
+    parent sister uncle
+  `),
+  '<spouse>': splitWordList('hubby husband partner spouse wife'),
+};
 
-const MIN_STEM_LENGTH = 4;
+// These name who, where or when. In "my dad has dementia", the topic is the dementia.
+const CONTEXT_WORDS = new Set([
+  ...Object.values(WORD_CLASSES).flat(),
+  ...splitWordList(`
+    anniversary birthday boss business christ christmas church class college
+    coworker faith family food future home jesus job marriage men mind morning
+    neighbor night office pastor phone plan pray prayer praying problem
+    relationship roommate school season struggle struggling teacher test thinking
+    together tomorrow trouble woman women work
+  `),
+]);
+
+function getSingular(word) {
+  return word.replace(/s$/, '');
+}
 
 export function isStopWord(word) {
   return STOP_WORDS.has(word);
+}
+
+export function isWordClass(word) {
+  return word.startsWith('<');
+}
+
+/** Returns the class of `word`, such as `'<spouse>'` for `wife`, or undefined. */
+export function findWordClass(word) {
+  return Object.keys(WORD_CLASSES).find(wordClass =>
+    WORD_CLASSES[wordClass].includes(getSingular(word)),
+  );
 }
 
 /** Returns how much `word` says about a query's topic, from 0 to 1. */
@@ -33,14 +74,10 @@ export function getWordWeight(word) {
   if (isStopWord(word)) {
     return 0.1;
   }
-  return CONTEXT_WORDS.has(word) ? 0.5 : 1;
-}
-
-/** Removes an inflection: `forgives`, `forgiving` and `forgive` give `forgiv`. */
-export function getWordStem(word) {
-  if (POSSESSIVES.has(word)) {
-    return 'my';
+  if (GENERIC_WORDS.has(word)) {
+    return 0.3;
   }
-  const stem = word.replace(/ie[sd]$/, 'y').replace(/(ing|ed|es|e|s)$/, '');
-  return stem.length >= MIN_STEM_LENGTH ? stem : word.replace(/s$/, '');
+  const isContext =
+    CONTEXT_WORDS.has(word) || CONTEXT_WORDS.has(getSingular(word));
+  return isContext ? 0.5 : 1;
 }

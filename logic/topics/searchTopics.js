@@ -1,11 +1,12 @@
 import {getSearchTerms} from '../text/searchTerms';
 import {findSimilarWords} from './findSimilarWords';
+import {getWordStem} from './getWordStem';
 import {matchPhrase} from './matchPhrase';
-import {getWordStem, getWordWeight} from './queryWords';
+import {getWordWeight} from './queryWords';
 
 const MAX_TERM_COUNT = 40;
 const MAX_RESULT_COUNT = 6;
-const MIN_SHARE_OF_BEST_SCORE = 0.3;
+const MIN_SHARE_OF_BEST_SCORE = 0.35;
 const TOPIC_NAME_BONUS = 0.05;
 
 const phraseIndexCache = new WeakMap();
