@@ -34,7 +34,7 @@ export function createTopicAI() {
   const getModel = () => TurboModuleRegistry.get('NativeAppleLLM');
 
   function isAvailable() {
-    return getModel().isAvailable();
+    return getModel()?.isAvailable() ?? false;
   }
 
   /** Resolves to unvalidated reference strings, or to `'unavailable'`. */

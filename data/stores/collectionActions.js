@@ -1,4 +1,3 @@
-import {createRandomId} from '../../logic/records/recordIds';
 import {
   createMembershipId,
   createStarterCollectionId,
@@ -13,8 +12,10 @@ export function createMembershipEdit(collectionId, verseId) {
   };
 }
 
-export function createCollection({recordStore}, name, verseIds) {
-  const collectionId = createRandomId();
+export function createCollection(
+  {recordStore},
+  {collectionId, name, verseIds},
+) {
   return recordStore.writeRecords([
     {type: 'collection', id: collectionId, fields: {name}},
     ...verseIds.map(verseId => createMembershipEdit(collectionId, verseId)),

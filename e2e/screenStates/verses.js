@@ -3,6 +3,7 @@ const {openFromVerses, searchTopic} = require('../verseSteps');
 
 const EMPTY = 'sample=empty';
 const FILLED = 'sample=one-year';
+const UNKNOWN_VERSE_ID = '00000000-0000-5000-8000-000000000000';
 const MEMORIZED_ROW = /, memorized, /;
 const COLLECTION_ROW = 'When I’m anxious';
 
@@ -25,7 +26,7 @@ async function openEmptyCollection(page) {
     .getByLabel('Name')
     .fill('Verses for the long drive to work on winter mornings');
   await pressButton(page, 'Save');
-  await pressButton(page, /^Verses for the long drive/);
+  await page.getByText('No verses here yet').waitFor();
 }
 
 module.exports = [
@@ -62,6 +63,11 @@ module.exports = [
       await searchTopic(page, 'Psalm 119');
       await pressButton(page, /^Psalm 119:1–176/);
     },
+  },
+  {
+    name: 'verses.detailMissing',
+    query: `${EMPTY}&link=lamplit://verse/${UNKNOWN_VERSE_ID}`,
+    open: page => page.getByText('This verse is no longer saved').waitFor(),
   },
   createState('deletePrompt', FILLED, MEMORIZED_ROW, 'Delete verse'),
   createState('unmarkPrompt', FILLED, MEMORIZED_ROW, 'Memorized'),

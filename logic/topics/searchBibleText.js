@@ -8,6 +8,11 @@ import {
 
 const chaptersBySource = new WeakMap();
 
+// The WEB has "Yahweh" where most people remember "the Lord".
+function normalizeBibleText(text) {
+  return normalizeSearchText(text).replaceAll('yahweh', 'the lord');
+}
+
 // A chapter is normalized and scanned as one string with a line per verse,
 // because on Hermes the number of calls costs more than the length of the text.
 function createSearchableChapters(bibleSource) {
@@ -17,7 +22,7 @@ function createSearchableChapters(bibleSource) {
       book: id,
       chapter: chapterIndex + 1,
       verses,
-      normalizedText: normalizeSearchText(
+      normalizedText: normalizeBibleText(
         verses.map(verse => verse.text).join('\n'),
       ),
     })),
@@ -50,7 +55,7 @@ function findChapterMatches(searchableChapter, searchTerms) {
  * the verses that have the words as one phrase first.
  */
 export function searchBibleText(query, bibleSource) {
-  const searchTerms = getSearchTerms(query);
+  const searchTerms = getSearchTerms(normalizeBibleText(query));
   if (searchTerms.length === 0) {
     return [];
   }
@@ -65,4 +70,9 @@ export function searchBibleText(query, bibleSource) {
     ...matches.filter(match => match.hasPhrase),
     ...matches.filter(match => !match.hasPhrase),
   ];
+}
+
+/** Returns `query` with the other form of the divine name, if it has one of them. */
+export function getHighlightQuery(query) {
+  return /\b(lord|yahweh)/i.test(query) ? `${query} lord yahweh` : query;
 }

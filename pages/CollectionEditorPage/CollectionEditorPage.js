@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 
 import Button from '../../components/buttons/Button';
 import TextField from '../../components/inputs/TextField';
@@ -10,6 +11,7 @@ import {
   renameCollection,
 } from '../../data/stores/collectionActions';
 import {translate} from '../../logic/localization/translate';
+import {createRandomId} from '../../logic/records/recordIds';
 import {TEXT_LIMITS} from '../../logic/records/textLimits';
 import {COLLECTION_FORM_SCHEMA} from '../../logic/verses/verseFormSchemas';
 
@@ -18,13 +20,19 @@ export default function CollectionEditorPage({route}) {
   const navigation = useNavigation();
   const stores = useStores();
   const {collectionRecord, verseIds = []} = route.params ?? {};
+  const [collectionId] = useState(createRandomId);
+  const isNewAndEmpty = !collectionRecord && verseIds.length === 0;
   const form = useEditorForm({
     formSchema: COLLECTION_FORM_SCHEMA,
     initialValues: {name: collectionRecord?.name ?? ''},
     saveValues: ({name}) =>
       collectionRecord
         ? renameCollection(stores, collectionRecord, name)
-        : createCollection(stores, name, verseIds),
+        : createCollection(stores, {collectionId, name, verseIds}),
+    navigateAfterSave: () =>
+      isNewAndEmpty
+        ? navigation.replace('Collection', {collectionId})
+        : navigation.goBack(),
   });
 
   return (
@@ -44,6 +52,8 @@ export default function CollectionEditorPage({route}) {
         label={translate('collectionEditorPage.name')}
         placeholder={translate('collectionEditorPage.namePlaceholder')}
         characterLimit={TEXT_LIMITS.collectionName}
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
         {...form.getTextFieldProps('name')}
       />
     </Sheet>

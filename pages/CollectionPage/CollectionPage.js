@@ -1,4 +1,4 @@
-import EmptyState from '../../components/layout/EmptyState';
+import MissingItemState from '../../components/layout/MissingItemState';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageScrollView from '../../components/layout/PageScrollView';
@@ -23,7 +23,7 @@ export default function CollectionPage({route}) {
       ) : (
         <PageScrollView>
           {collections ? (
-            <EmptyState title={translate('collectionPage.missing')} />
+            <MissingItemState title={translate('collectionPage.missing')} />
           ) : (
             <SkeletonCards />
           )}

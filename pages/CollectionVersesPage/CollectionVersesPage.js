@@ -13,17 +13,13 @@ import PageHeader from '../../components/layout/PageHeader';
 import PageList from '../../components/layout/PageList';
 import {useMemoryVerses} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
+import {truncateAtWord} from '../../logic/text/truncateAtWord';
 import {filterVersesByText, sortVerses} from '../../logic/verses/verseLists';
 import {SPACING} from '../../styles/spacing';
 import MembershipRow from '../VerseCollectionsPage/MembershipRow';
 import {useSortOrder} from '../VersesPage/useSortOrder';
 
-const EXCERPT_WORD_COUNT = 6;
-
-function getOpeningWords(text) {
-  const openingWords = text.split(' ', EXCERPT_WORD_COUNT).join(' ');
-  return openingWords === text ? text : openingWords.replace(/[.,;:]?$/, '…');
-}
+const MAX_EXCERPT_LENGTH = 36;
 
 /** Chooses the saved verses that one collection holds. */
 export default function CollectionVersesPage({route}) {
@@ -48,7 +44,7 @@ export default function CollectionVersesPage({route}) {
           collectionId={route.params.collectionId}
           verseId={item.id}
           label={item.reference}
-          description={getOpeningWords(item.text)}
+          description={truncateAtWord(item.text, MAX_EXCERPT_LENGTH)}
         />
       </CardSegment>
     );

@@ -22,17 +22,19 @@ function createInitialValues({verseRange, replacedVerse}) {
     ? replacedVerse
     : {};
   return {
-    reference: verseRange ? formatReference(verseRange) : '',
+    reference: formatReference(verseRange),
     translation,
     text,
   };
 }
 
-/** Route params: an optional `verseRange`, and the saved `replacedVerse`, if any. */
-export default function OwnTextPage({route: {params = {}}}) {
+/** Route params: `verseRange`, and the saved `replacedVerse`, if any. */
+export default function OwnTextPage({route: {params}}) {
   const navigation = useNavigation();
   const stores = useStores();
   const {replacedVerse} = params;
+  // Another reference would take over the progress of a verse from the Bible.
+  const isReferenceFixed = Boolean(replacedVerse) && !replacedVerse.isOwnText;
   const form = useEditorForm({
     formSchema: OWN_TEXT_FORM_SCHEMA,
     initialValues: createInitialValues(params),
@@ -51,16 +53,23 @@ export default function OwnTextPage({route: {params = {}}}) {
         footer={
           <Button label={translate('actions.save')} onPress={form.submitForm} />
         }>
+        {isReferenceFixed && (
+          <AppText role="heading" variant="headline">
+            {replacedVerse.reference}
+          </AppText>
+        )}
         <AppText color="textMuted">
           {translate('ownTextPage.introduction')}
         </AppText>
-        <TextField
-          label={translate('ownTextPage.reference')}
-          placeholder={translate('ownTextPage.referencePlaceholder')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...form.getTextFieldProps('reference')}
-        />
+        {!isReferenceFixed && (
+          <TextField
+            label={translate('ownTextPage.reference')}
+            placeholder={translate('ownTextPage.referencePlaceholder')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            {...form.getTextFieldProps('reference')}
+          />
+        )}
         <TextField
           label={translate('ownTextPage.translation')}
           placeholder={translate('ownTextPage.translationPlaceholder')}

@@ -8,12 +8,11 @@ import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import {usePopups} from '../../components/popups/PopupContext';
 import HighlightedText from '../../components/text/HighlightedText';
 import ReferenceHeading from '../../components/text/ReferenceHeading';
-import {useServices} from '../../data/AppContext';
-import {useSavedPassage} from '../../data/stores/verseHooks';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
-import {usePassageActions} from '../VerseDetailPage/usePassageActions';
+import {usePassageActions} from '../ReaderPage/usePassageActions';
+import {useStartLearning} from '../VerseDetailPage/useStartLearning';
 
 const MAX_EXCERPT_LENGTH = 700;
 const EXCERPT_LINE_COUNT = 8;
@@ -21,10 +20,9 @@ const EXCERPT_LINE_COUNT = 8;
 /** A search result with Save and Learn. The words of `query` are highlighted. */
 export default function PassageCard({passage, source, query}) {
   const navigation = useNavigation();
-  const {haptics} = useServices();
   const {showToast} = usePopups();
-  const {saveVerse, learnVerse} = usePassageActions(passage, source);
-  const isSaved = Boolean(useSavedPassage(passage));
+  const {isSaved, savePassage} = usePassageActions(passage, source);
+  const startLearning = useStartLearning(passage, source);
   const {reference, translation, text} = passage;
   const savedMessage = translate('verseActions.savedVerse', {reference});
 
@@ -33,8 +31,7 @@ export default function PassageCard({passage, source, query}) {
   }
 
   async function handleSave() {
-    if (await saveVerse()) {
-      haptics.playTap();
+    if (await savePassage()) {
       showToast({message: savedMessage});
     }
   }
@@ -71,7 +68,7 @@ export default function PassageCard({passage, source, query}) {
           icon="school"
           label={translate('verseActions.learn')}
           aria-label={translate('verseActions.learnVerse', {reference})}
-          onPress={learnVerse}
+          onPress={startLearning}
         />
       </AdaptiveRow>
     </Card>

@@ -2,21 +2,11 @@ import {useMemo, useState} from 'react';
 
 import {useServices} from '../../data/AppContext';
 import topicIndex from '../../data/content/topics.json';
-import {searchTopics} from '../../logic/topics/searchTopics';
-import {validateReferences} from '../../logic/topics/validateReferences';
+import {findQueryTopics} from '../../logic/topics/findQueryTopics';
 import TopicBrowser from './TopicBrowser';
 import TopicMatches from './TopicMatches';
 
 const MIN_QUERY_LENGTH = 3;
-
-// A typed reference, such as "Romans 8:28", is offered like a topic.
-function findTopics(query) {
-  const references = /\d/.test(query) ? validateReferences([query]) : [];
-  const topics = searchTopics(query, topicIndex);
-  return references.length > 0
-    ? [{name: references[0], references}, ...topics]
-    : topics;
-}
 
 /** The matches for `query`, or the preset topics to browse if there can be none. */
 export default function TopicResults({query, header}) {
@@ -24,7 +14,7 @@ export default function TopicResults({query, header}) {
   const [isAIAvailable] = useState(topicAI.isAvailable);
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
   const topics = useMemo(
-    () => (hasQuery ? findTopics(query) : []),
+    () => (hasQuery ? findQueryTopics(query, topicIndex) : []),
     [hasQuery, query],
   );
 

@@ -1,13 +1,14 @@
 import {useState} from 'react';
 
 import EmptyState from '../../components/layout/EmptyState';
-import AppText from '../../components/text/AppText';
 import IconTile from '../../components/text/IconTile';
-import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
+import {getHighlightQuery} from '../../logic/topics/searchBibleText';
 import ChipSelector from './ChipSelector';
+import MatchSummary from './MatchSummary';
 import PassageCard from './PassageCard';
 import ResultList from './ResultList';
+import {useSearchedSource} from './useSearchedSource';
 import {useWordSearch} from './useWordSearch';
 
 const TESTAMENTS = ['all', 'old', 'new'];
@@ -15,16 +16,14 @@ const TESTAMENTS = ['all', 'old', 'new'];
 /** The verses of the whole Bible that have the words of `query`. */
 export default function WordResults({query, header}) {
   const [testamentIndex, setTestamentIndex] = useState(0);
-  const {hasQuery, translationId, matchCount, passages, loadNextPage} =
-    useWordSearch(query, TESTAMENTS[testamentIndex]);
-  const summary =
-    hasQuery &&
-    translate('topicSearchPage.words.matchCount', {
-      count: matchCount,
-      translation: translationId,
-    });
+  const searchedSource = useSearchedSource();
+  const {bibleSource} = searchedSource;
+  const {hasQuery, matchCount, passages, loadNextPage} = useWordSearch(
+    query,
+    bibleSource,
+    TESTAMENTS[testamentIndex],
+  );
   const emptyKey = `topicSearchPage.words.${hasQuery ? 'noMatch' : 'noQuery'}`;
-  useAnnouncement(summary);
 
   return (
     <ResultList
@@ -32,7 +31,11 @@ export default function WordResults({query, header}) {
       keyExtractor={passage => passage.reference}
       scrollResetKey={query}
       renderCard={passage => (
-        <PassageCard passage={passage} source="lookup" query={query} />
+        <PassageCard
+          passage={passage}
+          source="lookup"
+          query={getHighlightQuery(query)}
+        />
       )}
       onEndReached={loadNextPage}
       header={
@@ -49,10 +52,11 @@ export default function WordResults({query, header}) {
               onSelect={setTestamentIndex}
             />
           )}
-          {matchCount > 0 && (
-            <AppText variant="caption" color="textMuted">
-              {summary}
-            </AppText>
+          {hasQuery && (
+            <MatchSummary
+              matchCount={matchCount}
+              searchedSource={searchedSource}
+            />
           )}
         </>
       }
@@ -66,7 +70,7 @@ export default function WordResults({query, header}) {
           }
           title={translate(`${emptyKey}.title`)}
           message={translate(`${emptyKey}.message`, {
-            translation: translationId,
+            translation: bibleSource.translation.id,
           })}
         />
       }

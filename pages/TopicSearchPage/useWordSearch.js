@@ -1,20 +1,10 @@
 import {useMemo, useState} from 'react';
 
-import {useServices} from '../../data/AppContext';
-import {useBibleSource} from '../../data/queries/useBibleSource';
 import {createPassage} from '../../logic/bible/createPassage';
 import {searchBibleText} from '../../logic/topics/searchBibleText';
 
 const MIN_QUERY_LENGTH = 2;
 const PAGE_SIZE = 50;
-
-// A licensed translation is not on the device, so a built-in one is searched.
-function useSearchableSource() {
-  const {bibleSources} = useServices();
-  return [useBibleSource(), ...bibleSources].find(
-    source => source.translation.isBuiltIn,
-  );
-}
 
 function createMatchPassage({book, chapter, verse}, translationId) {
   const verseRange = {book, chapter, verseStart: verse.n, verseEnd: verse.n};
@@ -22,10 +12,8 @@ function createMatchPassage({book, chapter, verse}, translationId) {
 }
 
 /** `testament` is `'all'`, `'old'` or `'new'`. `passages` grows a page at a time. */
-export function useWordSearch(query, testament) {
-  const bibleSource = useSearchableSource();
+export function useWordSearch(query, bibleSource, testament) {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const translationId = bibleSource.translation.id;
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
 
   const matches = useMemo(
@@ -39,13 +27,12 @@ export function useWordSearch(query, testament) {
     () =>
       matches
         .slice(0, limit)
-        .map(match => createMatchPassage(match, translationId)),
-    [limit, matches, translationId],
+        .map(match => createMatchPassage(match, bibleSource.translation.id)),
+    [bibleSource, limit, matches],
   );
 
   return {
     hasQuery,
-    translationId,
     matchCount: matches.length,
     passages,
     loadNextPage: () => setLimit(passages.length + PAGE_SIZE),

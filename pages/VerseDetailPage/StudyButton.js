@@ -3,13 +3,18 @@ import {useNavigation} from '@react-navigation/native';
 import Button from '../../components/buttons/Button';
 import {useLearnStep} from '../../data/stores/reviewHooks';
 import {translate} from '../../logic/localization/translate';
-import {usePassageActions} from './usePassageActions';
+import {useIsLargeText} from '../../styles/layoutHooks';
+import {useStartLearning} from './useStartLearning';
 
 /** Practice for a memorized verse, else Learn. */
 export default function StudyButton({passage, memoryVerse, source}) {
   const navigation = useNavigation();
-  const {learnVerse} = usePassageActions(passage, source);
+  const startLearning = useStartLearning(passage, source);
   const step = useLearnStep(memoryVerse?.id);
+  const isLargeText = useIsLargeText();
+  const learnKey = step
+    ? 'verseDetailPage.continueLearning'
+    : 'verseDetailPage.learn';
 
   if (memoryVerse?.status === 'memorized') {
     return (
@@ -25,10 +30,8 @@ export default function StudyButton({passage, memoryVerse, source}) {
   return (
     <Button
       icon="school"
-      label={translate(
-        step ? 'verseDetailPage.continueLearning' : 'verseDetailPage.learn',
-      )}
-      onPress={learnVerse}
+      label={translate(isLargeText ? 'verseActions.learn' : learnKey)}
+      onPress={startLearning}
     />
   );
 }

@@ -1,7 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-
-import Button from '../../components/buttons/Button';
-import EmptyState from '../../components/layout/EmptyState';
+import MissingItemState from '../../components/layout/MissingItemState';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageScrollView from '../../components/layout/PageScrollView';
@@ -13,7 +10,6 @@ import VerseDetails from './VerseDetails';
 
 /** Route params: `{verseId}`, or `{passage, source}` for one that may be unsaved. */
 export default function VerseDetailPage({route}) {
-  const navigation = useNavigation();
   const {passage: initialPassage, source} = route.params;
   const memoryVerse = useMemoryVerse(
     route.params.verseId ?? getVerseId(initialPassage),
@@ -40,14 +36,10 @@ export default function VerseDetailPage({route}) {
       )}
       {!isLoading && !passage && (
         <PageScrollView>
-          <EmptyState
+          <MissingItemState
             title={translate('verseDetailPage.missing')}
-            message={translate('verseDetailPage.missingMessage')}>
-            <Button
-              label={translate('errors.goBack')}
-              onPress={navigation.goBack}
-            />
-          </EmptyState>
+            message={translate('verseDetailPage.missingMessage')}
+          />
         </PageScrollView>
       )}
     </Page>

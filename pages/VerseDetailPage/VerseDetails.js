@@ -8,17 +8,17 @@ import {translate} from '../../logic/localization/translate';
 import VerseEntryList from '../JournalPage/VerseEntryList';
 import VerseProgressCard from '../PracticePage/VerseProgressCard';
 import VerseRequestList from '../PrayerPage/VerseRequestList';
+import {usePassageActions} from '../ReaderPage/usePassageActions';
 import {useDeleteVerse} from '../VersesPage/useDeleteVerse';
 import PassageScene from './PassageScene';
 import StudyButton from './StudyButton';
-import {usePassageActions} from './usePassageActions';
 import VerseActionBar from './VerseActionBar';
 import VerseOptions from './VerseOptions';
 
 /** `memoryVerse` is null while `passage` is not saved. */
 export default function VerseDetails({passage, memoryVerse, source}) {
   const navigation = useNavigation();
-  const {saveVerse} = usePassageActions(passage, source);
+  const {savePassage} = usePassageActions(passage, source);
   const deleteVerse = useDeleteVerse();
   const {book, chapter, verseStart, verseEnd} = passage;
   const verseRange = useMemo(
@@ -44,7 +44,7 @@ export default function VerseDetails({passage, memoryVerse, source}) {
             variant="soft"
             icon="bookmark-add"
             label={translate('verseDetailPage.save')}
-            onPress={saveVerse}
+            onPress={savePassage}
           />
         )}
         <VerseOptions

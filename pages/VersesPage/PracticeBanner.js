@@ -3,12 +3,17 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
 import {countVersesByStatus} from '../../logic/verses/verseLists';
 import {SPACING} from '../../styles/spacing';
 
 export default function PracticeBanner({title, memoryVerses, onPractice}) {
+  const countsKey = useIsNarrow()
+    ? 'versesPage.statusCountLines'
+    : 'versesPage.statusCounts';
+
   return (
     <Card variant="accent" style={styles.card}>
       <AdaptiveRow gap={SPACING.md}>
@@ -17,10 +22,7 @@ export default function PracticeBanner({title, memoryVerses, onPractice}) {
             {title}
           </AppText>
           <AppText variant="caption" color="onAccent">
-            {translate(
-              'versesPage.statusCounts',
-              countVersesByStatus(memoryVerses),
-            )}
+            {translate(countsKey, countVersesByStatus(memoryVerses))}
           </AppText>
         </View>
         <Button

@@ -9,7 +9,7 @@ import {
   createMemorizationRecord,
   createVerseRecord,
 } from '../factories/verseRecords';
-import {renderApp} from '../renderApp';
+import {renderRoute} from '../renderRoute';
 
 const learningVerse = createVerseRecord('John 11:35', {
   createdAt: '2027-01-05T12:00:00.000Z',
@@ -27,16 +27,15 @@ const SAVED_RECORDS = [
 const LEARNING_LABEL = 'John 11:35, Learning';
 const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
 
-async function renderVersesTab(records = SAVED_RECORDS) {
-  const app = await renderApp({records});
-  await app.openTab('Verses');
-  return app;
+function renderVersesTab(records = SAVED_RECORDS) {
+  return renderRoute({name: 'Verses'}, {records});
 }
 
-async function renderVerseDetail(rowLabel, records) {
-  const app = await renderVersesTab(records);
-  await app.pressButton(rowLabel);
-  return app;
+function renderVerseDetail({id: verseId}) {
+  return renderRoute(
+    {name: 'VerseDetail', params: {verseId}},
+    {records: SAVED_RECORDS},
+  );
 }
 
 function getRowLabels(testID = 'versesPage.savedVerse') {
@@ -71,7 +70,8 @@ describe('the list', () => {
 
     await app.pressButton('Sort by: Date added');
     await app.pressControl('radio', 'Bible order');
-    await (await app.relaunchApp()).openTab('Verses');
+    await screen.unmountAsync();
+    await renderRoute({name: 'Verses'}, {services: app.services});
 
     expect(getRowLabels()).toEqual([DUE_LABEL, LEARNING_LABEL]);
   });
@@ -133,7 +133,8 @@ describe('previous daily verses', () => {
   });
 
   it('saves one from its detail screen', async () => {
-    const app = await renderVerseDetail('Psalm 46:1, Yesterday', [dailyVerse]);
+    const app = await renderVersesTab([dailyVerse]);
+    await app.pressButton('Psalm 46:1, Yesterday');
 
     await app.pressButton('Save to memory');
     await app.pressButton('Back');
@@ -144,7 +145,7 @@ describe('previous daily verses', () => {
 
 describe('the verse detail screen', () => {
   it('celebrates a verse that is marked memorized', async () => {
-    const app = await renderVerseDetail(LEARNING_LABEL);
+    const app = await renderVerseDetail(learningVerse);
 
     await app.pressButton('Mark Memorized');
 
@@ -152,7 +153,7 @@ describe('the verse detail screen', () => {
   });
 
   it('asks before unmarking discards a review schedule', async () => {
-    const app = await renderVerseDetail(DUE_LABEL);
+    const app = await renderVerseDetail(dueVerse);
 
     await app.pressButton('Memorized');
 
@@ -162,7 +163,7 @@ describe('the verse detail screen', () => {
   });
 
   it('pins the verse to the widget', async () => {
-    const app = await renderVerseDetail(LEARNING_LABEL);
+    const app = await renderVerseDetail(learningVerse);
 
     await app.pressControl('switch', 'Pin to widget');
 
@@ -170,8 +171,7 @@ describe('the verse detail screen', () => {
   });
 
   it('says so when the open verse is deleted elsewhere', async () => {
-    const app = await renderVerseDetail(LEARNING_LABEL);
-    const stores = await app.getStores();
+    const {stores} = await renderVerseDetail(learningVerse);
 
     await act(() => deleteMemoryVerse(stores, learningVerse.id));
 
@@ -181,7 +181,8 @@ describe('the verse detail screen', () => {
   });
 
   it('returns to the list without a deleted verse', async () => {
-    const app = await renderVerseDetail(LEARNING_LABEL);
+    const app = await renderVersesTab();
+    await app.pressButton(LEARNING_LABEL);
 
     await app.pressButton('Delete verse');
     await app.pressButton('Delete');
@@ -192,15 +193,21 @@ describe('the verse detail screen', () => {
 
 describe('own wording', () => {
   async function typeOwnWording() {
-    const app = await renderVerseDetail(LEARNING_LABEL);
+    const app = await renderVerseDetail(learningVerse);
     await app.pressButton('Use my own wording');
-    await app.user.paste(screen.getByLabelText('Translation'), 'Mine');
-    await app.user.paste(
+    fireEvent.changeText(screen.getByLabelText('Translation'), 'Mine');
+    fireEvent.changeText(
       screen.getByLabelText('Verse text'),
       'Jesus <b>cried</b>.',
     );
     return app;
   }
+
+  it('offers no other reference for a saved verse from the Bible', async () => {
+    await typeOwnWording();
+
+    expect(screen.queryByLabelText('Reference')).not.toBeOnTheScreen();
+  });
 
   it('shows the saved wording as typed', async () => {
     const app = await typeOwnWording();
@@ -225,22 +232,35 @@ describe('own wording', () => {
 });
 
 describe('collections', () => {
-  async function renderCollection() {
-    const app = await renderVersesTab([
-      ...SAVED_RECORDS,
-      ...createCollectionRecords('Comfort', [dueVerse]),
-    ]);
-    await app.pressButton('Collections');
-    await app.pressButton('Comfort');
-    return app;
+  function renderCollection() {
+    return renderRoute(
+      {name: 'Collection', params: {collectionId: 'Comfort'}},
+      {
+        records: [
+          ...SAVED_RECORDS,
+          ...createCollectionRecords('Comfort', [dueVerse]),
+        ],
+      },
+    );
   }
 
+  it('opens a collection that is created empty', async () => {
+    const app = await renderRoute({name: 'CollectionEditor'});
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Advent');
+    await app.pressButton('Save');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Advent'}),
+    ).toBeOnTheScreen();
+  });
+
   it('adds a verse to a collection that is created from it', async () => {
-    const app = await renderVerseDetail(LEARNING_LABEL);
+    const app = await renderVerseDetail(learningVerse);
 
     await app.pressButton('Collections, None');
     await app.pressButton('New collection');
-    await app.user.paste(screen.getByLabelText('Name'), 'Short');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Short');
     await app.pressButton('Save');
 
     expect(await screen.findByRole('checkbox', {name: 'Short'})).toBeChecked();
@@ -261,7 +281,7 @@ describe('collections', () => {
 
     await app.pressButton('Collection options');
     await app.pressButton('Rename');
-    await app.user.paste(screen.getByLabelText('Name'), 'Refuge');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Refuge');
     await app.pressButton('Save');
 
     expect(
@@ -270,9 +290,8 @@ describe('collections', () => {
   });
 
   it('saves every verse of a starter set', async () => {
-    const app = await renderVersesTab([]);
+    const app = await renderRoute({name: 'Collections'});
 
-    await app.pressButton('Try a starter set');
     await app.pressButton('The “I Am” Sayings');
     await app.pressButton('Add all 7 verses');
 

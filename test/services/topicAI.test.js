@@ -46,6 +46,12 @@ describe('on iOS', () => {
     );
   });
 
+  it('is unavailable when the native module is absent', () => {
+    jest.spyOn(TurboModuleRegistry, 'get').mockReturnValue(null);
+
+    expect(createTopicAI().isAvailable()).toBe(false);
+  });
+
   it('rejects when the model refuses the request', async () => {
     mockAppleModel({
       generateText: jest.fn().mockRejectedValue(new Error('Guardrail')),

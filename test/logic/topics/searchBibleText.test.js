@@ -1,4 +1,7 @@
-import {searchBibleText} from '../../../logic/topics/searchBibleText';
+import {
+  getHighlightQuery,
+  searchBibleText,
+} from '../../../logic/topics/searchBibleText';
 import {createBibleSources} from '../../../services/bibleSources/createBibleSources';
 
 const [webSource, kjvSource] = createBibleSources({csbFeedUrl: ''});
@@ -24,6 +27,14 @@ it('lists verses with the exact phrase before earlier verses with its words', ()
 
 it('searches the wording of the given translation', () => {
   expect(findLocations('charity suffereth', kjvSource)).toEqual(['1Cor 13:4']);
+});
+
+it('finds the WEB’s Yahweh by the words the Lord', () => {
+  expect(findLocations('the Lord is my shepherd')[0]).toBe('Ps 23:1');
+});
+
+it('highlights Yahweh for a query with Lord', () => {
+  expect(getHighlightQuery('the Lord is my shepherd')).toContain('yahweh');
 });
 
 it('ignores the apostrophe style', () => {

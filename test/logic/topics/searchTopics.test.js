@@ -27,11 +27,40 @@ it.each([
 it.each([
   ['anxeity', 'Anxiety'],
   ['forgivness', 'Forgiveness'],
+  ['hpoe', 'Hope'],
   ['lonley', 'Loneliness'],
   ['perserverence', 'Perseverance'],
 ])('corrects the typo in %j', (query, expectedName) => {
   expect(findTopicNames(query)[0]).toBe(expectedName);
 });
+
+it('does not take a real word for a typo', () => {
+  expect(findTopicNames('grape juice')).toEqual([]);
+});
+
+it.each([
+  ['haven’t slept in days', 'Sleep'],
+  ['fought with my sister', 'Conflict'],
+  ['why isn’t God answering', 'When God Feels Far'],
+])('matches the irregular form in %j', (query, expectedName) => {
+  expect(findTopicNames(query)[0]).toBe(expectedName);
+});
+
+it.each([
+  ['lost my favorite cousin', 'Grief'],
+  ['my knee hurts', 'Chronic Pain'],
+])('matches a word class in %j', (query, expectedName) => {
+  expect(findTopicNames(query)[0]).toBe(expectedName);
+});
+
+it.each(['can’t go to church', 'scared for my husband’s surgery'])(
+  'finds no crisis topic for %j',
+  query => {
+    expect(searchTopics(query, topicIndex)).not.toContainEqual(
+      expect.objectContaining({isCrisis: true}),
+    );
+  },
+);
 
 it('completes the word that is being typed', () => {
   expect(findTopicNames('anx')).toEqual(['Anxiety']);
@@ -48,6 +77,8 @@ it.each([
   'I want to kill myself',
   "I don't want to be alive anymore",
   'my husband hits me',
+  'my daughter is cutting',
+  'I don’t feel safe at home',
 ])('ranks a crisis topic first for %j', query => {
   expect(searchTopics(query, topicIndex)[0].isCrisis).toBe(true);
 });

@@ -5,21 +5,15 @@ import {useStores} from '../../data/AppContext';
 import {saveMemoryVerse} from '../../data/stores/verseActions';
 import {getVerseId} from '../../logic/verses/memoryVerses';
 
-/** Both actions save `passage` with `source` if it is not saved yet. */
-export function usePassageActions(passage, source) {
+/** Returns a function that opens Learn, first saving an unsaved `passage` with `source`. */
+export function useStartLearning(passage, source) {
   const navigation = useNavigation();
   const stores = useStores();
   const runAction = useAction();
 
-  function saveVerse() {
-    return runAction(() => saveMemoryVerse(stores, passage, source));
-  }
-
-  async function learnVerse() {
-    if (await saveVerse()) {
+  return async function startLearning() {
+    if (await runAction(() => saveMemoryVerse(stores, passage, source))) {
       navigation.navigate('Learn', {verseId: getVerseId(passage)});
     }
-  }
-
-  return {saveVerse, learnVerse};
+  };
 }
