@@ -68,8 +68,8 @@ export default function PopupProvider({children}) {
         style={styles.content}>
         {children}
       </View>
-      {celebration}
       {toast}
+      {celebration}
       {dialog && <View style={styles.dialog}>{dialog.element}</View>}
     </PopupContext>
   );
