@@ -51,7 +51,6 @@ module.exports = [
   createState('off', 'signed-in', switchSyncOff),
   createState('skippedFiles', 'damaged', openSyncPage),
   createState('driveDisconnected', 'drive', openSyncPage),
-  createState('driveConnected', 'drive', connectDrive),
   createState(
     'driveDisconnectPrompt',
     'drive',
@@ -95,7 +94,6 @@ module.exports = [
     openRecentlyDeleted,
     'Delete all for good',
   ),
-  createState('erase', 'signed-in', openErasePage),
   createState('eraseOffline', 'offline', openErasePage),
   createState('erasePrompt', 'signed-in', openErasePage, 'Erase everything'),
 ];
