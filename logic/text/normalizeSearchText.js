@@ -1,18 +1,25 @@
-const ASCII_AND_PUNCTUATION = /^[\t-~\u2000-\u206f]*$/;
+// Anything but ASCII and the General Punctuation block.
+const POSSIBLY_ACCENTED_CHARACTER = /[\u0080-\u1fff\u2070-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-// On Hermes the anchored test costs a quarter of the replacement, and most
-// English text passes it.
+// On Hermes replaceAll copies `text` even if nothing matches.
+function removeCharacter(text, character) {
+  return text.includes(character) ? text.replaceAll(character, '') : text;
+}
+
+function removeApostrophes(text) {
+  return removeCharacter(removeCharacter(text, '’'), "'");
+}
+
 function removeAccents(text) {
-  return ASCII_AND_PUNCTUATION.test(text)
-    ? text
-    : text.normalize('NFD').replace(COMBINING_MARKS, '');
+  return POSSIBLY_ACCENTED_CHARACTER.test(text)
+    ? text.normalize('NFD').replace(COMBINING_MARKS, '')
+    : text;
 }
 
 /** Returns `text` in lower case, without accents and apostrophes. */
 export function normalizeSearchText(text) {
-  return removeAccents(text)
-    .toLowerCase()
-    .replaceAll('’', '')
-    .replaceAll("'", '');
+  // Most English text is ASCII without its apostrophes, and Hermes has fast
+  // paths for ASCII strings, so they are removed first.
+  return removeAccents(removeApostrophes(text)).toLowerCase();
 }
