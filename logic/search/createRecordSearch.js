@@ -3,8 +3,10 @@ import {getLiveRecord} from '../prayer/prayerRequests';
 import {isLiveRecord} from '../records/recordFields';
 import {normalizeSearchText} from '../text/normalizeSearchText';
 import {containsSearchTerms, getSearchTerms} from '../text/searchTerms';
-import {compareNewestFirst} from './recordDates';
+import {compareNewestFirst, selectNewestRecords} from './recordDates';
 import {summarizeRecord} from './summarizeRecord';
+
+const COLLAPSED_RECORD_COUNT = 3;
 
 function selectSearchGroups(sources) {
   const {personMap, requestMap, answerMap} = sources;
@@ -22,40 +24,55 @@ function selectSearchGroups(sources) {
   }).map(([type, records]) => ({type, records, normalizedTexts: []}));
 }
 
+function getSearchText(record, sources) {
+  // Entries hold most of the text, and splitting off the title would copy it.
+  if (record.type === 'journalEntry') {
+    return record.plainText;
+  }
+  const {title, text} = summarizeRecord(record, sources);
+  return `${title}\n${text}`;
+}
+
+function createResult(type, matches, isExpanded) {
+  const records = isExpanded
+    ? matches.sort(compareNewestFirst)
+    : selectNewestRecords(matches, COLLAPSED_RECORD_COUNT);
+  return {type, matchCount: matches.length, records};
+}
+
 /**
- * Returns `searchRecords(query)`, which gives `[{type, records}]` for each type
- * with a match, newest record first. `sources` holds the live `memoryVerses`,
- * `blessings` and `journalEntries`, and `personMap`, `requestMap` and `answerMap`.
+ * Returns `searchRecords(query, expandedTypes)`, which gives
+ * `[{type, matchCount, records}]` for each type with a match. `records` holds the
+ * newest matches, newest first: all of them if the type is in `expandedTypes`.
+ *
+ * `sources` holds the live `memoryVerses`, `blessings` and `journalEntries`, and
+ * `personMap`, `requestMap` and `answerMap`.
  */
 export function createRecordSearch(sources) {
   const groups = selectSearchGroups(sources);
 
-  function normalizeRecord(record) {
-    // Entries hold most of the text, and splitting off the title would copy it.
-    if (record.type === 'journalEntry') {
-      return normalizeSearchText(record.plainText);
-    }
-    const {title, text} = summarizeRecord(record, sources);
-    return normalizeSearchText(`${title}\n${text}`);
-  }
-
   function findMatches({records, normalizedTexts}, searchTerms) {
     return records.filter((record, index) => {
-      normalizedTexts[index] ??= normalizeRecord(record);
+      normalizedTexts[index] ??= normalizeSearchText(
+        getSearchText(record, sources),
+      );
       return containsSearchTerms(normalizedTexts[index], searchTerms);
     });
   }
 
-  return function searchRecords(query) {
+  return function searchRecords(query, expandedTypes = []) {
     const searchTerms = getSearchTerms(query);
     if (searchTerms.length === 0) {
       return [];
     }
     return groups
-      .map(group => ({
-        type: group.type,
-        records: findMatches(group, searchTerms).sort(compareNewestFirst),
-      }))
-      .filter(({records}) => records.length > 0);
+      .map(group =>
+        createResult(
+          group.type,
+          findMatches(group, searchTerms),
+          expandedTypes.includes(group.type),
+        ),
+      )
+      .filter(({matchCount}) => matchCount > 0);
   };
 }

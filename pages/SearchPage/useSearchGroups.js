@@ -1,44 +1,49 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {useRecordSearch} from '../../data/stores/searchHooks';
 import {translate} from '../../logic/localization/translate';
 
-const COLLAPSED_RECORD_COUNT = 3;
+const NO_TYPES = [];
 
 function describeResults(results) {
-  const count = results.reduce((sum, {records}) => sum + records.length, 0);
+  const count = results.reduce((sum, {matchCount}) => sum + matchCount, 0);
   return translate('searchPage.resultCount', {count});
+}
+
+/** Ignores changes until the screen has focus, so an autosave above it starts no search. */
+function useFocusedRecordSearch() {
+  const isFocused = useIsFocused();
+  const searchRecords = useRecordSearch();
+  const [focusedSearch, setFocusedSearch] = useState({searchRecords});
+  if (isFocused && focusedSearch.searchRecords !== searchRecords) {
+    setFocusedSearch({searchRecords});
+  }
+  return focusedSearch.searchRecords;
 }
 
 /** Returns the groups of a RecordGroupList. A new `query` collapses them. */
 export function useSearchGroups(query) {
-  const searchRecords = useRecordSearch();
-  const [expansion, setExpansion] = useState({query, types: []});
-  const expandedTypes = expansion.query === query ? expansion.types : [];
+  const searchRecords = useFocusedRecordSearch();
+  const [expansion, setExpansion] = useState({query, types: NO_TYPES});
+  const expandedTypes = expansion.query === query ? expansion.types : NO_TYPES;
   const results = useMemo(
-    () => (query === '' ? [] : searchRecords?.(query)),
-    [query, searchRecords],
+    () => (query === '' ? [] : searchRecords?.(query, expandedTypes)),
+    [expandedTypes, query, searchRecords],
   );
   useAnnouncement(query && results && describeResults(results));
 
-  return results?.map(({type, records}) => {
+  return results?.map(({type, matchCount: count, records}) => {
     const title = translate(`searchPage.groups.${type}`);
-    const count = records.length;
-    if (count <= COLLAPSED_RECORD_COUNT || expandedTypes.includes(type)) {
+    if (records.length === count) {
       return {title, records};
     }
-    return {
-      title,
-      records: records.slice(0, COLLAPSED_RECORD_COUNT),
-      action: {
-        label: translate('searchPage.showAll', {count}),
-        'aria-label': translate('searchPage.showAllLabel', {
-          count,
-          group: title,
-        }),
-        onPress: () => setExpansion({query, types: [...expandedTypes, type]}),
-      },
+    const action = {
+      label: translate('searchPage.showAll', {count}),
+      'aria-label': translate('searchPage.showAllLabel', {count, group: title}),
+      onPress: () => setExpansion({query, types: [...expandedTypes, type]}),
     };
+    return {title, records, action};
   });
 }

@@ -1,4 +1,5 @@
 import {createSearchSources} from '../../../dev/sampleData/createSearchSources';
+import {getYear} from '../../../logic/dates/calendar';
 import {createRecordSearch} from '../../../logic/search/createRecordSearch';
 import {createJournalEntry} from '../../factories/createJournalEntry';
 import {createRecord} from '../../factories/createRecord';
@@ -93,4 +94,33 @@ it('lists the newest entry first', () => {
     'journalEntry:2026-05-01',
     'journalEntry:2018-05-01',
   ]);
+});
+
+describe('a type with five matches', () => {
+  const records = ['2021', '2025', '2019', '2026', '2023'].map(year =>
+    createJournalEntry(`${year}-05-01`, 'Rain'),
+  );
+
+  function searchEntries(expandedTypes) {
+    const searchRecords = createRecordSearch(createSearchSources(records));
+    return searchRecords('rain', expandedTypes)[0];
+  }
+
+  function getYears(result) {
+    return result.records.map(record => getYear(record.date));
+  }
+
+  it('counts all of them', () => {
+    expect(searchEntries([]).matchCount).toBe(5);
+  });
+
+  it('lists the newest three', () => {
+    expect(getYears(searchEntries([]))).toEqual([2026, 2025, 2023]);
+  });
+
+  it('lists all of them, newest first, when it is expanded', () => {
+    expect(getYears(searchEntries(['journalEntry']))).toEqual([
+      2026, 2025, 2023, 2021, 2019,
+    ]);
+  });
 });
