@@ -5,6 +5,7 @@ import {createLineBuilder, STYLE_TAG_BY_ELEMENT_NAME} from './lines';
 const STYLED_BLOCK_NAME = /^(blockquote|li|h[1-6])$/;
 const PLAIN_BLOCK_NAME = /^(p|div|pre|codeblock|tr|td|th)$/;
 const CONTAINER_NAME = /^(html|body|ul|ol|blockquote|codeblock|div|table|tr)$/;
+const INLINE_NAME = /^(a|b|code|em|i|s|span|strong|u)$/;
 
 /** Returns the lines of the editor's `html`. Unknown elements keep their text. */
 export function parseHtml(html) {
@@ -23,10 +24,17 @@ function appendChildren(builder, parent, context) {
   }
 }
 
-function isSpaceBetweenBlocks({data, parent}) {
+function isInlineElement(node) {
+  return node?.type === 'tag' && INLINE_NAME.test(node.name);
+}
+
+function isSpaceBetweenBlocks({data, parent, prev, next}) {
+  if (data.trim() !== '' || (isInlineElement(prev) && isInlineElement(next))) {
+    return false;
+  }
   const isInContainer =
     parent.type === 'root' || CONTAINER_NAME.test(parent.name);
-  return data.trim() === '' && (isInContainer || data.includes('\n'));
+  return isInContainer || data.includes('\n');
 }
 
 function appendElement(builder, element, context) {

@@ -81,4 +81,12 @@ describe('pasted content', () => {
   ])('keeps only the text of %j', (html, expectedMarkdown) => {
     expect(convertBlocks(html)).toBe(expectedMarkdown);
   });
+
+  it.each([
+    '<b>Be</b> <i>still</i>',
+    '<div><b>Be</b> <i>still</i></div>',
+    '<p><b>Be</b>\n<i>still</i></p>',
+  ])('keeps the space between the styled words of %j', html => {
+    expect(convertBlocks(html)).toBe('**Be** *still*');
+  });
 });
