@@ -2,6 +2,7 @@ import {joinTextLines} from '../text/joinTextLines';
 
 const LEADING_HEADING = /^#{1,6} /;
 const MAX_EXCERPT_LENGTH = 320;
+const MAX_EXCERPT_LINE_COUNT = 40;
 
 /**
  * Returns `{title, text}` without parsing the Markdown. `title` is the heading
@@ -15,16 +16,21 @@ export function splitEntryTitle({body, plainText}) {
   return {title: title.trim(), text: plainText.slice(title.length + 1)};
 }
 
-/** Like splitEntryTitle, with `text` as one short line without verse captions. */
+/**
+ * Like splitEntryTitle, with `text` as one short line of the user's own words.
+ * An entry that has none gives the verses that it quotes.
+ */
 export function getEntryExcerpt(journalEntry) {
   const {title, text} = splitEntryTitle(journalEntry);
-  const isCaption = lineText =>
+  const lineTexts = text.split('\n', MAX_EXCERPT_LINE_COUNT);
+  const isCaption = index =>
     journalEntry.insertedRefs.some(reference =>
-      lineText.startsWith(`${reference} (`),
+      lineTexts[index]?.startsWith(`${reference} (`),
     );
-  const lineTexts = text.slice(0, MAX_EXCERPT_LENGTH).split('\n');
-  return {
-    title,
-    text: joinTextLines(lineTexts.filter(lineText => !isCaption(lineText))),
-  };
+  const ownLineTexts = lineTexts.filter(
+    (_, index) => !isCaption(index) && !isCaption(index + 1),
+  );
+  const verseTexts = lineTexts.filter((_, index) => isCaption(index + 1));
+  const excerpt = joinTextLines(ownLineTexts) || joinTextLines(verseTexts);
+  return {title, text: excerpt.slice(0, MAX_EXCERPT_LENGTH)};
 }
