@@ -14,10 +14,10 @@ import SaveErrorNotice from './SaveErrorNotice';
 import {useEditorInput} from './useEditorInput';
 import {useSaveBeforeLeaving} from './useSaveBeforeLeaving';
 
-export default function DraftEditor({ref, draft, quote}) {
+export default function DraftEditor({ref, draft}) {
   const prompt = useJournalPrompt(draft.localDate);
   const [formatState, setFormatState] = useState(null);
-  const {inputProps, insertPassage, runCommand} = useEditorInput(draft, quote);
+  const {inputProps, insertPassage, runCommand} = useEditorInput(draft);
   const openVersePicker = useVersePicker(insertPassage);
   const finishEditing = useSaveBeforeLeaving(draft);
 

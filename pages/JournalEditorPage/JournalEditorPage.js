@@ -12,7 +12,10 @@ import {useJournalDraft} from './useJournalDraft';
 export default function JournalEditorPage({route}) {
   const today = useLocalDate();
   const {localDate = today, passage, quote} = route.params ?? {};
-  const draft = useJournalDraft(localDate);
+  const draft = useJournalDraft(
+    localDate,
+    passage ? createPassageQuote(passage) : quote,
+  );
   const entryDate = draft?.localDate ?? localDate;
   const titleFormat =
     getYear(entryDate) === getYear(today) ? 'weekdayMonthDay' : 'longDate';
@@ -22,14 +25,7 @@ export default function JournalEditorPage({route}) {
       <PageHeader title={formatDate(entryDate, titleFormat)}>
         {draft && <EditorActions draft={draft} />}
       </PageHeader>
-      {draft ? (
-        <DraftEditor
-          draft={draft}
-          quote={passage ? createPassageQuote(passage) : quote}
-        />
-      ) : (
-        <EditorSkeleton />
-      )}
+      {draft ? <DraftEditor draft={draft} /> : <EditorSkeleton />}
     </Page>
   );
 }

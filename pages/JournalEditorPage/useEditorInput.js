@@ -9,7 +9,6 @@ import {
 import {getPlainText} from '../../logic/journal/lines';
 import {parseHtml} from '../../logic/journal/parseHtml';
 import {
-  appendQuote,
   closeFinalQuote,
   createPassageQuote,
   insertQuote,
@@ -28,19 +27,15 @@ function getVisibleCharacters(lines) {
   return getPlainText(lines).replace(/\s/g, '');
 }
 
-/** Connects the uncontrolled RichTextInput to `draft`, and appends `quote` once. */
-export function useEditorInput(draft, quote) {
+/** Connects the uncontrolled RichTextInput to `draft`. */
+export function useEditorInput(draft) {
   const navigation = useNavigation();
   const inputRef = useRef(null);
   const caretOffset = useRef(Infinity);
   const hasInteracted = useRef(false);
-  const [initialLines] = useState(() => {
-    const {lines} = draft.getState();
-    return quote ? appendQuote(lines, quote) : lines;
-  });
+  const [initialState] = useState(draft.getState);
+  const initialLines = initialState.lines;
   const [defaultValue] = useState(() => createInputHtml(initialLines));
-
-  useEffect(() => draft.setLines(initialLines), [draft, initialLines]);
 
   // The navigator dismisses the keyboard only for a TextInput.
   useEffect(
@@ -87,7 +82,8 @@ export function useEditorInput(draft, quote) {
   const inputProps = {
     ref: inputRef,
     defaultValue,
-    autoFocus: Boolean(quote) || initialLines.length === 0,
+    // A stored entry opens for reading, unless a quote was just appended to it.
+    autoFocus: initialState.hasUnsavedChanges || initialLines.length === 0,
     onChangeHtml: handleChangeHtml,
     onChangeSelection: event => {
       caretOffset.current = event.nativeEvent.end;

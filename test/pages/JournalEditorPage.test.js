@@ -36,6 +36,15 @@ async function renderEditorAfterFailedSave() {
   return {...app, writeSpy};
 }
 
+async function deleteTodayEntry(app) {
+  const {recordStore} = await app.getStores();
+  await act(() =>
+    recordStore.writeRecords([
+      {type: 'journalEntry', id: TODAY, isDeleted: true},
+    ]),
+  );
+}
+
 describe('formats', () => {
   it.each([
     ['Italic', '*Joy*'],
@@ -214,6 +223,17 @@ describe('a saved verse', () => {
     );
   });
 
+  it('is not appended again when the editor reloads the entry', async () => {
+    const app = await writeAboutSavedVerse();
+    await app.device.advanceTime(3000);
+
+    await app.pressButton('Read John 11:35');
+    await deleteTodayEntry(app);
+    await app.pressButton('Back');
+
+    expect(getEntryInput()).toHaveDisplayValue('');
+  });
+
   it('opens all the entries that quote it', async () => {
     const app = await openSavedVerse(
       ['2020', '2021', '2022', '2023'].map(year =>
@@ -239,14 +259,9 @@ describe('a saved verse', () => {
 
 it('reloads an entry that a screen above the editor has deleted', async () => {
   const app = await renderEditor({markdown: '> **Psalm 117:1 (WEB)**'});
-  const {recordStore} = await app.getStores();
   await app.pressButton('Read Psalm 117:1');
 
-  await act(() =>
-    recordStore.writeRecords([
-      {type: 'journalEntry', id: TODAY, isDeleted: true},
-    ]),
-  );
+  await deleteTodayEntry(app);
   await app.pressButton('Back');
 
   expect(getEntryInput()).toHaveDisplayValue('');
