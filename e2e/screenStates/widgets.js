@@ -46,7 +46,7 @@ module.exports = [
       await openWidgets(page);
       await page.getByRole('switch', {name: 'Memory practice'}).click();
       await page.getByText('This widget is off').waitFor();
-      await page.getByText('Widgets show only').scrollIntoViewIfNeeded();
+      await page.getByText('Widgets never show').scrollIntoViewIfNeeded();
     },
   },
   {name: 'widgets.picker', query, open: openVersePicker},
