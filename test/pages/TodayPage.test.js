@@ -31,6 +31,15 @@ it('changes the date at midnight without a restart', async () => {
   expect(await screen.findByText('Saturday, January 9')).toBeOnTheScreen();
 });
 
+it('shows the date of the new time zone after travel', async () => {
+  const app = await renderApp();
+
+  app.services.systemSettings.setTimeZone('Pacific/Auckland');
+  await app.device.setAppState('active');
+
+  expect(await screen.findByText('Saturday, January 9')).toBeOnTheScreen();
+});
+
 it('shows a new verse when the app returns on the next day', async () => {
   const app = await renderApp();
 
