@@ -4,9 +4,11 @@ const EQUIVALENT_WORDS = [
   'not arent didnt doesnt dont hasnt havent isnt wasnt wont',
   'cant cannot couldnt unable',
   'nobody noone',
+  'drink drank',
   'fall fell fallen',
   'fight fought',
   'find found',
+  'forget forgot forgotten',
   'forgiv forgave',
   'get got',
   'give gave given',
@@ -25,7 +27,15 @@ const EQUIVALENT_WORDS = [
 ];
 
 // Their endings are not inflections: `news` must not match `new`.
-const UNINFLECTED_WORDS = ['caring', 'evening', 'fired', 'news', 'tired'];
+const UNINFLECTED_WORDS = [
+  'caring',
+  'evening',
+  'fired',
+  'news',
+  'offering',
+  'tired',
+  'wronged',
+];
 
 const IRREGULAR_STEMS = new Map(
   [...EQUIVALENT_WORDS, ...UNINFLECTED_WORDS].flatMap(group => {

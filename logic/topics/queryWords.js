@@ -14,9 +14,9 @@ const STOP_WORDS = new Set(
 // These occur in queries about any topic.
 const GENERIC_WORDS = new Set(
   splitWordList(`
-    all being bible cannot cant didnt doesnt dont get getting give go god gods
-    going got help isnt keep kind know life like lord need no not one scripture
-    should stop time want wants wont
+    all being best bible cannot cant didnt doesnt dont get getting give go god
+    gods going got help isnt keep kind know life like lord more need no not one
+    scripture should still stop time want wants wont
   `),
 );
 

@@ -8,6 +8,9 @@ const MAX_TERM_COUNT = 40;
 const MAX_RESULT_COUNT = 6;
 const MIN_SHARE_OF_BEST_SCORE = 0.35;
 const TOPIC_NAME_BONUS = 0.05;
+// One generic word is no match for a sentence: "the Bible on tattoos" has no topic.
+const MIN_SENTENCE_TERM_COUNT = 4;
+const MIN_SENTENCE_SCORE = 0.4;
 
 const phraseIndexCache = new WeakMap();
 
@@ -29,9 +32,8 @@ function getPhraseIndex(topicIndex) {
   return phraseIndexCache.get(topicIndex);
 }
 
-/** Returns a Map from each vocabulary word in `query` to `{termIndexes, score}`. */
-function matchQueryWords(query, vocabulary) {
-  const terms = getSearchTerms(query).slice(0, MAX_TERM_COUNT);
+/** Returns a Map from each vocabulary word in `terms` to `{termIndexes, score}`. */
+function matchTerms(terms, vocabulary) {
   const wordMatches = new Map();
   terms.forEach((term, termIndex) => {
     const isLastTerm = termIndex === terms.length - 1;
@@ -68,13 +70,16 @@ function scoreTopic(phrases, wordMatches) {
 /** Returns the topics of `topicIndex` that `query` is about, best first. */
 export function searchTopics(query, topicIndex) {
   const {entries, vocabulary} = getPhraseIndex(topicIndex);
-  const wordMatches = matchQueryWords(query, vocabulary);
+  const terms = getSearchTerms(query).slice(0, MAX_TERM_COUNT);
+  const wordMatches = matchTerms(terms, vocabulary);
+  const minScore =
+    terms.length >= MIN_SENTENCE_TERM_COUNT ? MIN_SENTENCE_SCORE : 0;
   const results = entries
     .map(({topic, phrases}) => ({
       topic,
       score: scoreTopic(phrases, wordMatches),
     }))
-    .filter(({score}) => score > 0)
+    .filter(({score}) => score > 0 && score >= minScore)
     .sort((first, second) => second.score - first.score);
   const isTopResult = (score, index) =>
     index < MAX_RESULT_COUNT &&
