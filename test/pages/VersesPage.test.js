@@ -100,7 +100,10 @@ describe('previous daily verses', () => {
   });
 
   it('leaves out today’s verse', async () => {
-    await renderVersesTab([dailyVerse]);
+    await renderVersesTab([
+      dailyVerse,
+      createDailyVerseRecord('2027-01-08', 'John 1:1'),
+    ]);
 
     expect(getRowLabels('versesPage.dailyVerse')).toEqual([
       'Psalm 46:1, Yesterday',

@@ -89,6 +89,7 @@ it.each([
   'the',
   'asdfgh',
   'banana spreadsheet',
+  'what does the Bible say about tattoos',
   '12345',
   '(.*)',
   'constructor',
