@@ -22,11 +22,11 @@ const FRAME_MS = 17;
  */
 export async function renderRoute(
   route,
-  {records, deviceValues, services: serviceOverrides} = {},
+  {records, services: serviceOverrides} = {},
 ) {
   jest.useFakeTimers({now: new Date('2027-01-08T07:05:00')});
   const device = createFakeDevice({isMotionReduced: true, fontScale: 1});
-  const storage = createTestStorage({records, deviceValues});
+  const storage = createTestStorage({records});
   const services = createTestServices({storage, ...serviceOverrides});
 
   /** The second frame commits what the first one loaded. */
