@@ -1,14 +1,15 @@
 const TEXT_ITEM_TYPES = ['paragraph text', 'line text'];
 const PARAGRAPH_ITEM_TYPES = ['paragraph start', 'stanza start', 'break'];
 
-// The source separates nested quotation marks with U+00A0, and leaves a space
-// wherever it removed a footnote.
+// The source separates nested quotation marks with U+00A0, and has an extra
+// or a missing space where it removed a footnote.
 function cleanText(value) {
   return value
     .replaceAll('\u00a0', '')
     .replace(/\s+/g, ' ')
     .replaceAll('— ', '—')
     .replaceAll(' .', '.')
+    .replace(/\.(?=[A-Z])/g, '. ')
     .trim();
 }
 

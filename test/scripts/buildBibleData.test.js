@@ -34,6 +34,10 @@ describe.each([
     );
   });
 
+  it('has a space between sentences', () => {
+    expect(texts.filter(text => /[.!?][A-Za-z]/.test(text))).toEqual([]);
+  });
+
   it('is single-spaced and trimmed', () => {
     expect(texts.filter(text => /^$|^ | $| {2}/.test(text))).toEqual([]);
   });
