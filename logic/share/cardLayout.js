@@ -53,7 +53,7 @@ export function calculateCardLayout(content) {
   return {fontSize, landscapeOffset, maxTextHeight};
 }
 
-/** Returns a smaller size for text that measured `overflowRatio` times its room. */
+/** Returns a smaller size for text that measured `overflowRatio` times `maxTextHeight`. */
 export function shrinkFontSize(fontSize, overflowRatio) {
   // The height of wrapped text grows with the square of its font size.
   return Math.min(

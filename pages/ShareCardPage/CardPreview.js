@@ -7,17 +7,21 @@ import {RADII} from '../../styles/spacing';
 import ShareCard from './ShareCard';
 
 const ASPECT_RATIO = CARD_SIZE.width / CARD_SIZE.height;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.52;
+// Fractions of the window's height that keep the controls below the card in view.
+const HEIGHT_FRACTION = 0.52;
+const COMPACT_HEIGHT_FRACTION = 0.42;
 
 /**
  * Lays the card out at one image pixel per screen pixel, so the capture is not
  * resampled, and scales that same view for display.
  */
-export default function CardPreview({cardRef, content, theme}) {
+export default function CardPreview({cardRef, content, theme, isCompact}) {
   const {width, height, scale: pixelRatio} = useWindowDimensions();
+  const maxHeight =
+    height * (isCompact ? COMPACT_HEIGHT_FRACTION : HEIGHT_FRACTION);
   const previewWidth = Math.min(
     width - 2 * useColumnPadding(),
-    height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO,
+    maxHeight * ASPECT_RATIO,
   );
   const scale = (previewWidth * pixelRatio) / CARD_SIZE.width;
 

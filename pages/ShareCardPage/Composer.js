@@ -15,7 +15,9 @@ import {useCardActions} from './useCardActions';
 
 /** The card, its theme and its actions. `children` are the controls for its content. */
 export default function Composer({content, children}) {
-  const [cardTheme, setCardTheme] = useState(useTheme());
+  const appTheme = useTheme();
+  const [selectedTheme, setSelectedTheme] = useState(null);
+  const cardTheme = selectedTheme ?? appTheme;
   const {cardRef, saveImage, shareImage, shareText} = useCardActions(content);
   const isLargeText = useIsLargeText();
   const hasIcons = !useIsNarrow();
@@ -30,9 +32,14 @@ export default function Composer({content, children}) {
   return (
     <>
       <PageScrollView>
-        <CardPreview cardRef={cardRef} content={content} theme={cardTheme} />
+        <CardPreview
+          cardRef={cardRef}
+          content={content}
+          theme={cardTheme}
+          isCompact={Boolean(children)}
+        />
         {children}
-        <CardThemePicker theme={cardTheme} onChange={setCardTheme} />
+        <CardThemePicker theme={cardTheme} onChange={setSelectedTheme} />
         {isLargeText && <Button {...saveProps} />}
         <Button
           isCompact

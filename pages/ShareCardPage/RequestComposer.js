@@ -2,26 +2,23 @@ import {useState} from 'react';
 
 import ListGroup from '../../components/cards/ListGroup';
 import SwitchRow from '../../components/cards/SwitchRow';
-import EmptyState from '../../components/layout/EmptyState';
 import PageScrollView from '../../components/layout/PageScrollView';
 import SkeletonCards from '../../components/layout/SkeletonCards';
 import {usePrayerRequest} from '../../data/stores/prayerHooks';
 import {translate} from '../../logic/localization/translate';
 import {createRequestContent} from '../../logic/share/cardContent';
+import {useCloseOnRemoval} from '../PrayerPage/useCloseOnRemoval';
 import Composer from './Composer';
 
 export default function RequestComposer({requestId}) {
   const prayerRequest = usePrayerRequest(requestId);
   const [showsName, setShowsName] = useState(false);
+  useCloseOnRemoval(prayerRequest === null);
 
   if (!prayerRequest) {
     return (
       <PageScrollView>
-        {prayerRequest === undefined ? (
-          <SkeletonCards cardCount={1} lineCount={12} />
-        ) : (
-          <EmptyState title={translate('shareCardPage.requestDeleted')} />
-        )}
+        <SkeletonCards cardCount={1} lineCount={12} />
       </PageScrollView>
     );
   }

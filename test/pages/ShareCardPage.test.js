@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {deleteRequest} from '../../data/stores/prayerRequestActions';
 import {pinVerse} from '../../data/stores/verseActions';
 import {createFakePhotoLibrary} from '../../dev/fakes/createFakePhotoLibrary';
 import {createPerson, createRequest} from '../factories/prayerRecords';
@@ -108,4 +109,12 @@ it('puts the name on the card once it is turned on', async () => {
   expect(screen.getByTestId('shareCardPage.card')).toHaveTextContent(
     /Please pray for Maria/,
   );
+});
+
+it('closes when its request is deleted', async () => {
+  const app = await renderRequestCard();
+
+  await act(async () => deleteRequest(await app.getStores(), 'A new job'));
+
+  await waitFor(() => expect(screen.queryByTestId('shareCardPage')).toBeNull());
 });
