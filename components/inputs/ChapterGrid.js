@@ -3,7 +3,7 @@ import {translate} from '../../logic/localization/translate';
 import StepHeading from '../layout/StepHeading';
 import NumberGrid from './NumberGrid';
 
-export default function ChapterGrid({book, onSelect, onBack}) {
+export default function ChapterGrid({book, currentChapter, onSelect, onBack}) {
   const chapters = Array.from(
     {length: getChapterCount(book)},
     (_, index) => index + 1,
@@ -17,8 +17,10 @@ export default function ChapterGrid({book, onSelect, onBack}) {
         onBack={onBack}
       />
       <NumberGrid
+        tileRole="button"
         numbers={chapters}
         getLabel={number => translate('references.chapter', {number})}
+        isSelected={number => number === currentChapter}
         onPress={onSelect}
       />
     </>

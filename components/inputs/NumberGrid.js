@@ -5,8 +5,13 @@ import NumberTile, {TILE_MARGIN} from './NumberTile';
 
 const MIN_TILE_WIDTH = 56;
 
-/** A grid of buttons or, with `isSelected(number)`, of checkboxes. */
-export default function NumberGrid({numbers, getLabel, isSelected, onPress}) {
+export default function NumberGrid({
+  tileRole,
+  numbers,
+  getLabel,
+  isSelected,
+  onPress,
+}) {
   const gridWidth = useWindowDimensions().width - 2 * useColumnPadding();
   const columnCount = Math.floor(gridWidth / MIN_TILE_WIDTH);
   // Rounded down, because a rounding error would wrap the last tile of a row.
@@ -19,7 +24,8 @@ export default function NumberGrid({numbers, getLabel, isSelected, onPress}) {
           key={number}
           number={number}
           label={getLabel(number)}
-          isChecked={isSelected?.(number)}
+          role={tileRole}
+          isSelected={isSelected(number)}
           width={tileWidth}
           onPress={() => onPress(number)}
         />

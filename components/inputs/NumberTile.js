@@ -7,18 +7,29 @@ import AppText from '../text/AppText';
 
 export const TILE_MARGIN = 3;
 
-/** A numbered button or, when `isChecked` is defined, a numbered checkbox. */
-export default function NumberTile({number, label, isChecked, width, onPress}) {
+/** `role` is `button` or `checkbox`. */
+export default function NumberTile({
+  number,
+  label,
+  role,
+  isSelected,
+  width,
+  onPress,
+}) {
   const styles = useThemedStyles(createStyles);
+  const stateProps =
+    role === 'checkbox'
+      ? {'aria-checked': isSelected}
+      : {'aria-selected': isSelected};
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-label={label}
-      aria-checked={isChecked}
+      {...stateProps}
       onPress={onPress}
       style={[styles.target, {width}]}>
-      <View style={[styles.tile, isChecked && styles.checked]}>
-        <AppText variant="gridLabel" color={isChecked ? 'onAccent' : 'text'}>
+      <View style={[styles.tile, isSelected && styles.selected]}>
+        <AppText variant="gridLabel" color={isSelected ? 'onAccent' : 'text'}>
           {number}
         </AppText>
       </View>
@@ -36,6 +47,6 @@ function createStyles({colors}) {
       justifyContent: 'center',
       minHeight: 50,
     },
-    checked: {backgroundColor: colors.accent},
+    selected: {backgroundColor: colors.accent},
   });
 }

@@ -84,7 +84,7 @@ module.exports = [
     name: 'reader.chapterPicker',
     query,
     async open(page) {
-      await pressButton(page, 'Read Chapter');
+      await openReader(page, 'John 3');
       await pressButton(page, 'Go to chapter');
     },
   },
@@ -95,6 +95,7 @@ module.exports = [
   createLookupState('severalPassages', 'John 3:35-4:2'),
   createLookupState('omittedVerse', 'Acts 8:37'),
   createLookupState('invalid', 'John 3:16-99'),
+  createLookupState('unknownBook', 'Anxiety'),
   createLookupState('loading', 'John 3:16', '&bible=slow'),
   createLookupState('error', 'John 3:16', '&bible=offline'),
   {

@@ -9,17 +9,19 @@ function continuesCouplet(previousLine, isLastLine) {
   return isLastLine || !endsCouplet;
 }
 
-/** Returns `[{text, isIndented}]`, one item per poetry line or paragraph of `verse`. */
+/** Returns a `{text, isIndented, startsParagraph}` for each poetry line or paragraph of `verse`. */
 export function getVerseLines({text, lines = SINGLE_PROSE_LINE}) {
   const verseLines = [];
   lines.forEach(({offset, isPoetry}, index) => {
     const isLastLine = index === lines.length - 1;
+    const continuesPoetry = isPoetry && lines[index - 1]?.isPoetry;
     verseLines.push({
       text: text.slice(offset, lines[index + 1]?.offset).trim(),
       isIndented:
         isPoetry &&
         index > 0 &&
         continuesCouplet(verseLines[index - 1], isLastLine),
+      startsParagraph: index > 0 && !continuesPoetry,
     });
   });
   return verseLines;

@@ -9,8 +9,12 @@ import {BOOKS} from '../../logic/bible/books';
 import {translate} from '../../logic/localization/translate';
 
 export default function ChapterPickerPage({navigation, route}) {
-  const {translation} = route.params;
-  const [book, setBook] = useState(route.params.book);
+  const {
+    book: currentBook,
+    chapter: currentChapter,
+    translation,
+  } = route.params;
+  const [book, setBook] = useState(currentBook);
 
   return (
     <Page testID="chapterPickerPage">
@@ -19,6 +23,7 @@ export default function ChapterPickerPage({navigation, route}) {
         {book ? (
           <ChapterGrid
             book={book}
+            currentChapter={book === currentBook ? currentChapter : null}
             onSelect={chapter =>
               navigation.popTo('Reader', {book, chapter, translation})
             }

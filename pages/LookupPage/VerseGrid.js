@@ -42,6 +42,7 @@ export default function VerseGrid({
         onBack={() => onChoose(`${getReferenceBookName(book)} `)}
       />
       <NumberGrid
+        tileRole="checkbox"
         numbers={verseNumbers}
         getLabel={number => translate('references.verse', {number})}
         isSelected={number => includesVerse(selection, number)}

@@ -39,6 +39,7 @@ export default function ChapterBar({book, chapter, translationId}) {
         onPress={() =>
           navigation.navigate('ChapterPicker', {
             book,
+            chapter,
             translation: translationId,
           })
         }

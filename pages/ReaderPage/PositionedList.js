@@ -5,6 +5,12 @@ import {StyleSheet, View} from 'react-native';
 // The verse being read starts this far down, below the end of the one before it.
 const READING_LINE_OFFSET = 120;
 
+// A number past the last verse opens the end, where the footer explains it.
+function findVerseIndex(verses, verseNumber) {
+  const index = verses.findIndex(verse => verse.n >= verseNumber);
+  return index === -1 ? verses.length - 1 : index;
+}
+
 /**
  * A FlashList of `verses` that opens at the number in `readingVerseRef`, and
  * keeps that number current. It is hidden until it has scrolled there.
@@ -16,7 +22,7 @@ export default function PositionedList({
 }) {
   const listRef = useRef(null);
   const [initialIndex] = useState(() =>
-    verses.findIndex(verse => verse.n >= readingVerseRef.current),
+    findVerseIndex(verses, readingVerseRef.current),
   );
   const needsScroll = initialIndex > 0;
   const [isPositioned, setIsPositioned] = useState(!needsScroll);

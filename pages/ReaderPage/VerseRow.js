@@ -2,12 +2,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
-import {getVerseLines} from '../../logic/bible/getVerseLines';
 import {translate} from '../../logic/localization/translate';
 import {useIsLargeText} from '../../styles/layoutHooks';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import VerseHeading from './VerseHeading';
+import VerseLines from './VerseLines';
 
 // Holds three digits at the default text size.
 const NUMBER_WIDTH = 24;
@@ -67,16 +67,7 @@ export default function VerseRow({
           ]}>
           {verse.n}
         </AppText>
-        <View style={!isLargeText && styles.lines}>
-          {getVerseLines(verse).map(({text, isIndented}, index) => (
-            <AppText
-              key={index}
-              variant="reading"
-              style={isIndented && styles.indented}>
-              {text}
-            </AppText>
-          ))}
-        </View>
+        <VerseLines verse={verse} style={!isLargeText && styles.lines} />
       </Touchable>
     </View>
   );
@@ -97,6 +88,5 @@ function createStyles({colors}) {
     highlighted: {backgroundColor: colors.accentSoft},
     highlightedNumber: {fontWeight: '800'},
     lines: {flex: 1},
-    indented: {paddingLeft: 14},
   });
 }

@@ -25,7 +25,8 @@ export default function SegmentPicker({kind, segments, selection, onPress}) {
             label={translate(`shareCardPage.segments.${kind}.label`, {
               number: n,
             })}
-            isChecked={includesVerse(selection, n)}
+            role="checkbox"
+            isSelected={includesVerse(selection, n)}
             width={56}
             onPress={() => onPress(n)}
           />
