@@ -7,6 +7,9 @@ const {
 
 const EMPTY = 'sample=empty';
 const ONE_YEAR = 'sample=one-year';
+// One person whose request has a conflict. It launches faster than ONE_YEAR.
+const ONE_REQUEST = 'sample=empty&cloud=conflicts';
+const CONFLICTING_REQUEST = /^Peace before Friday’s surgery/;
 const REQUEST = 'Peace before Tuesday’s surgery';
 const LONG_NAME =
   'The Featherstonehaugh family and their neighbors in Valencia';
@@ -75,7 +78,7 @@ module.exports = [
   {name: 'prayer.celebration', query: EMPTY, open: openCelebration},
   {
     name: 'prayer.conflict',
-    query: `${EMPTY}&cloud=conflicts`,
+    query: ONE_REQUEST,
     async open(page) {
       await openFromPrayerTab(page);
       await page.getByTestId('prayerPage.requestRow').waitFor();
@@ -98,8 +101,8 @@ module.exports = [
   createTabState('prayer.person', ONE_YEAR, /^Mom,/),
   createTabState(
     'prayer.deletePerson',
-    ONE_YEAR,
-    /^Mom,/,
+    ONE_REQUEST,
+    /^Aunt Miriam,/,
     'More options',
     'Delete person',
   ),
@@ -128,12 +131,17 @@ module.exports = [
     'Add to Prayer',
     'Add a request',
   ),
-  createTabState('prayer.markAnswered', ONE_YEAR, REQUEST, 'Mark Answered'),
+  createTabState(
+    'prayer.markAnswered',
+    ONE_REQUEST,
+    CONFLICTING_REQUEST,
+    'Mark Answered',
+  ),
   {
     name: 'prayer.discardAnswer',
-    query: ONE_YEAR,
+    query: ONE_REQUEST,
     async open(page) {
-      await openFromPrayerTab(page, REQUEST, 'Mark Answered');
+      await openFromPrayerTab(page, CONFLICTING_REQUEST, 'Mark Answered');
       await fillField(page, 'How was it answered?', 'It went well');
       await page
         .getByTestId('markAnsweredPage')
@@ -163,14 +171,7 @@ module.exports = [
   },
   createTabState('prayNow.person', ONE_YEAR, 'Pray now'),
   {name: 'prayNow.longContent', query: EMPTY, open: openLongPrayNow},
-  {
-    name: 'prayNow.summary',
-    query: EMPTY,
-    async open(page) {
-      await openLongPrayNow(page);
-      await pressButton(page, /^Skip/);
-    },
-  },
+  createTabState('prayNow.summary', ONE_REQUEST, 'Pray now', /^Skip/),
   createProgressState('progress.streaks', ONE_YEAR, 'Progress'),
   createProgressState('progress.charts', ONE_YEAR, 'Prayers answered'),
   createProgressState('progress.firstDay', EMPTY, 'Verses memorized'),
