@@ -3,19 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
-import {useStreak} from '../../data/stores/streakHooks';
 import {formatDate} from '../../logic/dates/formatDates';
-import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 
-function describeStreak({current, best}) {
-  return current > 0
-    ? translate('journalPage.streak', {current, best})
-    : translate('journalPage.bestStreak', {count: best});
-}
-
-export default function CalendarHeader({month, isExpanded, onToggle}) {
-  const streak = useStreak('journal');
+export default function CalendarHeader({
+  month,
+  isExpanded,
+  onToggle,
+  children,
+}) {
   const title = formatDate(`${month}-01`, 'monthYear');
 
   return (
@@ -25,16 +21,12 @@ export default function CalendarHeader({month, isExpanded, onToggle}) {
         aria-expanded={isExpanded}
         onPress={onToggle}
         style={styles.toggle}>
-        <AppText variant="bodyStrong" style={styles.text}>
+        <AppText variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
         <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="text" />
       </Touchable>
-      {streak?.best > 0 && (
-        <AppText variant="captionStrong" color="streak" style={styles.text}>
-          {describeStreak(streak)}
-        </AppText>
-      )}
+      {children}
     </View>
   );
 }
@@ -46,8 +38,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingBottom: SPACING.xs,
-    paddingHorizontal: 10,
+    paddingLeft: 10,
   },
   toggle: {alignItems: 'center', flexDirection: 'row', maxWidth: '100%'},
-  text: {flexShrink: 1},
+  title: {flexShrink: 1},
 });

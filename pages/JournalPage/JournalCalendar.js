@@ -1,14 +1,17 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
+import Button from '../../components/buttons/Button';
 import Card from '../../components/cards/Card';
 import {getMonth} from '../../logic/dates/calendar';
+import {translate} from '../../logic/localization/translate';
 import {useColumnPadding} from '../../styles/layoutHooks';
 import {MIN_TARGET_SIZE, SPACING} from '../../styles/spacing';
 import CalendarGrid from './CalendarGrid';
 import CalendarHeader from './CalendarHeader';
 import MonthPicker from './MonthPicker';
 import MonthStepper from './MonthStepper';
+import StreakLabel from './StreakLabel';
 
 const CARD_PADDING = 6;
 const MIN_CARD_WIDTH = 7 * MIN_TARGET_SIZE + 2 * CARD_PADDING;
@@ -23,6 +26,7 @@ function useCardMargin() {
 /** A strip of this week that opens into a month. A null month follows `today`. */
 export default function JournalCalendar({today, selectedMonth, onSelectMonth}) {
   const [view, setView] = useState('week');
+  const marginHorizontal = useCardMargin();
   const month = selectedMonth ?? getMonth(today);
 
   function toggleExpanded() {
@@ -38,23 +42,27 @@ export default function JournalCalendar({today, selectedMonth, onSelectMonth}) {
   return (
     <Card
       testID="journalPage.calendar"
-      style={[styles.card, {marginHorizontal: useCardMargin()}]}>
+      style={[styles.card, {marginHorizontal}]}>
       <CalendarHeader
         month={month}
         isExpanded={view !== 'week'}
-        onToggle={toggleExpanded}
-      />
+        onToggle={toggleExpanded}>
+        {view === 'week' && <StreakLabel />}
+        {view === 'month' && (
+          <MonthStepper month={month} today={today} onSelectMonth={showMonth} />
+        )}
+      </CalendarHeader>
       {view === 'years' ? (
         <MonthPicker month={month} today={today} onSelectMonth={showMonth} />
       ) : (
         <CalendarGrid month={view === 'month' ? month : null} today={today} />
       )}
       {view === 'month' && (
-        <MonthStepper
-          month={month}
-          today={today}
-          onSelectMonth={showMonth}
-          onJump={() => setView('years')}
+        <Button
+          isCompact
+          variant="text"
+          label={translate('journalCalendar.chooseYear')}
+          onPress={() => setView('years')}
         />
       )}
     </Card>

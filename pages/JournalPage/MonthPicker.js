@@ -11,9 +11,9 @@ import {SPACING} from '../../styles/spacing';
 
 const COLUMN_COUNT = 4;
 
-/** Returns whole rows of years, from that of `today` back to that of `earliestDate`. */
-function listYears(today, earliestDate = today) {
-  const yearCount = Math.max(1, getYear(today) - getYear(earliestDate) + 1);
+/** Returns whole rows of years, from that of `today` back to `earliestYear`. */
+function listYears(today, earliestYear) {
+  const yearCount = getYear(today) - earliestYear + 1;
   const length = Math.ceil(yearCount / COLUMN_COUNT) * COLUMN_COUNT;
   return Array.from({length}, (_, index) => getYear(today) - index);
 }
@@ -21,12 +21,17 @@ function listYears(today, earliestDate = today) {
 export default function MonthPicker({month, today, onSelectMonth}) {
   const entryDates = useRecordIds('journalEntry');
   const [selectedYear, setSelectedYear] = useState(getYear(month));
+  // Selecting the last year adds a row, so that any year can be reached.
+  const earliestYear = Math.min(
+    getYear(entryDates?.[0] ?? today),
+    selectedYear - 1,
+  );
   const optionStyle = [styles.option, useIsLargeText() && styles.wideOption];
 
   return (
     <View style={styles.picker}>
       <View style={styles.options}>
-        {listYears(today, entryDates?.[0]).map(year => (
+        {listYears(today, earliestYear).map(year => (
           <Button
             key={year}
             isCompact

@@ -1,11 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
-import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import {addMonths, getMonth} from '../../logic/dates/calendar';
 import {translate} from '../../logic/localization/translate';
 
-export default function MonthStepper({month, today, onSelectMonth, onJump}) {
+export default function MonthStepper({month, today, onSelectMonth}) {
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -13,13 +12,6 @@ export default function MonthStepper({month, today, onSelectMonth, onJump}) {
         variant="text"
         label={translate('journalCalendar.previousMonth')}
         onPress={() => onSelectMonth(addMonths(month, -1))}
-      />
-      <Button
-        isCompact
-        variant="text"
-        label={translate('journalCalendar.chooseYear')}
-        onPress={onJump}
-        style={styles.jumpButton}
       />
       <IconButton
         icon="chevron-right"
@@ -33,6 +25,5 @@ export default function MonthStepper({month, today, onSelectMonth, onJump}) {
 }
 
 const styles = StyleSheet.create({
-  stepper: {alignItems: 'center', flexDirection: 'row'},
-  jumpButton: {flex: 1},
+  stepper: {flexDirection: 'row', marginLeft: 'auto'},
 });
