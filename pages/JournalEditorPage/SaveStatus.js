@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsNarrow} from '../../components/layout/useIsNarrow';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import {translate} from '../../logic/localization/translate';
-import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 
 /** Keeps its width while hidden, so that the title does not move during typing. */
 export default function SaveStatus({isSaved}) {
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const label = translate('journalEditorPage.saved');
 
   return (
@@ -18,7 +18,7 @@ export default function SaveStatus({isSaved}) {
       aria-hidden={!isSaved}
       aria-label={label}
       style={[styles.status, !isSaved && styles.hidden]}>
-      {isLargeText ? (
+      {isNarrow ? (
         <Icon name="check" color="textMuted" />
       ) : (
         <AppText variant="caption" color="textMuted">
