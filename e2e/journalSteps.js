@@ -19,8 +19,8 @@ async function startTodayEntry(page) {
   await getEntryInput(page).and(page.locator(':focus')).waitFor();
 }
 
-async function searchRecords(page, query) {
-  await openTab(page, 'Journal');
+async function searchRecords(page, query, tabName = 'Journal') {
+  await openTab(page, tabName);
   await pressButton(page, 'Search');
   await page.getByLabel('Search Lamplit').fill(query);
 }

@@ -25,7 +25,7 @@ async function openPreviousMonth(page) {
 
 async function openSampleEntry(page) {
   await searchRecords(page, 'psalm WEB thank');
-  await page.getByTestId('recordRow').last().click();
+  await page.getByTestId('recordRow').first().click();
   await page
     .getByTestId('journalEditorPage')
     .locator('blockquote')
@@ -102,7 +102,7 @@ module.exports = [
     name: 'journal.verseEntries',
     query: 'sample=ten-years',
     async open(page) {
-      await searchRecords(page, 'John 14:27');
+      await searchRecords(page, 'John 14:27', 'Verses');
       await pressButton(page, /^John 14:27 · /);
       await pressButton(page, /^All \d+ entries$/);
     },

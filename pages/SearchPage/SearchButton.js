@@ -5,12 +5,18 @@ import {translate} from '../../logic/localization/translate';
 
 export default function SearchButton() {
   const navigation = useNavigation();
+
+  function openSearch() {
+    const {routeNames: tabNames, index} = navigation.getParent().getState();
+    navigation.navigate('Search', {tabName: tabNames[index]});
+  }
+
   return (
     <IconButton
       icon="search"
       variant="surface"
       label={translate('actions.search')}
-      onPress={() => navigation.navigate('Search')}
+      onPress={openSearch}
     />
   );
 }

@@ -11,10 +11,10 @@ import RecordGroupList from './RecordGroupList';
 import SearchEmptyState from './SearchEmptyState';
 import {useSearchGroups} from './useSearchGroups';
 
-export default function SearchPage() {
+export default function SearchPage({route}) {
   const [typedText, setTypedText] = useState('');
   const query = useDeferredValue(typedText.trim());
-  const groups = useSearchGroups(query);
+  const groups = useSearchGroups(query, route.params.tabName);
   const listRef = useRef(null);
 
   function handleChangeText(text) {

@@ -4,6 +4,7 @@ import {useMemo, useState} from 'react';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {useRecordSearch} from '../../data/stores/searchHooks';
 import {translate} from '../../logic/localization/translate';
+import {orderResultsForTab} from '../../logic/search/orderResultsForTab';
 
 const NO_TYPES = [];
 
@@ -24,7 +25,7 @@ function useFocusedRecordSearch() {
 }
 
 /** Returns the groups of a RecordGroupList. A new `query` collapses them. */
-export function useSearchGroups(query) {
+export function useSearchGroups(query, tabName) {
   const searchRecords = useFocusedRecordSearch();
   const [expansion, setExpansion] = useState({query, types: NO_TYPES});
   const expandedTypes = expansion.query === query ? expansion.types : NO_TYPES;
@@ -34,7 +35,7 @@ export function useSearchGroups(query) {
   );
   useAnnouncement(query && results && describeResults(results));
 
-  return results?.map(({type, matchCount: count, records}) => {
+  function createGroup({type, matchCount: count, records}) {
     const title = translate(`searchPage.groups.${type}`);
     if (records.length === count) {
       return {title, records};
@@ -45,5 +46,7 @@ export function useSearchGroups(query) {
       onPress: () => setExpansion({query, types: [...expandedTypes, type]}),
     };
     return {title, records, action};
-  });
+  }
+
+  return results && orderResultsForTab(results, tabName).map(createGroup);
 }

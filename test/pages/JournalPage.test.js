@@ -92,6 +92,16 @@ describe('the calendar', () => {
 
     expect(screen.getByText('Moving day')).toBeOnTheScreen();
   });
+
+  it('offers earlier years once the earliest is selected', async () => {
+    const app = await renderJournal();
+    await app.pressButton('January 2027');
+    await app.pressButton('Jump to a year');
+
+    await app.pressControl('radio', '2024');
+
+    expect(screen.getByText('2020')).toBeOnTheScreen();
+  });
 });
 
 describe('the prompt', () => {
@@ -176,6 +186,18 @@ describe('Search', () => {
     await app.pressButton('Show all 5 in Journal entries');
 
     expect(screen.getAllByTestId('recordRow')).toHaveLength(5);
+  });
+
+  it('lists entries first when opened from the Journal tab', async () => {
+    const blessing = createRecord('blessing', 'b1', {
+      text: 'A quiet house',
+      date: '2027-01-08',
+    });
+
+    await searchJournal([blessing, YESTERDAY_ENTRY], 'quiet');
+
+    const [firstRow] = await screen.findAllByTestId('recordRow');
+    expect(firstRow).toHaveTextContent(/A quiet morning/);
   });
 
   it('says when nothing matches', async () => {
