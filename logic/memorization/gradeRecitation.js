@@ -1,5 +1,4 @@
-import {diffArrays} from 'diff';
-
+import {alignTokens} from './alignTokens';
 import {getCanonicalSpelling} from './getCanonicalSpelling';
 import {createGrade} from './grades';
 import {isTypo} from './isTypo';
@@ -8,58 +7,71 @@ import {splitWords} from './splitWords';
 // Keeps the search for near matches linear when the texts are unrelated.
 const MAX_TYPED_LOOKAHEAD = 12;
 
-function splitSpelledWords(text) {
-  return splitWords(text).map(word => ({
-    ...word,
-    spelling: getCanonicalSpelling(word.normalizedText),
-  }));
+/** Returns `[{word, spelling}]`, with each distinct word's spelling computed once. */
+function createTokens(text) {
+  const spellings = new Map();
+  return splitWords(text).map(word => {
+    const {normalizedText} = word;
+    if (!spellings.has(normalizedText)) {
+      spellings.set(normalizedText, getCanonicalSpelling(normalizedText));
+    }
+    return {word, spelling: spellings.get(normalizedText)};
+  });
 }
 
-function createWordResult(status, expectedWord, typedWord) {
+function createWordResult(status, expectedToken, typedToken) {
   return {
     status,
-    expectedWord: expectedWord ?? null,
-    typedText: typedWord?.text ?? null,
+    expectedWord: expectedToken?.word ?? null,
+    typedText: typedToken?.word.text ?? null,
   };
 }
 
-/** Counts the words from `startIndex` that join into `compoundWord`, or 0. */
-function countCompoundParts(compoundWord, words, startIndex) {
-  let remainder = compoundWord.spelling;
+/** Counts the tokens from `startIndex` that join into `compoundToken`, or 0. */
+function countCompoundParts(compoundToken, tokens, startIndex) {
+  let remainder = compoundToken.spelling;
   let index = startIndex;
-  while (index < words.length && remainder.startsWith(words[index].spelling)) {
-    remainder = remainder.slice(words[index].spelling.length);
+  while (
+    index < tokens.length &&
+    remainder.startsWith(tokens[index].spelling)
+  ) {
+    remainder = remainder.slice(tokens[index].spelling.length);
     index += 1;
   }
   return remainder === '' ? index - startIndex : 0;
 }
 
-function matchWordsAt(expectedWords, expectedIndex, typedWords, typedIndex) {
-  const expected = expectedWords[expectedIndex];
-  const typed = typedWords[typedIndex];
+function matchTokensAt(expectedTokens, expectedIndex, typedTokens, typedIndex) {
+  const expected = expectedTokens[expectedIndex];
+  const typed = typedTokens[typedIndex];
   // `self control` typed for `self-control`.
-  const typedCount = countCompoundParts(expected, typedWords, typedIndex);
+  const typedCount = countCompoundParts(expected, typedTokens, typedIndex);
   if (typedCount > 0) {
     return {status: 'correct', expectedCount: 1, typedCount};
   }
   // `forever` typed for `for ever`.
-  const expectedCount = countCompoundParts(typed, expectedWords, expectedIndex);
+  const expectedCount = countCompoundParts(
+    typed,
+    expectedTokens,
+    expectedIndex,
+  );
   if (expectedCount > 0) {
     return {status: 'correct', expectedCount, typedCount: 1};
   }
-  return isTypo(expected.normalizedText, typed.normalizedText)
+  return isTypo(expected.word.normalizedText, typed.word.normalizedText)
     ? {status: 'typo', expectedCount: 1, typedCount: 1}
     : null;
 }
 
-function findNearMatch(expectedWords, typedWords) {
-  const typedIndexes = [...typedWords.slice(0, MAX_TYPED_LOOKAHEAD).keys()];
-  for (const expectedIndex of expectedWords.keys()) {
-    for (const typedIndex of typedIndexes) {
-      const match = matchWordsAt(
-        expectedWords,
+function findNearMatch(expectedTokens, typedTokens) {
+  const typedCount = Math.min(typedTokens.length, MAX_TYPED_LOOKAHEAD);
+  const expectedCount = expectedTokens.length;
+  for (let expectedIndex = 0; expectedIndex < expectedCount; expectedIndex++) {
+    for (let typedIndex = 0; typedIndex < typedCount; typedIndex++) {
+      const match = matchTokensAt(
+        expectedTokens,
         expectedIndex,
-        typedWords,
+        typedTokens,
         typedIndex,
       );
       if (match) {
@@ -70,58 +82,45 @@ function findNearMatch(expectedWords, typedWords) {
   return null;
 }
 
-function gradeUnmatchedWords(expectedWords, typedWords) {
-  const expectedResults = expectedWords.map((word, index) => {
-    const typedWord = typedWords[index];
-    return createWordResult(typedWord ? 'wrong' : 'missed', word, typedWord);
+function gradeUnmatchedTokens(expectedTokens, typedTokens) {
+  const expectedResults = expectedTokens.map((token, index) => {
+    const typedToken = typedTokens[index];
+    return createWordResult(typedToken ? 'wrong' : 'missed', token, typedToken);
   });
-  const extraResults = typedWords
-    .slice(expectedWords.length)
-    .map(word => createWordResult('extra', null, word));
+  const extraResults = typedTokens
+    .slice(expectedTokens.length)
+    .map(token => createWordResult('extra', null, token));
   return [...expectedResults, ...extraResults];
 }
 
-/** Grades one hunk of the diff, consuming its words from the front. */
-function gradeHunk(hunk) {
-  const expectedWords = [...hunk.expectedWords];
-  const typedWords = [...hunk.typedWords];
-  const wordResults = [];
-  let match = findNearMatch(expectedWords, typedWords);
-  while (match) {
-    wordResults.push(
-      ...gradeUnmatchedWords(
-        expectedWords.splice(0, match.expectedIndex),
-        typedWords.splice(0, match.typedIndex),
-      ),
-    );
-    const [typedWord] = typedWords.splice(0, match.typedCount);
-    for (const word of expectedWords.splice(0, match.expectedCount)) {
-      wordResults.push(createWordResult(match.status, word, typedWord));
-    }
-    match = findNearMatch(expectedWords, typedWords);
-  }
-  return [...wordResults, ...gradeUnmatchedWords(expectedWords, typedWords)];
+function gradeEqualHunk({expectedTokens, typedTokens}) {
+  return expectedTokens.map((token, index) => {
+    const typedToken = typedTokens[index];
+    const status = token.spelling === typedToken.spelling ? 'correct' : 'typo';
+    return createWordResult(status, token, typedToken);
+  });
 }
 
-/** Splits both texts into hunks that are alternately equal and different. */
-function alignWords(expectedWords, typedWords) {
-  const changes = diffArrays(
-    expectedWords.map(word => word.spelling),
-    typedWords.map(word => word.spelling),
-  );
-  const expectedQueue = [...expectedWords];
-  const typedQueue = [...typedWords];
-  const hunks = [];
-  for (const {added, removed, count} of changes) {
-    const isEqual = !added && !removed;
-    if (hunks.length === 0 || hunks[hunks.length - 1].isEqual !== isEqual) {
-      hunks.push({isEqual, expectedWords: [], typedWords: []});
+/** Finds the typos and compounds in `hunk`, consuming its tokens from the front. */
+function gradeChangedHunk(hunk) {
+  const expectedTokens = [...hunk.expectedTokens];
+  const typedTokens = [...hunk.typedTokens];
+  const wordResults = [];
+  let match = findNearMatch(expectedTokens, typedTokens);
+  while (match) {
+    wordResults.push(
+      ...gradeUnmatchedTokens(
+        expectedTokens.splice(0, match.expectedIndex),
+        typedTokens.splice(0, match.typedIndex),
+      ),
+    );
+    const [typedToken] = typedTokens.splice(0, match.typedCount);
+    for (const token of expectedTokens.splice(0, match.expectedCount)) {
+      wordResults.push(createWordResult(match.status, token, typedToken));
     }
-    const hunk = hunks[hunks.length - 1];
-    hunk.expectedWords.push(...expectedQueue.splice(0, added ? 0 : count));
-    hunk.typedWords.push(...typedQueue.splice(0, removed ? 0 : count));
+    match = findNearMatch(expectedTokens, typedTokens);
   }
-  return hunks;
+  return [...wordResults, ...gradeUnmatchedTokens(expectedTokens, typedTokens)];
 }
 
 /**
@@ -129,9 +128,13 @@ function alignWords(expectedWords, typedWords) {
  * punctuation, spacing and typos are forgiven; a different word is not.
  */
 export function gradeRecitation(expectedText, typedText) {
-  const hunks = alignWords(
-    splitSpelledWords(expectedText),
-    splitSpelledWords(typedText),
+  const hunks = alignTokens(
+    createTokens(expectedText),
+    createTokens(typedText),
   );
-  return createGrade(hunks.flatMap(gradeHunk));
+  return createGrade(
+    hunks.flatMap(hunk =>
+      hunk.isEqual ? gradeEqualHunk(hunk) : gradeChangedHunk(hunk),
+    ),
+  );
 }

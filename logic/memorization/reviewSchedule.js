@@ -1,6 +1,6 @@
 import {Rating, State, createEmptyCard, fsrs} from 'ts-fsrs';
 
-import {addDays, countDaysBetween} from '../dates/localDates';
+import {addDays, countDaysBetween, getLocalDate} from '../dates/localDates';
 
 const DAILY_REVIEW_LIMIT = 20;
 const MAX_INTERVAL_DAYS = 180;
@@ -64,15 +64,21 @@ export function createImportedSchedule({intervalDays, dueDate}) {
   };
 }
 
+// Memorizing a verse counts as its first recitation.
+function isRepeat({memorizedAt, reviewState}, localDate) {
+  if (reviewState) {
+    return reviewState.lastReviewDate >= localDate;
+  }
+  return Boolean(memorizedAt) && getLocalDate(memorizedAt) >= localDate;
+}
+
 /**
  * Returns the `{dueDate, reviewState}` that follows an answer on `localDate`,
  * or null for a repeat on the same day, which does not move the schedule.
  */
 export function scheduleReview(memorization, isCorrect, localDate) {
   const wasDue = isDue(memorization, localDate);
-  const lastReviewDate = memorization.reviewState?.lastReviewDate;
-  const isRepeat = !lastReviewDate || lastReviewDate >= localDate;
-  if (isRepeat && !wasDue) {
+  if (!wasDue && isRepeat(memorization, localDate)) {
     return null;
   }
   const reviewDate = createSchedulerDate(localDate);

@@ -1,7 +1,8 @@
-import {joinWords, splitWords} from './splitWords';
+import {hasWords, joinWords, splitWords} from './splitWords';
 
 const PHRASE_LIMITS = {minLength: 3, maxLength: 14, pattern: /[,;:.!?—–]/};
 const SENTENCE_LIMITS = {minLength: 12, maxLength: 50, pattern: /[;.!?]/};
+const PARAGRAPH_LIMITS = {minLength: 50, maxLength: 120, pattern: /[.!?]/};
 
 /** Cuts after punctuation that matches `pattern`, within the length limits. */
 function groupWords(words, {minLength, maxLength, pattern}) {
@@ -34,6 +35,14 @@ export function groupSentences(words) {
 }
 
 /**
+ * Groups `words`, or any items with a `suffix`, for one Text each. iOS draws a
+ * Text into one bitmap, which a whole long passage would make too tall.
+ */
+export function groupParagraphs(words) {
+  return groupWords(words, PARAGRAPH_LIMITS);
+}
+
+/**
  * Returns `[{verseNumber, text}]`, the units in which a passage is learned: its
  * verses, or its sentences (with a null `verseNumber`) if the boundaries are unknown.
  */
@@ -44,8 +53,10 @@ export function splitSegments({text, verseBoundaries}) {
       text: joinWords(words),
     }));
   }
-  return verseBoundaries.map(({n, offset}, index) => ({
-    verseNumber: n,
-    text: text.slice(offset, verseBoundaries[index + 1]?.offset).trim(),
-  }));
+  return verseBoundaries
+    .map(({n, offset}, index) => ({
+      verseNumber: n,
+      text: text.slice(offset, verseBoundaries[index + 1]?.offset).trim(),
+    }))
+    .filter(segment => hasWords(segment.text));
 }

@@ -6,21 +6,29 @@ const OPENING_PUNCTUATION_PATTERN = /(?:[“‘([¿¡]\s?)+$|\s["']+$/;
 
 /** Drops case, accents, apostrophes and hyphens: `Lord’s` becomes `lords`. */
 function normalizeWord(text) {
-  return text
-    .toLowerCase()
+  const lowerCaseText = text.toLowerCase();
+  // Unicode normalization and property classes are slow on Hermes.
+  if (/^[a-z]+$/.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  return lowerCaseText
     .replaceAll('æ', 'ae')
     .normalize('NFKD')
     .replace(/[^\p{L}\p{N}]|ʼ/gu, '');
 }
 
+/** Returns the suffix of the word before `separator` and the prefix of the word after it. */
 function splitSeparator(separator) {
+  if (separator === ' ') {
+    return [separator, ''];
+  }
   const prefix = separator.match(OPENING_PUNCTUATION_PATTERN)?.[0] ?? '';
   const suffixLength = separator.length - prefix.trimStart().length;
   return [separator.slice(0, suffixLength), separator.slice(suffixLength)];
 }
 
 /**
- * Returns `[{index, offset, prefix, text, suffix, normalizedText}]`. `prefix`
+ * Returns `[{index, prefix, text, suffix, normalizedText}]`. `prefix`
  * and `suffix` hold the punctuation and spaces around `text`, so joining the
  * three for every word restores `sourceText`.
  */
@@ -41,7 +49,6 @@ export function splitWords(sourceText) {
     nextPrefix = openingPunctuation;
     return {
       index,
-      offset: match.index,
       prefix,
       text,
       suffix,

@@ -40,6 +40,9 @@ describe('differences that are ignored', () => {
     ['a dictated numeral', 'forty days', '40 days'],
     ['a dictated compound numeral', 'the ninety-nine', 'the 99'],
     ['a dictated large numeral', 'five thousand men', '5,000 men'],
+    ['a dictated ordinal', 'the third day', 'the 3rd day'],
+    ['a doubled consonant', 'Wonderful, Counsellor', 'wonderful counselor'],
+    ['a modern spelling', 'fulness of joy', 'fullness of joy'],
     ['a dictated “oh”', 'O my soul', 'Oh my soul'],
     ['American spelling', 'love thy neighbour', 'love thy neighbor'],
     ['the iOS dictation placeholder', 'Jesus wept', 'Jesus wept\uFFFC'],
@@ -105,6 +108,13 @@ describe('alignment', () => {
       'missed',
       'typo',
     ]);
+  });
+
+  it.each([
+    ['Verily, verily', 'verly verily', ['typo', 'correct']],
+    ['Holy, holy, holy', 'holy hloy holy', ['correct', 'typo', 'correct']],
+  ])('forgives a typo within “%s”', (expectedText, typedText, statuses) => {
+    expect(getStatuses(expectedText, typedText)).toEqual(statuses);
   });
 
   it('reports an extra word where it was typed', () => {

@@ -60,6 +60,12 @@ describe('scheduleReview', () => {
     expect(scheduleReview(verse, true, '2027-01-07')).toBeNull();
   });
 
+  it('advances the first review of an imported verse that is missed early', () => {
+    const verse = {...memorizeOn('2027-01-01'), dueDate: '2027-01-28'};
+
+    expect(reviewOn(verse, '2027-01-08', false).dueDate).toBe('2027-01-09');
+  });
+
   it('continues from an imported interval', () => {
     const verse = reviewOn(
       createScheduledVerse(30, '2027-01-08'),
