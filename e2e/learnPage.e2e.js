@@ -1,15 +1,9 @@
 const {expect, openApp, openTab, pressButton, test} = require('./fixtures');
-const {typeFirstLetters} = require('./learnActions');
+const {pressButtons, typeFirstLetters} = require('./learnSteps');
 
 const WORDS =
   'God is our refuge and strength a very present help in trouble'.split(' ');
 const FIRST_LETTERS = 'giorasavphit';
-
-async function pressButtons(page, names) {
-  for (const name of names) {
-    await pressButton(page, name);
-  }
-}
 
 test('a verse from a topic is learned in five steps and reviewed the next day', async ({
   page,

@@ -1,5 +1,5 @@
 const {expect, openApp, pressButton, test} = require('./fixtures');
-const {answerReview} = require('./learnActions');
+const {answerReview} = require('./learnSteps');
 
 async function prayForEveryone(page) {
   const quietTime = page.getByTestId('quietTimePage');

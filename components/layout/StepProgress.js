@@ -5,11 +5,20 @@ import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import Column from './Column';
 import ProgressBar from './ProgressBar';
+import StaticProgressBar from './StaticProgressBar';
 
-const MemoizedBar = memo(ProgressBar);
+const AnimatedBar = memo(ProgressBar);
+const StaticBar = memo(StaticProgressBar);
 
 /** A bar for each step. `step` starts at 1, and `progress` runs from 0 to 1 within it. */
-export default function StepProgress({step, stepCount, progress = 0}) {
+export default function StepProgress({
+  step,
+  stepCount,
+  progress,
+  isAnimated = true,
+}) {
+  const Bar = isAnimated ? AnimatedBar : StaticBar;
+
   function getBarProgress(index) {
     return Math.min(1, Math.max(0, step - 1 + progress - index));
   }
@@ -21,7 +30,7 @@ export default function StepProgress({step, stepCount, progress = 0}) {
       aria-label={translate('steps.position', {step, stepCount})}>
       <View aria-hidden style={styles.bars}>
         {Array.from({length: stepCount}, (_, index) => (
-          <MemoizedBar
+          <Bar
             key={index}
             progress={getBarProgress(index)}
             style={styles.bar}

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
 import {
@@ -8,11 +9,10 @@ import {
   gradeAttempt,
 } from '../../logic/memorization/firstLetterAttempt';
 import {splitWords} from '../../logic/memorization/splitWords';
-import {useAnnouncement} from '../text/useAnnouncement';
 import {AttemptContext} from './AttemptContext';
 
 function describeLastWord({position, missedPositions}, words) {
-  const word = words[position - 1]?.text;
+  const word = words[position - 1].text;
   return missedPositions.includes(position - 1)
     ? translate('recitation.mistakes.missed', {word})
     : word;
@@ -23,7 +23,6 @@ export default function AttemptProvider({text, onComplete, children}) {
   const inputRef = useRef(null);
   const words = useMemo(() => splitWords(text), [text]);
   const [attempt, setAttempt] = useState(EMPTY_ATTEMPT);
-  useAnnouncement(describeLastWord(attempt, words));
 
   const insertText = useCallback(
     insertedText =>
@@ -34,6 +33,15 @@ export default function AttemptProvider({text, onComplete, children}) {
     setAttempt(current => applyHint(current, words));
     inputRef.current.focus();
   }, [words]);
+
+  // useAnnouncement would skip a repeated word, as in `holy, holy, holy`.
+  useEffect(() => {
+    if (attempt.position > 0) {
+      AccessibilityInfo.announceForAccessibility(
+        describeLastWord(attempt, words),
+      );
+    }
+  }, [attempt, words]);
 
   useEffect(() => {
     if (attempt.position === words.length) {

@@ -1,10 +1,12 @@
 import {Fragment} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
 import {isRecalled} from '../../logic/memorization/grades';
+import {groupParagraphs} from '../../logic/memorization/splitPassage';
 import {joinWords} from '../../logic/memorization/splitWords';
 import {useThemedStyles} from '../../styles/ThemeContext';
+import {SPACING} from '../../styles/spacing';
 import AppText from '../text/AppText';
 
 function describeWordResult(result) {
@@ -20,6 +22,12 @@ function describeWordResult(result) {
 /** The verse, with missed words underlined and typed mistakes struck through. */
 export default function CorrectedText({wordResults}) {
   const styles = useThemedStyles(createStyles);
+  const paragraphs = groupParagraphs(
+    wordResults.map(result => ({
+      ...result,
+      suffix: result.expectedWord?.suffix ?? '',
+    })),
+  );
 
   function renderWordResult(result, index) {
     const {expectedWord: word, typedText} = result;
@@ -36,16 +44,22 @@ export default function CorrectedText({wordResults}) {
   }
 
   return (
-    <AppText
-      variant="heroLong"
-      aria-label={wordResults.map(describeWordResult).join(' ')}>
-      {wordResults.map(renderWordResult)}
-    </AppText>
+    <View style={styles.paragraphs}>
+      {paragraphs.map((results, index) => (
+        <AppText
+          key={index}
+          variant="heroLong"
+          aria-label={results.map(describeWordResult).join(' ')}>
+          {results.map(renderWordResult)}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
 function createStyles({colors}) {
   return StyleSheet.create({
+    paragraphs: {gap: SPACING.md},
     typed: {color: colors.textMuted, textDecorationLine: 'line-through'},
     expected: {color: colors.danger, textDecorationLine: 'underline'},
   });

@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 import AdaptiveRow from '../layout/AdaptiveRow';
-import {AttemptContext} from './AttemptContext';
 import AttemptControls from './AttemptControls';
 import AttemptProvider from './AttemptProvider';
 import AttemptText from './AttemptText';
@@ -11,13 +10,13 @@ import {useCursorScroll} from './useCursorScroll';
 
 /**
  * Reveals a word of `text` for each key, then calls `onComplete(grade)`.
- * `renderProgress` receives the share of the words that is revealed.
+ * `progressBar` is an element that can call useAttempt.
  */
 export default function FirstLetterExercise({
   text,
   showsBlanks = false,
   header,
-  renderProgress,
+  progressBar,
   onReveal,
   onComplete,
 }) {
@@ -25,11 +24,7 @@ export default function FirstLetterExercise({
 
   return (
     <AttemptProvider text={text} onComplete={onComplete}>
-      <AttemptContext.Consumer>
-        {({words, attempt}) =>
-          renderProgress?.(attempt.position / Math.max(1, words.length))
-        }
-      </AttemptContext.Consumer>
+      {progressBar}
       <ExerciseLayout
         fitsContent
         ref={cursorScroll.scrollViewRef}

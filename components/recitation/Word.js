@@ -6,12 +6,22 @@ import AppText from '../text/AppText';
 import WavyUnderline from './WavyUnderline';
 
 function Word({word, variant, isMissed = false}) {
+  const text = (
+    <AppText
+      variant={variant}
+      color={isMissed ? 'danger' : 'text'}
+      style={styles.text}>
+      {joinWords([word])}
+    </AppText>
+  );
+
+  if (!isMissed) {
+    return text;
+  }
   return (
-    <View style={styles.word}>
-      <AppText variant={variant} color={isMissed ? 'danger' : 'text'}>
-        {joinWords([word])}
-      </AppText>
-      {isMissed && <WavyUnderline />}
+    <View style={styles.missedWord}>
+      {text}
+      <WavyUnderline />
     </View>
   );
 }
@@ -19,5 +29,6 @@ function Word({word, variant, isMissed = false}) {
 export default memo(Word);
 
 const styles = StyleSheet.create({
-  word: {maxWidth: '100%', paddingVertical: 3},
+  text: {maxWidth: '100%', paddingVertical: 3},
+  missedWord: {maxWidth: '100%'},
 });

@@ -1,9 +1,11 @@
-const {pressButton} = require('../fixtures');
+const {openTab, pressButton} = require('../fixtures');
 const {
+  pressButtons,
   skipToStep,
   startLearning,
   typeFirstLetters,
-} = require('../learnActions');
+} = require('../learnSteps');
+const {swipeRowLeft} = require('../verseSteps');
 
 const query = 'sample=empty';
 
@@ -20,7 +22,39 @@ async function answerReference(page, reference) {
   await pressButton(page, 'Check');
 }
 
+async function openVerseWithoutWords(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Paste verses');
+  await page.getByRole('textbox').fill('Reference,Content\nJohn 11:35,…');
+  await pressButtons(page, ['Preview', 'Import', 'Done']);
+  await openTab(page, 'Verses');
+  await pressButtons(page, [/^John 11:35/, /^Learn/]);
+  await page.getByText('This verse has no words yet').waitFor();
+}
+
+// Learn opens under the confirmation, as if another device deleted its verse.
+async function openDeletedVerse(page) {
+  await pressButton(page, 'Pin');
+  await openTab(page, 'Verses');
+  await swipeRowLeft(page, page.getByRole('button', {name: /, Learning$/}));
+  await page
+    .getByTestId('todayPage')
+    .getByLabel(/^Learn/)
+    .dispatchEvent('click');
+  await page.getByTestId('learnPage').waitFor();
+  await pressButton(page, 'Delete');
+  await page.getByText('This verse is no longer saved').waitFor();
+}
+
 module.exports = [
+  {
+    name: 'learn.loading',
+    query: `${query}&records=loading`,
+    open: page => openStep(page, 2),
+  },
+  {name: 'learn.noWords', query, open: openVerseWithoutWords},
+  {name: 'learn.missingVerse', query, open: openDeletedVerse},
   {name: 'learn.read', query, open: page => openStep(page, 1, 'John 3:16')},
   {name: 'learn.passage', query, open: page => openStep(page, 1, 'Psalm 119')},
   {

@@ -1,29 +1,28 @@
 const {openTab, pressButton} = require('../fixtures');
-const {answerReview} = require('../learnActions');
+const {answerReview, pressButtons} = require('../learnSteps');
 
 const query = 'sample=one-year';
 
-async function practiceVerse(page, inputMode) {
-  await openTab(page, 'Verses');
-  await pressButton(page, /^Philippians 4:13, memorized/);
-  await page
-    .getByTestId('verseDetailPage')
-    .getByRole('button', {name: 'Practice'})
-    .click();
+async function startReview(page, inputMode) {
+  await pressButton(page, 'Start review');
+  await selectInputMode(page, inputMode);
+}
+
+async function selectInputMode(page, inputMode) {
   await page.getByRole('radio', {name: inputMode}).click();
   await page.getByRole('radio', {name: inputMode, checked: true}).waitFor();
 }
 
 module.exports = [
   {
+    name: 'practice.loading',
+    query: 'sample=empty&records=loading&link=lamplit://practice',
+    open: page => page.getByTestId('practicePage').waitFor(),
+  },
+  {
     name: 'practice.empty',
-    query: 'sample=empty',
-    async open(page) {
-      await pressButton(page, /^Learn/);
-      await pressButton(page, 'Close');
-      await openTab(page, 'Verses');
-      await pressButton(page, 'Practice');
-    },
+    query: 'sample=empty&link=lamplit://practice',
+    open: page => page.getByText('Nothing to practice yet').waitFor(),
   },
   {
     name: 'practice.chooser',
@@ -45,14 +44,25 @@ module.exports = [
   {
     name: 'practice.wholeWords',
     query,
-    open: page => practiceVerse(page, 'Whole words'),
+    open: page => startReview(page, 'Whole words'),
   },
-  {name: 'practice.aloud', query, open: page => practiceVerse(page, 'Aloud')},
+  {name: 'practice.aloud', query, open: page => startReview(page, 'Aloud')},
+  {
+    name: 'practice.revealed',
+    query,
+    open: page => pressButtons(page, ['Start review', 'Reveal']),
+  },
   {
     name: 'practice.graded',
     query,
     async open(page) {
-      await practiceVerse(page, 'Whole words');
+      await openTab(page, 'Verses');
+      await pressButton(page, /^Philippians 4:13, memorized/);
+      await page
+        .getByTestId('verseDetailPage')
+        .getByRole('button', {name: 'Practice'})
+        .click();
+      await selectInputMode(page, 'Whole words');
       await page
         .getByLabel('The verse from memory')
         .fill('I can do things thruogh him who always strengthens me');

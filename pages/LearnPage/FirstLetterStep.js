@@ -1,4 +1,6 @@
+import StepProgress from '../../components/layout/StepProgress';
 import FirstLetterExercise from '../../components/recitation/FirstLetterExercise';
+import AttemptProgress from './AttemptProgress';
 import LessonResult from './LessonResult';
 import {useLessonGrade} from './useLessonGrade';
 
@@ -6,7 +8,7 @@ export default function FirstLetterStep({
   verseId,
   lesson,
   header,
-  renderProgress,
+  progressProps,
   onFinish,
 }) {
   const {grade, saveGrade, clearGrade} = useLessonGrade(verseId, lesson);
@@ -14,7 +16,7 @@ export default function FirstLetterStep({
   if (grade) {
     return (
       <>
-        {renderProgress(1)}
+        <StepProgress {...progressProps} progress={1} />
         <LessonResult
           header={header}
           grade={grade}
@@ -29,7 +31,7 @@ export default function FirstLetterStep({
       showsBlanks
       text={lesson.text}
       header={header}
-      renderProgress={renderProgress}
+      progressBar={<AttemptProgress {...progressProps} />}
       onComplete={saveGrade}
     />
   );

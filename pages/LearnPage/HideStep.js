@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import SkeletonLines from '../../components/layout/SkeletonLines';
+import StepProgress from '../../components/layout/StepProgress';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import Word from '../../components/recitation/Word';
@@ -22,7 +23,7 @@ export default function HideStep({
   verseId,
   lesson,
   header,
-  renderProgress,
+  progressProps,
   onFinish,
 }) {
   const stats = usePracticeStats(verseId);
@@ -52,7 +53,7 @@ export default function HideStep({
 
   return (
     <>
-      {renderProgress(round / HIDING_ROUND_COUNT)}
+      <StepProgress {...progressProps} progress={round / HIDING_ROUND_COUNT} />
       <ExerciseLayout
         buttonProps={{
           label: translate(

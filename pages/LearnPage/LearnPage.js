@@ -11,6 +11,7 @@ import LearnSession from './LearnSession';
 
 export default function LearnPage({route, navigation}) {
   const memoryVerse = useMemoryVerse(route.params.verseId);
+  const emptyReason = memoryVerse ? 'noWords' : 'missingVerse';
 
   return (
     <Page avoidsKeyboard testID="learnPage">
@@ -24,9 +25,8 @@ export default function LearnPage({route, navigation}) {
               <SkeletonCards cardCount={1} lineCount={5} />
             ) : (
               <EmptyState
-                title={translate(
-                  memoryVerse ? 'learnPage.noWords' : 'learnPage.missingVerse',
-                )}>
+                title={translate(`learnPage.${emptyReason}.title`)}
+                message={translate(`learnPage.${emptyReason}.message`)}>
                 <Button
                   label={translate('actions.done')}
                   onPress={navigation.goBack}

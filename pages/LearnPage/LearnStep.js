@@ -13,11 +13,11 @@ import {
 } from '../../logic/memorization/lessons';
 import FirstLetterStep from './FirstLetterStep';
 import HideStep from './HideStep';
+import LearnStepHeading from './LearnStepHeading';
 import LessonPicker from './LessonPicker';
 import ReadStep from './ReadStep';
 import RecallStep from './RecallStep';
 import ReferenceQuestion from './ReferenceQuestion';
-import StepHeading from './StepHeading';
 import TileStep from './TileStep';
 import {usePlayback} from './usePlayback';
 
@@ -46,12 +46,7 @@ export default function LearnStep({
   const previousPosition = getPreviousPosition(lessons, position);
   const nextPosition = getNextPosition(lessons, position);
   const goToNextStep = () => onChangePosition(nextPosition);
-
-  function renderProgress(progress) {
-    return (
-      <StepProgress step={step} stepCount={STEP_COUNT} progress={progress} />
-    );
-  }
+  const progressProps = {step, stepCount: STEP_COUNT};
 
   const header = (
     <>
@@ -62,7 +57,7 @@ export default function LearnStep({
           onChange={index => onChangePosition(getLessonStart(lessons, index))}
         />
       )}
-      <StepHeading
+      <LearnStepHeading
         step={step}
         title={translate(`learnPage.steps.${step}`)}
         onBack={previousPosition && (() => onChangePosition(previousPosition))}
@@ -87,7 +82,7 @@ export default function LearnStep({
       </PageHeader>
       {isAskingReference ? (
         <>
-          {renderProgress(1)}
+          <StepProgress {...progressProps} progress={1} />
           <ReferenceQuestion memoryVerse={memoryVerse} onFinish={onMemorize} />
         </>
       ) : (
@@ -96,7 +91,7 @@ export default function LearnStep({
           lesson={lesson}
           playback={playback}
           header={header}
-          renderProgress={renderProgress}
+          progressProps={progressProps}
           onFinish={
             nextPosition ? goToNextStep : () => setIsAskingReference(true)
           }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import StepProgress from '../../components/layout/StepProgress';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import {getWordVariant} from '../../components/recitation/WordRow';
@@ -17,7 +18,7 @@ export default function ReadStep({
   lesson,
   playback,
   header,
-  renderProgress,
+  progressProps,
   onFinish,
 }) {
   const styles = useThemedStyles(createStyles);
@@ -32,7 +33,10 @@ export default function ReadStep({
 
   return (
     <>
-      {renderProgress((readIndex + 1) / phrases.length)}
+      <StepProgress
+        {...progressProps}
+        progress={(readIndex + 1) / phrases.length}
+      />
       <ExerciseLayout
         ref={cursorScroll.scrollViewRef}
         onLayout={cursorScroll.onViewportLayout}

@@ -1,3 +1,4 @@
+import StepProgress from '../../components/layout/StepProgress';
 import {isPassingGrade} from '../../logic/memorization/grades';
 import {useInputMode} from '../PracticePage/useInputMode';
 import LessonResult from './LessonResult';
@@ -10,7 +11,7 @@ export default function RecallStep({
   verseId,
   lesson,
   header,
-  renderProgress,
+  progressProps,
   onFinish,
 }) {
   const {grade, saveGrade, clearGrade} = useLessonGrade(verseId, lesson);
@@ -19,7 +20,7 @@ export default function RecallStep({
 
   return (
     <>
-      {renderProgress(isPassed ? 1 : 0)}
+      <StepProgress {...progressProps} progress={isPassed ? 1 : 0} />
       {grade ? (
         <LessonResult
           header={header}

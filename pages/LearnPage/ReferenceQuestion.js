@@ -10,7 +10,7 @@ import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
 import {findReferenceMistake} from '../../logic/memorization/findReferenceMistake';
 import {STEP_COUNT} from '../../logic/memorization/lessons';
-import StepHeading from './StepHeading';
+import LearnStepHeading from './LearnStepHeading';
 
 export default function ReferenceQuestion({memoryVerse, onFinish}) {
   const [typedText, setTypedText] = useState('');
@@ -44,7 +44,7 @@ export default function ReferenceQuestion({memoryVerse, onFinish}) {
 
   return (
     <ExerciseLayout fitsContent actions={<ButtonRow buttons={buttons} />}>
-      <StepHeading
+      <LearnStepHeading
         step={STEP_COUNT}
         title={translate('learnPage.reference.title')}
       />

@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
+import StepProgress from '../../components/layout/StepProgress';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import PartialText from '../../components/recitation/PartialText';
@@ -16,7 +17,7 @@ import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import WordTile from './WordTile';
 
-export default function TileStep({lesson, header, renderProgress, onFinish}) {
+export default function TileStep({lesson, header, progressProps, onFinish}) {
   const {haptics} = useServices();
   // At large text sizes the tiles scroll, and stay directly below the cursor.
   const hasFixedTiles = !useIsLargeText();
@@ -58,7 +59,7 @@ export default function TileStep({lesson, header, renderProgress, onFinish}) {
 
   return (
     <>
-      {renderProgress(isComplete ? 1 : position / words.length)}
+      <StepProgress {...progressProps} progress={position / words.length} />
       <ExerciseLayout
         ref={hasFixedTiles ? cursorScroll.scrollViewRef : null}
         onLayout={cursorScroll.onViewportLayout}

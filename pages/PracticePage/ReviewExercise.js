@@ -1,14 +1,15 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import GradeCard from '../../components/recitation/GradeCard';
 import AppText from '../../components/text/AppText';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
+import {hasWords} from '../../logic/memorization/splitWords';
 import {SPACING} from '../../styles/spacing';
 import AnswerButtons from './AnswerButtons';
+import RevealedText from './RevealedText';
 import {useInputMode} from './useInputMode';
 
 /** One verse from prompt to answer. It calls `onAnswer({isCorrect, grade})`. */
@@ -33,7 +34,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
     </View>
   );
 
-  if (grade || isRevealed) {
+  if (grade || isRevealed || !hasWords(text)) {
     return (
       <ExerciseLayout
         actions={
@@ -43,13 +44,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
           />
         }>
         {heading}
-        {grade ? (
-          <GradeCard grade={grade} />
-        ) : (
-          <ExerciseCard>
-            <AppText variant="heroLong">{text}</AppText>
-          </ExerciseCard>
-        )}
+        {grade ? <GradeCard grade={grade} /> : <RevealedText text={text} />}
       </ExerciseLayout>
     );
   }

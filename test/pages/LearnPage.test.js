@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
+import {deleteMemoryVerse} from '../../data/stores/verseActions';
 import {createFakeLinks} from '../../dev/fakes/createFakeLinks';
 import {createFakeSpeech} from '../../dev/fakes/createFakeSpeech';
 import {createRecord} from '../factories/createRecord';
@@ -158,7 +159,16 @@ describe('recall', () => {
 it('explains that a text without words cannot be learned', async () => {
   await openStep(1, {verse: createVerseRecord('John 11:35', {text: '🙏'})});
 
-  expect(screen.getByText(/has no words to learn/)).toBeOnTheScreen();
+  expect(screen.getByText(/has no words yet/)).toBeOnTheScreen();
+});
+
+it('explains that a verse was deleted while it is open', async () => {
+  const app = await openStep(4);
+  const stores = await app.getStores();
+
+  await act(() => deleteMemoryVerse(stores, VERSE.id));
+
+  expect(screen.getByText(/Save it again to keep learning/)).toBeOnTheScreen();
 });
 
 it('resumes after a relaunch at the step that was reached', async () => {

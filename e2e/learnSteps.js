@@ -1,5 +1,11 @@
 const {openTab, pressButton} = require('./fixtures');
 
+async function pressButtons(page, names) {
+  for (const name of names) {
+    await pressButton(page, name);
+  }
+}
+
 /** Saves `reference` through Lookup and opens its first step. */
 async function startLearning(page, reference) {
   await openTab(page, 'Verses');
@@ -37,4 +43,10 @@ async function answerReview(page, answer) {
   await pressButton(page, answer);
 }
 
-module.exports = {answerReview, skipToStep, startLearning, typeFirstLetters};
+module.exports = {
+  answerReview,
+  pressButtons,
+  skipToStep,
+  startLearning,
+  typeFirstLetters,
+};

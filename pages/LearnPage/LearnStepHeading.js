@@ -7,7 +7,7 @@ import {translate} from '../../logic/localization/translate';
 import {STEP_COUNT} from '../../logic/memorization/lessons';
 import {MIN_TARGET_SIZE, SPACING} from '../../styles/spacing';
 
-export default function StepHeading({step, title, onBack, onSkip}) {
+export default function LearnStepHeading({step, title, onBack, onSkip}) {
   const stepLabel = translate('steps.position', {step, stepCount: STEP_COUNT});
   useAnnouncement(`${stepLabel}. ${title}`);
 
