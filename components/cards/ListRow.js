@@ -70,11 +70,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: 56,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   stackedRow: {
     flexWrap: 'wrap',
-    paddingVertical: SPACING.md,
     rowGap: SPACING.xs,
   },
   text: {flex: 1},

@@ -40,15 +40,15 @@ export default function ConfirmPopup({
               {message}
             </AppText>
           )}
-          <View style={styles.actions}>
-            <Button
-              variant={isDestructive ? 'danger' : 'filled'}
-              label={confirmLabel}
-              onPress={() => onClose(true)}
-            />
-            <Button variant="plain" label={cancelLabel} onPress={cancelPopup} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant={isDestructive ? 'danger' : 'filled'}
+            label={confirmLabel}
+            onPress={() => onClose(true)}
+          />
+          <Button variant="plain" label={cancelLabel} onPress={cancelPopup} />
+        </View>
       </View>
     </View>
   );
@@ -76,6 +76,11 @@ function createStyles({colors}) {
       paddingHorizontal: SPACING.xl,
       paddingTop: SPACING.xxl,
     },
-    actions: {gap: SPACING.xs, marginTop: SPACING.md},
+    actions: {
+      gap: SPACING.xs,
+      paddingBottom: SPACING.md,
+      paddingHorizontal: SPACING.xl,
+      paddingTop: SPACING.sm,
+    },
   });
 }

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -12,12 +12,14 @@ import {useTimeout} from './useTimeout';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears the tab bar and a page's footer.
-const BOTTOM_OFFSET = 84;
+// Clears the tab bar and a footer button, whose label grows with the text size.
+const BOTTOM_OFFSET = 60;
+const LABEL_HEIGHT = 24;
 
 export default function Toast({message, action, isError = false, onClose}) {
   const styles = useThemedStyles(createStyles);
   const {bottom} = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
   useAnnouncement(message);
   useTimeout(onClose, action || isError ? LONG_DURATION_MS : SHORT_DURATION_MS);
 
@@ -30,7 +32,7 @@ export default function Toast({message, action, isError = false, onClose}) {
     <KeyboardStickyView
       style={[
         styles.position,
-        {bottom: bottom + BOTTOM_OFFSET},
+        {bottom: bottom + BOTTOM_OFFSET + LABEL_HEIGHT * fontScale},
         !action && styles.inert,
       ]}>
       <View role="alert" style={[styles.toast, isError && styles.error]}>

@@ -8,7 +8,9 @@ export default function Scene({theme, style, children}) {
   return (
     <View style={[styles.scene, style]}>
       <Sky theme={theme} />
-      <Landscape theme={theme} style={styles.landscape} />
+      <View style={styles.landscape}>
+        <Landscape theme={theme} />
+      </View>
       {children}
     </View>
   );
@@ -17,5 +19,5 @@ export default function Scene({theme, style, children}) {
 const styles = StyleSheet.create({
   scene: {overflow: 'hidden'},
   // The overlap prevents a line of sky when the height is not a whole pixel.
-  landscape: {bottom: -1, left: 0, position: 'absolute'},
+  landscape: {bottom: -1, left: 0, position: 'absolute', right: 0},
 });
