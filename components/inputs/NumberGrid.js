@@ -1,9 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {useColumnPadding} from '../../styles/layoutHooks';
-import NumberTile, {TILE_MARGIN} from './NumberTile';
-
-const MIN_TILE_WIDTH = 56;
+import NumberTile, {getTileWidth, TILE_MARGIN} from './NumberTile';
 
 export default function NumberGrid({
   tileRole,
@@ -12,8 +10,9 @@ export default function NumberGrid({
   isSelected,
   onPress,
 }) {
-  const gridWidth = useWindowDimensions().width - 2 * useColumnPadding();
-  const columnCount = Math.floor(gridWidth / MIN_TILE_WIDTH);
+  const {width, fontScale} = useWindowDimensions();
+  const gridWidth = width - 2 * useColumnPadding();
+  const columnCount = Math.floor(gridWidth / getTileWidth(fontScale));
   // Rounded down, because a rounding error would wrap the last tile of a row.
   const tileWidth = `${Math.floor(1000 / columnCount) / 10}%`;
 

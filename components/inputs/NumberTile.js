@@ -6,6 +6,13 @@ import Touchable from '../buttons/Touchable';
 import AppText from '../text/AppText';
 
 export const TILE_MARGIN = 3;
+const DIGITS_WIDTH = 28;
+const SURROUNDING_WIDTH = 28;
+
+/** Returns the width of a tile that holds three digits at `fontScale`. */
+export function getTileWidth(fontScale) {
+  return DIGITS_WIDTH * fontScale + SURROUNDING_WIDTH;
+}
 
 /** `role` is `button` or `checkbox`. */
 export default function NumberTile({
@@ -29,7 +36,7 @@ export default function NumberTile({
       onPress={onPress}
       style={[styles.target, {width}]}>
       <View style={[styles.tile, isSelected && styles.selected]}>
-        <AppText variant="gridLabel" color={isSelected ? 'onAccent' : 'text'}>
+        <AppText variant="bodyStrong" color={isSelected ? 'onAccent' : 'text'}>
           {number}
         </AppText>
       </View>

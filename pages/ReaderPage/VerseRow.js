@@ -12,6 +12,7 @@ import VerseLines from './VerseLines';
 // Holds three digits at the default text size.
 const NUMBER_WIDTH = 24;
 const ROW_PADDING = SPACING.xs;
+const COLUMN_PADDING = SPACING.sm;
 const NUMBER_GAP = SPACING.sm;
 
 export default function VerseRow({
@@ -25,7 +26,9 @@ export default function VerseRow({
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const numberWidth = NUMBER_WIDTH * useWindowDimensions().fontScale;
-  const textInset = ROW_PADDING + (isLargeText ? 0 : numberWidth + NUMBER_GAP);
+  const textInset = isLargeText
+    ? COLUMN_PADDING
+    : ROW_PADDING + numberWidth + NUMBER_GAP;
   const startsSection = !isFirst && (verse.startsParagraph || verse.heading);
 
   return (
@@ -54,7 +57,7 @@ export default function VerseRow({
         }
         style={[
           styles.verse,
-          !isLargeText && styles.row,
+          isLargeText ? styles.column : styles.row,
           isHighlighted && styles.highlighted,
         ]}>
         <AppText
@@ -85,6 +88,7 @@ function createStyles({colors}) {
       paddingVertical: 5,
     },
     row: {alignItems: 'baseline', flexDirection: 'row', gap: NUMBER_GAP},
+    column: {paddingHorizontal: COLUMN_PADDING},
     highlighted: {backgroundColor: colors.accentSoft},
     highlightedNumber: {fontWeight: '800'},
     lines: {flex: 1},

@@ -1,6 +1,6 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import NumberTile from '../../components/inputs/NumberTile';
+import NumberTile, {getTileWidth} from '../../components/inputs/NumberTile';
 import AppText from '../../components/text/AppText';
 import {includesVerse} from '../../logic/bible/verseSelection';
 import {translate} from '../../logic/localization/translate';
@@ -8,6 +8,7 @@ import {SPACING} from '../../styles/spacing';
 
 /** One scrolling row, which keeps the card in view. `kind` is `verse` or `sentence`. */
 export default function SegmentPicker({kind, segments, selection, onPress}) {
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={styles.picker}>
       <AppText variant="caption" color="textMuted">
@@ -27,7 +28,7 @@ export default function SegmentPicker({kind, segments, selection, onPress}) {
             })}
             role="checkbox"
             isSelected={includesVerse(selection, n)}
-            width={56}
+            width={getTileWidth(fontScale)}
             onPress={() => onPress(n)}
           />
         ))}

@@ -61,7 +61,7 @@ it('offers the KJV for a verse that the WEB omits', async () => {
 it('hands words that name no book to Topic Search', async () => {
   const app = await renderLookup('anxiety');
 
-  await app.pressButton('Search topics and words');
+  await app.pressButton('Search the Bible');
 
   expect(await screen.findByText(/^Philippians 4:6/)).toBeOnTheScreen();
 });
