@@ -11,12 +11,7 @@ const AnimatedBar = memo(ProgressBar);
 const StaticBar = memo(StaticProgressBar);
 
 /** A bar for each step. `step` starts at 1, and `progress` runs from 0 to 1 within it. */
-export default function StepProgress({
-  step,
-  stepCount,
-  progress,
-  isAnimated = true,
-}) {
+function StepProgress({step, stepCount, progress, isAnimated = true}) {
   const Bar = isAnimated ? AnimatedBar : StaticBar;
 
   function getBarProgress(index) {
@@ -40,6 +35,8 @@ export default function StepProgress({
     </Column>
   );
 }
+
+export default memo(StepProgress);
 
 const styles = StyleSheet.create({
   bars: {flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.sm},

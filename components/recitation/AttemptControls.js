@@ -1,25 +1,14 @@
-import {StyleSheet} from 'react-native';
-
-import {translate} from '../../logic/localization/translate';
-import AppText from '../text/AppText';
-import {useAttempt} from './AttemptContext';
+import {useAttempt, useDeferredPosition} from './AttemptContext';
 import HelpButtons from './HelpButtons';
+import WordCount from './WordCount';
 
 export default function AttemptControls({onReveal}) {
-  const {words, attempt, showHint} = useAttempt();
+  const {words, showHint} = useAttempt();
+  const position = useDeferredPosition();
   return (
     <>
-      <AppText variant="caption" color="textMuted" style={styles.count}>
-        {translate('recitation.wordCount', {
-          position: attempt.position,
-          count: words.length,
-        })}
-      </AppText>
+      <WordCount position={position} count={words.length} />
       <HelpButtons onReveal={onReveal} onHint={showHint} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  count: {flexGrow: 1, flexShrink: 1},
-});

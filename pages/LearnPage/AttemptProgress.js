@@ -1,13 +1,17 @@
 import StepProgress from '../../components/layout/StepProgress';
-import {useAttempt} from '../../components/recitation/AttemptContext';
+import {
+  useAttempt,
+  useDeferredPosition,
+} from '../../components/recitation/AttemptContext';
 
 export default function AttemptProgress(progressProps) {
-  const {words, attempt} = useAttempt();
+  const {words} = useAttempt();
+  const position = useDeferredPosition();
   return (
     <StepProgress
       {...progressProps}
       isAnimated={false}
-      progress={attempt.position / words.length}
+      progress={position / words.length}
     />
   );
 }
