@@ -1,30 +1,9 @@
 import {diffArrays} from 'diff';
 
-import {isTypo} from './isTypo';
-
-/**
- * Returns the spellings of `typedTokens`, with a typo in a repeated word
- * corrected. The diff would pair `verly verily` with the first `verily` alone.
- */
-function getTypedSpellings(typedTokens, expectedSpellings) {
-  const repeatedSpellings = expectedSpellings.filter(
-    (spelling, index) => spelling === expectedSpellings[index + 1],
-  );
-  return typedTokens.map(({spelling}, index) => {
-    const nextSpelling = typedTokens[index + 1]?.spelling;
-    const isRepetition =
-      repeatedSpellings.includes(nextSpelling) &&
-      isTypo(nextSpelling, spelling);
-    return isRepetition ? nextSpelling : spelling;
-  });
-}
-
-/** Returns hunks of `{isEqual, expectedTokens, typedTokens}`, alternately equal and changed. */
-export function alignTokens(expectedTokens, typedTokens) {
-  const expectedSpellings = expectedTokens.map(token => token.spelling);
+function diffTokens(expectedTokens, typedTokens) {
   const changes = diffArrays(
-    expectedSpellings,
-    getTypedSpellings(typedTokens, expectedSpellings),
+    expectedTokens.map(token => token.spelling),
+    typedTokens.map(token => token.spelling),
   );
   const hunks = [];
   let expectedIndex = 0;
@@ -46,6 +25,34 @@ export function alignTokens(expectedTokens, typedTokens) {
         ...typedTokens.slice(typedIndex, typedIndex + count),
       );
       typedIndex += count;
+    }
+  }
+  return hunks;
+}
+
+/**
+ * The diff reads `truly verily` for `verily verily` as an insertion, a match and
+ * a deletion. Matching the second `verily` instead leaves one substitution.
+ */
+function shiftRepeatedMatch(previousHunk, equalHunk, nextHunk) {
+  const canShift =
+    previousHunk.typedTokens.length > previousHunk.expectedTokens.length &&
+    nextHunk.expectedTokens.length > nextHunk.typedTokens.length &&
+    equalHunk.expectedTokens.every(
+      token => token.spelling === nextHunk.expectedTokens[0].spelling,
+    );
+  if (canShift) {
+    previousHunk.expectedTokens.push(equalHunk.expectedTokens.shift());
+    equalHunk.expectedTokens.push(nextHunk.expectedTokens.shift());
+  }
+}
+
+/** Returns hunks of `{isEqual, expectedTokens, typedTokens}`, alternately equal and changed. */
+export function alignTokens(expectedTokens, typedTokens) {
+  const hunks = diffTokens(expectedTokens, typedTokens);
+  for (let index = 1; index < hunks.length - 1; index++) {
+    if (hunks[index].isEqual) {
+      shiftRepeatedMatch(hunks[index - 1], hunks[index], hunks[index + 1]);
     }
   }
   return hunks;

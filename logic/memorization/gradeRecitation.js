@@ -1,11 +1,12 @@
 import {alignTokens} from './alignTokens';
 import {getCanonicalSpelling} from './getCanonicalSpelling';
 import {createGrade} from './grades';
-import {isTypo} from './isTypo';
+import {isRealWord, isTypo} from './isTypo';
 import {splitWords} from './splitWords';
 
 // Keeps the search for near matches linear when the texts are unrelated.
 const MAX_TYPED_LOOKAHEAD = 12;
+const KEYS_ABOVE_SPACE_BAR = [...'cvbnm'];
 
 /** Returns `[{word, spelling}]`, with each distinct word's spelling computed once. */
 function createTokens(text) {
@@ -41,6 +42,17 @@ function countCompoundParts(compoundToken, tokens, startIndex) {
   return remainder === '' ? index - startIndex : 0;
 }
 
+// `godbso` typed for `God so`.
+function hasMistypedSpace({spelling}, firstToken, secondToken) {
+  const key = spelling[firstToken.spelling.length];
+  return (
+    secondToken !== undefined &&
+    KEYS_ABOVE_SPACE_BAR.includes(key) &&
+    spelling === firstToken.spelling + key + secondToken.spelling &&
+    !isRealWord(spelling)
+  );
+}
+
 function matchTokensAt(expectedTokens, expectedIndex, typedTokens, typedIndex) {
   const expected = expectedTokens[expectedIndex];
   const typed = typedTokens[typedIndex];
@@ -57,6 +69,9 @@ function matchTokensAt(expectedTokens, expectedIndex, typedTokens, typedIndex) {
   );
   if (expectedCount > 0) {
     return {status: 'correct', expectedCount, typedCount: 1};
+  }
+  if (hasMistypedSpace(typed, expected, expectedTokens[expectedIndex + 1])) {
+    return {status: 'typo', expectedCount: 2, typedCount: 1};
   }
   return isTypo(expected.word.normalizedText, typed.word.normalizedText)
     ? {status: 'typo', expectedCount: 1, typedCount: 1}
@@ -94,11 +109,9 @@ function gradeUnmatchedTokens(expectedTokens, typedTokens) {
 }
 
 function gradeEqualHunk({expectedTokens, typedTokens}) {
-  return expectedTokens.map((token, index) => {
-    const typedToken = typedTokens[index];
-    const status = token.spelling === typedToken.spelling ? 'correct' : 'typo';
-    return createWordResult(status, token, typedToken);
-  });
+  return expectedTokens.map((token, index) =>
+    createWordResult('correct', token, typedTokens[index]),
+  );
 }
 
 /** Finds the typos and compounds in `hunk`, consuming its tokens from the front. */

@@ -86,6 +86,10 @@ describe('typos and other words', () => {
     expect(getStatuses(expectedText, typedText)).toEqual(['wrong']);
   });
 
+  it('forgives a letter typed for the space bar', () => {
+    expect(getStatuses('God so', 'Godbso')).toEqual(['typo', 'typo']);
+  });
+
   it('marks letters that are far from the word wrong', () => {
     expect(getStatuses('love', 'lxxe')).toEqual(['wrong']);
   });
@@ -113,9 +117,13 @@ describe('alignment', () => {
   it.each([
     ['Verily, verily', 'verly verily', ['typo', 'correct']],
     ['Holy, holy, holy', 'holy hloy holy', ['correct', 'typo', 'correct']],
-  ])('forgives a typo within “%s”', (expectedText, typedText, statuses) => {
-    expect(getStatuses(expectedText, typedText)).toEqual(statuses);
-  });
+    ['Verily, verily', 'truly verily', ['wrong', 'correct']],
+  ])(
+    'keeps the repetition “%s” aligned with “%s”',
+    (expectedText, typedText, statuses) => {
+      expect(getStatuses(expectedText, typedText)).toEqual(statuses);
+    },
+  );
 
   it('reports an extra word where it was typed', () => {
     expect(getStatuses('Jesus wept', 'Jesus then wept')).toEqual([

@@ -3,7 +3,11 @@ import {
   getNextPosition,
   getPreviousPosition,
 } from '../../../logic/memorization/lessons';
-import {splitPhrases} from '../../../logic/memorization/splitPassage';
+import {
+  groupParagraphs,
+  splitPhrases,
+} from '../../../logic/memorization/splitPassage';
+import {joinWords, splitWords} from '../../../logic/memorization/splitWords';
 
 const TWO_VERSES = {
   text: 'Always rejoice. Pray without ceasing.',
@@ -102,4 +106,12 @@ it('splits phrases at punctuation, keeping short ones with their neighbor', () =
   expect(
     splitPhrases('Behold, I stand at the door, and I knock, friend.'),
   ).toEqual(['Behold, I stand at the door,', 'and I knock, friend.']);
+});
+
+it('ends a paragraph of a long passage with a sentence', () => {
+  const sentence = `${'word '.repeat(59)}end.`;
+
+  const paragraphs = groupParagraphs(splitWords(`${sentence} ${sentence}`));
+
+  expect(paragraphs.map(joinWords)).toEqual([sentence, sentence]);
 });

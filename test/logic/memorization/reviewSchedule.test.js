@@ -5,12 +5,19 @@ import {
   scheduleReview,
 } from '../../../logic/memorization/reviewSchedule';
 
-function memorizeOn(localDate) {
+function memorizeVerse(localDate) {
   return createMemorizedFields(`${localDate}T12:00:00.000Z`, localDate);
 }
 
-function reviewOn(verse, localDate, isCorrect = true) {
+function reviewVerse(verse, localDate, isCorrect = true) {
   return {...verse, ...scheduleReview(verse, isCorrect, localDate)};
+}
+
+function passReviews(reviewCount) {
+  return Array.from({length: reviewCount}).reduce(
+    verse => reviewVerse(verse, verse.dueDate),
+    memorizeVerse('2027-01-01'),
+  );
 }
 
 function createScheduledVerse(intervalDays, dueDate) {
@@ -22,52 +29,57 @@ function createScheduledVerse(intervalDays, dueDate) {
 
 describe('scheduleReview', () => {
   it('sets the first review on the day after memorizing', () => {
-    expect(memorizeOn('2027-01-31').dueDate).toBe('2027-02-01');
+    expect(memorizeVerse('2027-01-31').dueDate).toBe('2027-02-01');
   });
 
-  it('lengthens the interval with each correct answer', () => {
-    let verse = memorizeOn('2027-01-01');
-
-    const intervals = Array.from({length: 6}, () => {
-      verse = reviewOn(verse, verse.dueDate);
-      return verse.reviewState.intervalDays;
-    });
-
-    expect(intervals).toEqual([3, 6, 15, 34, 72, 143]);
-  });
+  it.each([
+    [1, 3],
+    [2, 6],
+    [3, 15],
+    [4, 34],
+    [5, 72],
+    [6, 143],
+  ])(
+    'follows correct answer %i with an interval of %i days',
+    (reviewCount, intervalDays) => {
+      expect(passReviews(reviewCount).reviewState.intervalDays).toBe(
+        intervalDays,
+      );
+    },
+  );
 
   it('brings a missed verse back the next day', () => {
     const verse = createScheduledVerse(15, '2027-01-08');
 
-    expect(reviewOn(verse, '2027-01-08', false).dueDate).toBe('2027-01-09');
+    expect(reviewVerse(verse, '2027-01-08', false).dueDate).toBe('2027-01-09');
   });
 
   it('does not move the schedule for a repeat on the same day', () => {
-    const verse = reviewOn(memorizeOn('2027-01-07'), '2027-01-08');
+    const verse = reviewVerse(memorizeVerse('2027-01-07'), '2027-01-08');
 
     expect(scheduleReview(verse, false, '2027-01-08')).toBeNull();
   });
 
   it('keeps the first review when practiced on the day of memorizing', () => {
     expect(
-      scheduleReview(memorizeOn('2027-01-08'), true, '2027-01-08'),
+      scheduleReview(memorizeVerse('2027-01-08'), true, '2027-01-08'),
     ).toBeNull();
   });
 
   it('does not move the schedule when travel makes it the previous day', () => {
-    const verse = reviewOn(memorizeOn('2027-01-07'), '2027-01-08');
+    const verse = reviewVerse(memorizeVerse('2027-01-07'), '2027-01-08');
 
     expect(scheduleReview(verse, true, '2027-01-07')).toBeNull();
   });
 
   it('advances the first review of an imported verse that is missed early', () => {
-    const verse = {...memorizeOn('2027-01-01'), dueDate: '2027-01-28'};
+    const verse = {...memorizeVerse('2027-01-01'), dueDate: '2027-01-28'};
 
-    expect(reviewOn(verse, '2027-01-08', false).dueDate).toBe('2027-01-09');
+    expect(reviewVerse(verse, '2027-01-08', false).dueDate).toBe('2027-01-09');
   });
 
   it('continues from an imported interval', () => {
-    const verse = reviewOn(
+    const verse = reviewVerse(
       createScheduledVerse(30, '2027-01-08'),
       '2027-01-08',
     );
@@ -77,20 +89,22 @@ describe('scheduleReview', () => {
 });
 
 describe('getDueVerses', () => {
-  const overdueVerses = Array(25).fill(memorizeOn('2026-11-01'));
+  const overdueVerses = Array(25).fill(memorizeVerse('2026-11-01'));
 
   it('includes a verse on its due date', () => {
-    expect(getDueVerses([memorizeOn('2027-01-07')], '2027-01-08')).toHaveLength(
-      1,
-    );
+    expect(
+      getDueVerses([memorizeVerse('2027-01-07')], '2027-01-08'),
+    ).toHaveLength(1);
   });
 
   it('excludes a verse before its due date', () => {
-    expect(getDueVerses([memorizeOn('2027-01-08')], '2027-01-08')).toEqual([]);
+    expect(getDueVerses([memorizeVerse('2027-01-08')], '2027-01-08')).toEqual(
+      [],
+    );
   });
 
   it('excludes a verse that is being learned', () => {
-    const verse = {...memorizeOn('2027-01-01'), status: 'learning'};
+    const verse = {...memorizeVerse('2027-01-01'), status: 'learning'};
 
     expect(getDueVerses([verse], '2027-01-08')).toEqual([]);
   });
@@ -110,7 +124,10 @@ describe('getDueVerses', () => {
   });
 
   it('counts the day’s answered reviews toward the cap', () => {
-    const reviewedVerse = reviewOn(memorizeOn('2026-11-01'), '2027-01-08');
+    const reviewedVerse = reviewVerse(
+      memorizeVerse('2026-11-01'),
+      '2027-01-08',
+    );
 
     expect(
       getDueVerses([reviewedVerse, ...overdueVerses], '2027-01-08'),
@@ -118,7 +135,7 @@ describe('getDueVerses', () => {
   });
 
   it('does not count early practice toward the cap', () => {
-    const practicedVerse = reviewOn(
+    const practicedVerse = reviewVerse(
       createScheduledVerse(30, '2027-01-20'),
       '2027-01-08',
     );
