@@ -6,7 +6,7 @@ import {
 import {useEffect, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 
-import ROUTES from './AppRoutes';
+import {FULL_SCREEN_ROUTES, ONBOARDING_ROUTES} from './AppRoutes';
 import AppStack from './AppStack';
 import AppTabs from './AppTabs';
 import AppTasks from './AppTasks';
@@ -20,12 +20,9 @@ import LockGate from './pages/LockPage/LockGate';
 import {useTabTheme} from './pages/ThemePage/useTabTheme';
 import {ThemeContext} from './styles/ThemeContext';
 
-const TABS_ROUTE = {name: 'Tabs', getComponent: () => AppTabs};
-const ONBOARDING_ROUTE = {
-  name: 'Onboarding',
-  getComponent: () => require('./pages/OnboardingPage/OnboardingPage').default,
-};
-const FULL_SCREEN_ROUTES = ROUTES.filter(route => !route.tab);
+const TABS_ROUTES = [
+  {name: 'Tabs', presentation: 'card', getComponent: () => AppTabs},
+];
 
 function createNavigationTheme({colors, isDark}) {
   return {
@@ -64,7 +61,7 @@ export default function AppNavigator() {
             }>
             <AppStack
               routes={[
-                isOnboarded ? TABS_ROUTE : ONBOARDING_ROUTE,
+                ...(isOnboarded ? TABS_ROUTES : ONBOARDING_ROUTES),
                 ...FULL_SCREEN_ROUTES,
               ]}
             />

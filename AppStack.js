@@ -38,7 +38,7 @@ export default function AppStack({routes}) {
   const isMotionReduced = useReduceMotion();
   return (
     <Stack.Navigator screenLayout={renderScreenLayout}>
-      {routes.map(({name, getComponent, presentation = 'card'}) => (
+      {routes.map(({name, getComponent, presentation}) => (
         <Stack.Screen
           key={name}
           name={name}

@@ -5,7 +5,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import ROUTES from './AppRoutes';
+import {ROUTES_BY_TAB} from './AppRoutes';
 import AppStack from './AppStack';
 import TabBar from './components/layout/TabBar';
 import {TAB_NAMES} from './logic/settings/tabThemes';
@@ -13,16 +13,6 @@ import {useTabTheme} from './pages/ThemePage/useTabTheme';
 import {ThemeContext} from './styles/ThemeContext';
 
 const Tabs = createBottomTabNavigator();
-
-function getTabRoutes(tabName) {
-  const routes = ROUTES.filter(route => route.tab === tabName);
-  return [
-    ...routes
-      .filter(route => route.isTabRoot)
-      .map(route => ({...route, name: `${tabName}Home`})),
-    ...routes.filter(route => !route.isTabRoot),
-  ];
-}
 
 function TabStack({route}) {
   const theme = useTabTheme(route.name);
@@ -32,7 +22,7 @@ function TabStack({route}) {
   return (
     <ThemeContext value={theme}>
       <SafeAreaInsetsContext value={tabInsets}>
-        <AppStack routes={getTabRoutes(route.name)} />
+        <AppStack routes={ROUTES_BY_TAB[route.name]} />
       </SafeAreaInsetsContext>
     </ThemeContext>
   );

@@ -3,7 +3,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
-import ROUTES from '../AppRoutes';
+import {FULL_SCREEN_ROUTES, ROUTES_BY_TAB} from '../AppRoutes';
 import AppStack from '../AppStack';
 import PopupProvider from '../components/popups/PopupProvider';
 import {createQueryClient} from '../data/queries/createQueryClient';
@@ -14,6 +14,7 @@ import {createTestServices} from './factories/createTestServices';
 import {createTestStorage} from './factories/createTestStorage';
 import {createFakeDevice} from './fakes/createFakeDevice';
 
+const ROUTES = [...Object.values(ROUTES_BY_TAB).flat(), ...FULL_SCREEN_ROUTES];
 const FRAME_MS = 17;
 
 /**

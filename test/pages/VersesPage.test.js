@@ -28,7 +28,7 @@ const LEARNING_LABEL = 'John 11:35, Learning';
 const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
 
 function renderVersesTab(records = SAVED_RECORDS) {
-  return renderRoute({name: 'Verses'}, {records});
+  return renderRoute({name: 'VersesHome'}, {records});
 }
 
 function renderVerseDetail({id: verseId}) {
@@ -71,7 +71,7 @@ describe('the list', () => {
     await app.pressButton('Sort by: Date added');
     await app.pressControl('radio', 'Bible order');
     await screen.unmountAsync();
-    await renderRoute({name: 'Verses'}, {services: app.services});
+    await renderRoute({name: 'VersesHome'}, {services: app.services});
 
     expect(getRowLabels()).toEqual([DUE_LABEL, LEARNING_LABEL]);
   });
