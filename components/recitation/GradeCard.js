@@ -30,7 +30,7 @@ function describeMistakes(grade) {
     const count = countWordResults(grade, status);
     return count > 0 ? translate(`recitation.counts.${status}`, {count}) : [];
   });
-  return counts.join(' · ') || translate('recitation.counts.none');
+  return counts.join(', ') || translate('recitation.counts.none');
 }
 
 export default function GradeCard({grade}) {

@@ -47,7 +47,8 @@ export default function WholeWordExercise({
   return (
     <ExerciseLayout
       fitsContent
-      ref={cursorScroll.scrollViewRef}
+      // Scrolling to an empty input would hide the reference on a small phone.
+      ref={hasText ? cursorScroll.scrollViewRef : null}
       onLayout={cursorScroll.onViewportLayout}
       actions={
         <ButtonRow

@@ -35,7 +35,7 @@ async function openVerseWithoutWords(page) {
 
 // Learn opens under the confirmation, as if another device deleted its verse.
 async function openDeletedVerse(page) {
-  await pressButton(page, 'Pin');
+  await pressButtons(page, [/^Learn/, 'Close']);
   await openTab(page, 'Verses');
   await swipeRowLeft(page, page.getByRole('button', {name: /, Learning$/}));
   await page
