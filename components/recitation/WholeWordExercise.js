@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
@@ -12,16 +12,20 @@ import ExerciseLayout from './ExerciseLayout';
 import {ANSWER_INPUT_PROPS} from './answerInputProps';
 import {useCursorScroll} from './useCursorScroll';
 
-/** Takes `text` typed or dictated in full, then calls `onComplete(grade)`. */
+/**
+ * Takes `text` typed or dictated in full, then calls `onComplete(grade)`.
+ * `draftRef` holds the typed text, so that it outlasts a change of input mode.
+ */
 export default function WholeWordExercise({
   text,
+  draftRef,
   header,
   onReveal,
   onComplete,
 }) {
   // The input is uncontrolled: setting its text interrupts dictation on iOS.
-  const typedText = useRef('');
-  const [hasText, setHasText] = useState(false);
+  const [initialText] = useState(draftRef.current);
+  const [hasText, setHasText] = useState(initialText.trim() !== '');
   const [keyboardType, setKeyboardType] = useState(
     ANSWER_INPUT_PROPS.keyboardType,
   );
@@ -29,8 +33,13 @@ export default function WholeWordExercise({
   useDiscardPrompt(hasText, translate('recitation.discardTitle'));
 
   function handleChangeText(nextText) {
-    typedText.current = nextText;
+    draftRef.current = nextText;
     setHasText(nextText.trim() !== '');
+  }
+
+  function checkText() {
+    onComplete(gradeRecitation(text, draftRef.current));
+    draftRef.current = '';
   }
 
   const revealButton = {
@@ -41,7 +50,7 @@ export default function WholeWordExercise({
   const checkButton = {
     label: translate('recitation.check'),
     disabled: !hasText,
-    onPress: () => onComplete(gradeRecitation(text, typedText.current)),
+    onPress: checkText,
   };
 
   return (
@@ -61,6 +70,7 @@ export default function WholeWordExercise({
           {...ANSWER_INPUT_PROPS}
           aria-label={translate('recitation.wholeWordLabel')}
           autoFocus
+          defaultValue={initialText}
           keyboardType={keyboardType}
           multiline
           onChangeText={handleChangeText}

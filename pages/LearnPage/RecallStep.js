@@ -15,7 +15,8 @@ export default function RecallStep({
   onFinish,
 }) {
   const {grade, saveGrade, clearGrade} = useLessonGrade(verseId, lesson);
-  const {Exercise, inputModeControl} = useInputMode(GRADED_INPUT_MODES);
+  const {Exercise, draftRef, inputModeControl} =
+    useInputMode(GRADED_INPUT_MODES);
   const isPassed = grade !== null && isPassingGrade(grade);
 
   return (
@@ -30,6 +31,7 @@ export default function RecallStep({
         />
       ) : (
         <Exercise
+          draftRef={draftRef}
           text={lesson.text}
           header={
             <>

@@ -14,7 +14,7 @@ import {useInputMode} from './useInputMode';
 
 /** One verse from prompt to answer. It calls `onAnswer({isCorrect, grade})`. */
 export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
-  const {Exercise, inputModeControl} = useInputMode();
+  const {Exercise, draftRef, inputModeControl} = useInputMode();
   const [grade, setGrade] = useState(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const text = balanceQuotationMarks(memoryVerse.text);
@@ -50,6 +50,7 @@ export default function ReviewExercise({memoryVerse, positionLabel, onAnswer}) {
   }
   return (
     <Exercise
+      draftRef={draftRef}
       text={text}
       header={
         <View style={styles.header}>

@@ -1,3 +1,5 @@
+import {useRef} from 'react';
+
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import AloudExercise from '../../components/recitation/AloudExercise';
 import FirstLetterExercise from '../../components/recitation/FirstLetterExercise';
@@ -12,14 +14,16 @@ const EXERCISES = {
   aloud: AloudExercise,
 };
 
-/** Returns the exercise of the remembered input mode, and the control that changes it. */
+/** Returns the exercise of the remembered input mode, its draft, and the control that changes the mode. */
 export function useInputMode(inputModes = Object.keys(EXERCISES)) {
+  const draftRef = useRef('');
   const saveInputMode = useSaveSetting('practiceInputMode');
   const savedMode = useSetting('practiceInputMode');
   const inputMode = inputModes.includes(savedMode) ? savedMode : inputModes[0];
 
   return {
     Exercise: EXERCISES[inputMode],
+    draftRef,
     inputModeControl: (
       <SegmentedControl
         options={inputModes.map(value => ({

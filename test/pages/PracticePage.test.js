@@ -73,6 +73,18 @@ it('asks before closing over typed words', async () => {
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });
 
+it('keeps typed words through a change of input mode', async () => {
+  const app = await startReview();
+  await enterWholeWords(app, 'Pray');
+
+  await app.pressControl('radio', 'Aloud');
+  await app.pressControl('radio', 'Whole words');
+
+  expect(screen.getByLabelText('The verse from memory')).toHaveDisplayValue(
+    'Pray',
+  );
+});
+
 it('remembers the input mode after a relaunch', async () => {
   const app = await startReview();
   await app.pressControl('radio', 'Aloud');
