@@ -52,10 +52,16 @@ export function createRecordSearch(sources) {
   const groups = selectSearchGroups(sources);
 
   function findMatches({records, normalizedTexts}, searchTerms) {
+    const wordPrefixes = searchTerms.map(term => ` ${term}`);
     return records.filter((record, index) => {
-      normalizedTexts[index] ??= normalizeSearchText(
-        getSearchText(record, sources),
-      );
+      if (normalizedTexts[index] === undefined) {
+        const text = getSearchText(record, sources);
+        // Normalizing is most of the cost, and a literal match does not need it.
+        if (wordPrefixes.every(prefix => text.includes(prefix))) {
+          return true;
+        }
+        normalizedTexts[index] = normalizeSearchText(text);
+      }
       return containsSearchTerms(normalizedTexts[index], searchTerms);
     });
   }
