@@ -30,6 +30,8 @@ const NODE_TEST_DIRECTORIES = ['logic', 'native', 'scripts'].map(
 );
 
 const sharedOptions = {
+  // Reading a global is slow inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -54,6 +56,7 @@ function createPlatformProject(platform, testOptions) {
 
 module.exports = {
   globalSetup: '<rootDir>/test/setTimeZone.js',
+  maxWorkers: '100%',
   testTimeout: 120000,
   projects: [
     {

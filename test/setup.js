@@ -15,6 +15,11 @@ setUpTests();
 // The preset reports version 1000, for which libraries choose other code paths.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
 
+// React reads the clock for each component, and the preset's mock records each call.
+performance.now = Date.now;
+// React captures a stack trace for each element.
+Error.stackTraceLimit = 12;
+
 const consoleMessages = [];
 
 beforeEach(() => {
