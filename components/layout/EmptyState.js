@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     justifyContent: 'center',
     maxWidth: 320,
-    paddingVertical: SPACING.xxxl,
+    paddingVertical: SPACING.xl,
     width: '100%',
   },
   artwork: {alignSelf: 'center', marginBottom: SPACING.lg},
