@@ -10,6 +10,19 @@ const FRAMEWORK_RESTRICTION = {
   message: 'logic/ holds pure functions.',
 };
 
+const REGEX_FLAG_RESTRICTION = {
+  selector: 'Literal[regex.flags=/v/]',
+  message: HERMES_MESSAGE,
+};
+const ANIMATION_RESTRICTION = {
+  selector: [
+    'ImportSpecifier[imported.name=/^(with(Decay|Spring|Timing)|ActivityIndicator|Animated|LayoutAnimation)$/]',
+    'JSXAttribute[name.name=/^(entering|exiting)$/]',
+    'Property[key.name="animated"][value.value=true]',
+  ].join(', '),
+  message: 'Animate through styles/motion.js, which follows reduce motion.',
+};
+
 function restrictImports(prefixes, directories, packageRestrictions) {
   const directoryRestriction = {
     group: [...directories, ...TOOLING_DIRECTORIES].flatMap(directory =>
@@ -64,7 +77,8 @@ const PHONE_RUNTIME_RULES = {
   ],
   'no-restricted-syntax': [
     'error',
-    {selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE},
+    REGEX_FLAG_RESTRICTION,
+    ANIMATION_RESTRICTION,
   ],
 };
 
@@ -101,6 +115,12 @@ module.exports = {
       files: TOOLING_DIRECTORIES.map(directory => `${directory}/**`),
       env: {browser: true, node: true},
     },
+    {
+      files: ['styles/motion.js'],
+      rules: {'no-restricted-syntax': ['error', REGEX_FLAG_RESTRICTION]},
+    },
+    // Its hash and generator are defined on 32-bit integers.
+    {files: ['logic/random/**'], rules: {'no-bitwise': 'off'}},
     {files: ['test/**'], env: {jest: true}},
   ],
 };

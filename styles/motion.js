@@ -19,9 +19,18 @@ export function useReduceMotion() {
 }
 
 /**
- * Returns a shared value that animates to `targetValue`, or is set to it at
- * once under reduce motion. Every animation in the app is driven by this hook.
+ * Returns an animation to `targetValue`, or that value itself under reduce
+ * motion. ESLint allows no other module to start an animation.
  */
+export function createAnimation(targetValue, isMotionReduced, timing) {
+  'worklet';
+  // Reanimated reads the system setting only at launch; isMotionReduced is live.
+  return isMotionReduced
+    ? targetValue
+    : withTiming(targetValue, {...timing, reduceMotion: ReduceMotion.Never});
+}
+
+/** Returns a shared value that animates to each new `targetValue`. */
 export function useAnimatedNumber(
   targetValue,
   {initialValue = targetValue, timing = TIMINGS.standard} = {},
@@ -37,11 +46,7 @@ export function useAnimatedNumber(
       return;
     }
     previousTarget.current = targetValue;
-    // Reanimated reads the system setting only at launch; the context is live.
-    const config = {...timing, reduceMotion: ReduceMotion.Never};
-    sharedValue.set(
-      isMotionReduced ? targetValue : withTiming(targetValue, config),
-    );
+    sharedValue.set(createAnimation(targetValue, isMotionReduced, timing));
   }, [isMotionReduced, sharedValue, targetValue, timing]);
 
   return sharedValue;

@@ -3,11 +3,10 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {useReduceMotion} from '../../styles/motion';
+import {createAnimation, useReduceMotion} from '../../styles/motion';
 import {SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import Icon from '../text/Icon';
@@ -34,7 +33,7 @@ export default function SwipeToDelete({onDelete, children}) {
     },
     onDeactivate: event => {
       'worklet';
-      offset.set(isMotionReduced ? 0 : withTiming(0));
+      offset.set(createAnimation(0, isMotionReduced));
       if (event.translationX < -DELETE_DISTANCE && !event.canceled) {
         scheduleOnRN(onDelete);
       }

@@ -1,12 +1,12 @@
 import {usePanGesture} from 'react-native-gesture-handler';
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import {useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {useAnimatedNumber, useReduceMotion} from '../../styles/motion';
+import {
+  createAnimation,
+  useAnimatedNumber,
+  useReduceMotion,
+} from '../../styles/motion';
 
 const ENTRY_DISTANCE = 320;
 const CLOSE_DISTANCE = 80;
@@ -28,7 +28,7 @@ export function useSheetGesture(onClose) {
     onDeactivate: event => {
       'worklet';
       // The sheet always returns, because a discard prompt can keep it open.
-      dragOffset.set(isMotionReduced ? 0 : withTiming(0));
+      dragOffset.set(createAnimation(0, isMotionReduced));
       const isSwipe =
         event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY;
       if (isSwipe && !event.canceled) {

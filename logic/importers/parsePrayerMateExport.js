@@ -38,8 +38,8 @@ function parseDateTime(text) {
 }
 
 function isScheduledOn({schedulingMode, dayOfTheWeekMask}, weekday) {
-  // eslint-disable-next-line no-bitwise -- Bit 0 of the mask is Sunday.
-  const isInMask = (dayOfTheWeekMask & (1 << weekday)) !== 0;
+  // Bit 0 of the mask is Sunday.
+  const isInMask = Math.floor(dayOfTheWeekMask / 2 ** weekday) % 2 === 1;
   return schedulingMode !== WEEKDAY_SCHEDULING_MODE || isInMask;
 }
 

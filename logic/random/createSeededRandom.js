@@ -1,5 +1,4 @@
-/* eslint-disable no-bitwise -- FNV-1a and Mulberry32 are defined on 32-bit integers. */
-
+// FNV-1a.
 function hashSeed(seed) {
   let hash = 0x811c9dc5;
   for (const character of String(seed)) {
