@@ -12,6 +12,7 @@ import {
 import {getRecordKey} from '../../../logic/records/recordKeys';
 import {createBibleSources} from '../../../services/bibleSources/createBibleSources';
 import {createFakeStorage} from '../../fakes/createFakeStorage';
+import {createTestStores} from '../../factories/createTestStores';
 
 function ignoreProgress() {}
 
@@ -69,4 +70,10 @@ function getContentByKey(records) {
 
 export async function readContentByKey({recordStore}) {
   return getContentByKey(await recordStore.readAllRecords());
+}
+
+export async function importIntoStores(file, {records, ...options} = {}) {
+  const stores = await createTestStores({records});
+  const plan = await importFile(stores, file, options);
+  return {stores, plan, readRecords: type => readLiveRecords(stores, type)};
 }

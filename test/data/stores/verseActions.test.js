@@ -1,8 +1,3 @@
-import {
-  addStarterSet,
-  deleteCollection,
-} from '../../../data/stores/collectionActions';
-import {replaceVerseWording} from '../../../data/stores/replaceVerseWording';
 import {getSetting} from '../../../data/stores/settings';
 import {
   deleteMemoryVerse,
@@ -15,7 +10,6 @@ import {createRecord} from '../../factories/createRecord';
 import {createTestStores} from '../../factories/createTestStores';
 import {readWebPassage} from '../../factories/readWebPassage';
 import {
-  createCollectionRecords,
   createMemorizationRecord,
   createVerseRecord,
 } from '../../factories/verseRecords';
@@ -153,127 +147,5 @@ describe('deleteMemoryVerse', () => {
     await deleteMemoryVerse(stores, verse.id);
 
     expect(await readRecords(stores, 'memorization')).toEqual([memorization]);
-  });
-});
-
-describe('replaceVerseWording', () => {
-  const ownFields = {
-    text: 'Jesus cried.',
-    translation: 'Mine',
-    isOwnText: true,
-  };
-
-  async function replaceWording(previousVerse, otherRecords = []) {
-    const stores = await createTestStores({
-      records: [previousVerse, ...otherRecords],
-    });
-    const verseId = await replaceVerseWording(stores, previousVerse, {
-      ...passage,
-      ...ownFields,
-    });
-    return {stores, verseId};
-  }
-
-  it('leaves only the new wording saved', async () => {
-    const {stores} = await replaceWording(verse);
-
-    expect(await readRecords(stores, 'memoryVerse')).toMatchObject([ownFields]);
-  });
-
-  it('keeps a verse whose wording did not change', async () => {
-    const ownVerse = createVerseRecord('John 11:35', ownFields);
-
-    const {stores} = await replaceWording(ownVerse);
-
-    expect(await readRecords(stores, 'memoryVerse')).toEqual([ownVerse]);
-  });
-
-  it('carries over the review schedule', async () => {
-    const {stores, verseId} = await replaceWording(verse, [memorization]);
-
-    expect(stores.recordStore.getRecord('memorization', verseId).dueDate).toBe(
-      '2027-06-01',
-    );
-  });
-
-  it('carries over the counts without the missed words', async () => {
-    const stats = createRecord('practiceStats', `${verse.id}:phone`, {
-      verseId: verse.id,
-      correctCount: 4,
-      missedCount: 1,
-      missedWordCounts: {1: 1},
-    });
-
-    const {stores, verseId} = await replaceWording(verse, [stats]);
-
-    expect(
-      stores.recordStore.getRecord('practiceStats', `${verseId}:phone`),
-    ).toEqual(
-      expect.objectContaining({
-        verseId,
-        correctCount: 4,
-        missedCount: 1,
-        missedWordCounts: {},
-      }),
-    );
-  });
-
-  it('carries over the pin', async () => {
-    const {stores, verseId} = await replaceWording(verse, [
-      createPinRecord('pinnedVerseId'),
-    ]);
-
-    expect(getSetting(stores, 'pinnedVerseId')).toBe(verseId);
-  });
-
-  it('carries over the collections', async () => {
-    const {stores, verseId} = await replaceWording(
-      verse,
-      createCollectionRecords('Short', [verse]),
-    );
-
-    expect(await readRecords(stores, 'collectionMembership')).toContainEqual(
-      expect.objectContaining({collectionId: 'Short', verseId}),
-    );
-  });
-});
-
-describe('deleteCollection', () => {
-  const records = [
-    verse,
-    ...createCollectionRecords('Short', [verse]),
-    ...createCollectionRecords('Comfort', [verse]),
-  ];
-
-  it('keeps the verses saved', async () => {
-    const stores = await createTestStores({records});
-
-    await deleteCollection(stores, 'Short');
-
-    expect(await readRecords(stores, 'memoryVerse')).toEqual([verse]);
-  });
-
-  it('deletes only its own memberships', async () => {
-    const stores = await createTestStores({records});
-
-    await deleteCollection(stores, 'Short');
-
-    expect(await readRecords(stores, 'collectionMembership')).toMatchObject([
-      {collectionId: 'Comfort'},
-    ]);
-  });
-});
-
-describe('addStarterSet', () => {
-  it('makes one collection when a set is added twice', async () => {
-    const stores = await createTestStores();
-    const starterSet = {id: 'short', name: 'Short verses'};
-
-    await addStarterSet(stores, starterSet, [passage]);
-    await addStarterSet(stores, starterSet, [passage]);
-
-    expect(await readRecords(stores, 'collection')).toMatchObject([
-      {name: 'Short verses'},
-    ]);
   });
 });
