@@ -23,6 +23,7 @@ module.exports = [
     name: 'today.pinned',
     query: 'sample=empty',
     async open(page) {
+      await waitForVerse(page);
       await pressButton(page, 'Pin');
       await page.getByText('Pinned verse').waitFor();
     },
@@ -45,6 +46,7 @@ module.exports = [
     query: 'sample=empty',
     async open(page) {
       await page.emulateMedia({reducedMotion: 'reduce'});
+      await waitForVerse(page);
       await pressButton(page, 'Mark Memorized');
       await page.getByTestId('celebration').waitFor();
     },
