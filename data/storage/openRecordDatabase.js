@@ -18,7 +18,7 @@ import {
 const UNREADABLE_PREFIX = 'unreadable:';
 
 // Bounds the parsing that happens between two turns of the event loop.
-const RECORDS_PER_READ = 250;
+export const RECORDS_PER_READ = 250;
 
 function assertValidRecord(record) {
   const issue = findRecordIssue(record);

@@ -5,7 +5,11 @@ import {
 } from '../../logic/records/recordKeys';
 import {createKeyIndex} from '../storage/createKeyIndex';
 import {createMarkerIndex} from '../storage/createMarkerIndex';
-import {openRecordDatabase} from '../storage/openRecordDatabase';
+import {createTaskQueue} from '../storage/createTaskQueue';
+import {
+  openRecordDatabase,
+  RECORDS_PER_READ,
+} from '../storage/openRecordDatabase';
 import {createRecordCache} from './recordCache';
 import {createRecordWriter} from './recordWriter';
 
@@ -14,6 +18,7 @@ export async function createRecordStore({storage, installationId}) {
   const cache = createRecordCache();
   const keyIndex = createKeyIndex({storage, onLoad: cache.notifySubscribers});
   const pendingTypeLoads = new Map();
+  const enqueueLongRead = createTaskQueue();
   const database = await openRecordDatabase({
     storage,
     onUnreadable: cache.addUnreadableKey,
@@ -42,7 +47,11 @@ export async function createRecordStore({storage, installationId}) {
   async function readRecordType(type) {
     const ids = await keyIndex.listIds(type);
     const keys = getRecordKeys(type, ids).filter(isUnloaded);
-    cache.addLoadedRecords(await database.readRecords(keys), {types: [type]});
+    // Interleaved long reads would all finish last, so they run in request order.
+    const records = await (keys.length > RECORDS_PER_READ
+      ? enqueueLongRead(() => database.readRecords(keys))
+      : database.readRecords(keys));
+    cache.addLoadedRecords(records, {types: [type]});
   }
 
   function loadRecordType(type) {

@@ -26,6 +26,22 @@ async function createStoreWithRain(extraValues) {
   return {storage, store: await openStore(storage)};
 }
 
+/** Requests 1,000 blessings and then the people, and resolves to the order of arrival. */
+async function loadBlessingsThenPeople(personCount) {
+  const blessings = Array.from({length: 1000}, (_, index) => ({
+    ...RAIN,
+    id: `blessing-${index}`,
+  }));
+  const people = Array.from({length: personCount}, (_, index) =>
+    createRecord('person', `person-${index}`, {name: 'Ruth'}),
+  );
+  const store = await openStore(
+    createFakeStorage(serializeRecords([...blessings, ...people])),
+  );
+  await store.loadRecordTypes(['blessing', 'person']);
+  return store.getState().loadedTypes;
+}
+
 describe('loading', () => {
   it('lists no keys and reads no record at launch', async () => {
     const {storage} = await createStoreWithRain();
@@ -61,6 +77,14 @@ describe('loading', () => {
     await store.loadRecordTypes(['journalEntry']);
 
     expect(store.getRecords('journalEntry')).toHaveLength(3650);
+  });
+
+  it('finishes one long read before it starts the next', async () => {
+    expect(await loadBlessingsThenPeople(300)).toEqual(['blessing', 'person']);
+  });
+
+  it('does not make a short read wait for a long one', async () => {
+    expect(await loadBlessingsThenPeople(3)).toEqual(['person', 'blessing']);
   });
 
   it('reads again after a failed read', async () => {
