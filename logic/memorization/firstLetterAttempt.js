@@ -21,11 +21,18 @@ function getInitial(text) {
 
 // A numeral is typed as its first digit or as the first letter of its name.
 function getExpectedKeys({normalizedText}) {
-  return [normalizedText, getCanonicalSpelling(normalizedText)].map(getInitial);
+  const initial = getInitial(normalizedText);
+  return /\d/.test(initial)
+    ? [initial, getInitial(getCanonicalSpelling(normalizedText))]
+    : [initial];
 }
 
 function getOptionalKeys(word) {
-  return splitWords(word.text.replace(/[‐‑-]/g, ' '))
+  const spacedText = word.text.replace(/[‐‑-]/g, ' ');
+  if (spacedText === word.text) {
+    return [];
+  }
+  return splitWords(spacedText)
     .slice(1)
     .map(part => getInitial(part.normalizedText));
 }

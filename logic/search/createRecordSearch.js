@@ -33,6 +33,11 @@ function getSearchText(record, sources) {
   return `${title}\n${text}`;
 }
 
+// The first scan is a shortcut: one that starts with a space stops at every word.
+function containsLiteralTerm(text, searchTerm) {
+  return text.includes(searchTerm) && text.includes(` ${searchTerm}`);
+}
+
 function createResult(type, matches, isExpanded) {
   const records = isExpanded
     ? matches.sort(compareNewestFirst)
@@ -52,12 +57,11 @@ export function createRecordSearch(sources) {
   const groups = selectSearchGroups(sources);
 
   function findMatches({records, normalizedTexts}, searchTerms) {
-    const wordPrefixes = searchTerms.map(term => ` ${term}`);
     return records.filter((record, index) => {
       if (normalizedTexts[index] === undefined) {
         const text = getSearchText(record, sources);
         // Normalizing is most of the cost, and a literal match does not need it.
-        if (wordPrefixes.every(prefix => text.includes(prefix))) {
+        if (searchTerms.every(term => containsLiteralTerm(text, term))) {
           return true;
         }
         normalizedTexts[index] = normalizeSearchText(text);

@@ -2,7 +2,14 @@ import {normalizeSearchText} from './normalizeSearchText';
 
 /** Matches one word. An inner apostrophe or colon joins: `Lord’s`, `3:16`. */
 export const WORD_PATTERN = /[^\s\p{P}]+(?:['’:][^\s\p{P}]+)*/gu;
-const WORD_CHARACTER = /[a-z0-9]/;
+
+// On Hermes a regular expression test costs several times these comparisons.
+function isWordCharacter(character) {
+  return (
+    (character >= 'a' && character <= 'z') ||
+    (character >= '0' && character <= '9')
+  );
+}
 
 /** Returns the normalized words of `query`, in order. */
 export function getSearchTerms(query) {
@@ -12,7 +19,7 @@ export function getSearchTerms(query) {
 /** Returns whether a word of `normalizedText` starts with `searchTerm`. */
 export function containsSearchTerm(normalizedText, searchTerm) {
   let index = normalizedText.indexOf(searchTerm);
-  while (index > 0 && WORD_CHARACTER.test(normalizedText[index - 1])) {
+  while (index > 0 && isWordCharacter(normalizedText[index - 1])) {
     index = normalizedText.indexOf(searchTerm, index + 1);
   }
   return index !== -1;
