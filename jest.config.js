@@ -31,7 +31,18 @@ const NODE_TEST_DIRECTORIES = ['logic', 'native', 'scripts'].map(
 
 const sharedOptions = {
   // Reading a global is slow inside Jest's sandbox.
-  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String', 'Symbol'],
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

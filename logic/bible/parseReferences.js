@@ -89,7 +89,9 @@ function createUnrecognizedError(text) {
 function parseLine(line, translationId) {
   const matches = findReferenceMatches(line);
   const references = [];
-  const errors = findUnrecognizedTexts(line, matches).map(createUnrecognizedError);
+  const errors = findUnrecognizedTexts(line, matches).map(
+    createUnrecognizedError,
+  );
   for (const match of matches) {
     const error = findMatchError(match, line);
     if (error) {
