@@ -50,6 +50,18 @@
       #root {
         display: flex;
       }
+      @media (min-width: 900px) {
+        body {
+          background: #e3e5e4;
+          display: grid;
+          place-content: center;
+        }
+        #root {
+          border-radius: 28px;
+          height: min(844px, 100vh);
+          width: 390px;
+        }
+      }
       #loading:not([hidden]) {
         color: #50625f;
         display: grid;

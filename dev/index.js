@@ -3,8 +3,9 @@ import {AppRegistry} from 'react-native';
 import App from '../App';
 import {name as appName} from '../app.json';
 import {createPreviewServices} from './createPreviewServices';
-import {simulateFontScale} from './simulateFontScale';
+import {simulateDisplay} from './simulateDisplay';
 
+const rootElement = document.getElementById('root');
 let application = null;
 
 function readQuery() {
@@ -16,11 +17,11 @@ async function launchApp() {
   document.getElementById('loading').hidden = false;
   application = AppRegistry.runApplication(appName, {
     initialProps: {services: await createPreviewServices(readQuery())},
-    rootTag: document.getElementById('root'),
+    rootTag: rootElement,
   });
 }
 
-simulateFontScale(Number(readQuery().fontScale ?? 1));
+simulateDisplay(rootElement, Number(readQuery().fontScale ?? 1));
 AppRegistry.registerComponent(appName, () => App);
 // Applies new query parameters without loading the bundle again.
 window.addEventListener('popstate', launchApp);
