@@ -143,6 +143,17 @@ module.exports = [
   {name: 'journalEditor.new', query: EMPTY, open: startTodayEntry},
   {name: 'journalEditor.filled', query: ONE_YEAR, open: openSampleEntry},
   {
+    name: 'journalEditor.tooLong',
+    query: EMPTY,
+    async open(page) {
+      await startTodayEntry(page);
+      await getEntryInput(page).fill(
+        'Thankful for a quiet start. '.repeat(3600),
+      );
+      await page.getByText(/An entry holds up to/).waitFor();
+    },
+  },
+  {
     name: 'journalEditor.deletePrompt',
     query: EMPTY,
     async open(page) {

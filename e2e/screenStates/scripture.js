@@ -96,6 +96,7 @@ module.exports = [
   createLookupState('omittedVerse', 'Acts 8:37'),
   createLookupState('invalid', 'John 3:16-99'),
   createLookupState('unknownBook', 'Anxiety'),
+  createLookupState('ambiguousBook', 'Timothy 3:16'),
   createLookupState('loading', 'John 3:16', '&bible=slow'),
   createLookupState('error', 'John 3:16', '&bible=offline'),
   {

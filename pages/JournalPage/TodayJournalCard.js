@@ -16,7 +16,7 @@ function getCardContent({journalEntry, milestone, prompt}) {
     return {leading: <MilestoneBadge />, title, subtitle: message};
   }
   return {
-    leading: <IconTile name={journalEntry ? 'check' : 'edit-note'} size={44} />,
+    leading: <IconTile name={journalEntry ? 'check' : 'edit-note'} size={46} />,
     title: translate('todayJournalCard.title'),
     subtitle: journalEntry ? translate('todayJournalCard.written') : prompt,
   };
