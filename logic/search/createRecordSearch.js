@@ -7,6 +7,7 @@ import {compareNewestFirst, selectNewestRecords} from './recordDates';
 import {summarizeRecord} from './summarizeRecord';
 
 const COLLAPSED_RECORD_COUNT = 3;
+const MAX_SHORT_QUERY_LENGTH = 2;
 
 function selectSearchGroups(sources) {
   const {personMap, requestMap, answerMap} = sources;
@@ -33,11 +34,6 @@ function getSearchText(record, sources) {
   return `${title}\n${text}`;
 }
 
-// The first scan is a shortcut: one that starts with a space stops at every word.
-function containsLiteralTerm(text, searchTerm) {
-  return text.includes(searchTerm) && text.includes(` ${searchTerm}`);
-}
-
 function createResult(type, matches, isExpanded) {
   const records = isExpanded
     ? matches.sort(compareNewestFirst)
@@ -57,11 +53,14 @@ export function createRecordSearch(sources) {
   const groups = selectSearchGroups(sources);
 
   function findMatches({records, normalizedTexts}, searchTerms) {
+    // Only a short query matches enough records to repay a literal scan.
+    const literalQuery = searchTerms.join(' ');
+    const isShortQuery = literalQuery.length <= MAX_SHORT_QUERY_LENGTH;
     return records.filter((record, index) => {
       if (normalizedTexts[index] === undefined) {
         const text = getSearchText(record, sources);
         // Normalizing is most of the cost, and a literal match does not need it.
-        if (searchTerms.every(term => containsLiteralTerm(text, term))) {
+        if (isShortQuery && text.includes(` ${literalQuery}`)) {
           return true;
         }
         normalizedTexts[index] = normalizeSearchText(text);

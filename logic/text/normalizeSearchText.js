@@ -1,5 +1,5 @@
-// Anything but ASCII and the General Punctuation block.
-const POSSIBLY_ACCENTED_CHARACTER = /[\u0080-\u1fff\u2070-\uffff]/;
+// Anything but ASCII, the Latin-1 symbols and the General Punctuation block.
+const POSSIBLY_ACCENTED_CHARACTER = /[\u00c0-\u1fff\u2070-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 // On Hermes replaceAll copies `text` even if nothing matches.
