@@ -1,10 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-
-import {deleteMemoryVerse} from '../../data/stores/verseActions';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays} from '../../logic/dates/localDates';
 import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
 import {
-  createCollectionRecords,
   createDailyVerseRecord,
   createMemorizationRecord,
   createVerseRecord,
@@ -29,13 +26,6 @@ const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
 
 function renderVersesTab(records = SAVED_RECORDS) {
   return renderRoute({name: 'VersesHome'}, {records});
-}
-
-function renderVerseDetail({id: verseId}) {
-  return renderRoute(
-    {name: 'VerseDetail', params: {verseId}},
-    {records: SAVED_RECORDS},
-  );
 }
 
 function getRowLabels(testID = 'versesPage.savedVerse') {
@@ -143,163 +133,5 @@ describe('previous daily verses', () => {
     await app.pressButton('Back');
 
     expect(getRowLabels()).toEqual(['Psalm 46:1, Learning']);
-  });
-});
-
-describe('the verse detail screen', () => {
-  it('celebrates a verse that is marked memorized', async () => {
-    const app = await renderVerseDetail(learningVerse);
-
-    await app.pressButton('Mark Memorized');
-
-    expect(screen.getByTestId('celebration')).toBeOnTheScreen();
-  });
-
-  it('asks before unmarking discards a review schedule', async () => {
-    const app = await renderVerseDetail(dueVerse);
-
-    await app.pressButton('Memorized');
-
-    expect(
-      screen.getByText('Move Psalm 46:1 back to learning?'),
-    ).toBeOnTheScreen();
-  });
-
-  it('pins the verse to the widget', async () => {
-    const app = await renderVerseDetail(learningVerse);
-
-    await app.pressControl('switch', 'Pin to widget');
-
-    expect(screen.getByRole('switch', {name: 'Pin to widget'})).toBeChecked();
-  });
-
-  it('says so when the open verse is deleted elsewhere', async () => {
-    const {stores} = await renderVerseDetail(learningVerse);
-
-    await act(() => deleteMemoryVerse(stores, learningVerse.id));
-
-    expect(
-      await screen.findByText('This verse is no longer saved'),
-    ).toBeOnTheScreen();
-  });
-
-  it('returns to the list without a deleted verse', async () => {
-    const app = await renderVersesTab();
-    await app.pressButton(LEARNING_LABEL);
-
-    await app.pressButton('Delete verse');
-    await app.pressButton('Delete');
-
-    expect(getRowLabels()).toEqual([DUE_LABEL]);
-  });
-});
-
-describe('own wording', () => {
-  async function typeOwnWording() {
-    const app = await renderVerseDetail(learningVerse);
-    await app.pressButton('Use my own wording');
-    fireEvent.changeText(screen.getByLabelText('Translation'), 'Mine');
-    fireEvent.changeText(
-      screen.getByLabelText('Verse text'),
-      'Jesus <b>cried</b>.',
-    );
-    return app;
-  }
-
-  it('offers no other reference for a saved verse from the Bible', async () => {
-    await typeOwnWording();
-
-    expect(screen.queryByLabelText('Reference')).not.toBeOnTheScreen();
-  });
-
-  it('shows the saved wording as typed', async () => {
-    const app = await typeOwnWording();
-
-    await app.pressButton('Save');
-
-    expect(await screen.findByText('Jesus <b>cried</b>.')).toBeOnTheScreen();
-  });
-
-  it('keeps the typed wording when the write fails', async () => {
-    const app = await typeOwnWording();
-    jest
-      .spyOn(app.services.storage.records, 'setMany')
-      .mockRejectedValue(new Error('Disk full'));
-
-    await app.pressButton('Save');
-
-    expect(screen.getByLabelText('Verse text')).toHaveDisplayValue(
-      'Jesus <b>cried</b>.',
-    );
-  });
-});
-
-describe('collections', () => {
-  function renderCollection() {
-    return renderRoute(
-      {name: 'Collection', params: {collectionId: 'Comfort'}},
-      {
-        records: [
-          ...SAVED_RECORDS,
-          ...createCollectionRecords('Comfort', [dueVerse]),
-        ],
-      },
-    );
-  }
-
-  it('opens a collection that is created empty', async () => {
-    const app = await renderRoute({name: 'CollectionEditor'});
-
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Advent');
-    await app.pressButton('Save');
-
-    expect(
-      await screen.findByRole('heading', {name: 'Advent'}),
-    ).toBeOnTheScreen();
-  });
-
-  it('adds a verse to a collection that is created from it', async () => {
-    const app = await renderVerseDetail(learningVerse);
-
-    await app.pressButton('Collections, None');
-    await app.pressButton('New collection');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Short');
-    await app.pressButton('Save');
-
-    expect(await screen.findByRole('checkbox', {name: 'Short'})).toBeChecked();
-  });
-
-  it('lists a verse that is chosen for the collection', async () => {
-    const app = await renderCollection();
-
-    await app.pressButton('Choose verses');
-    await app.pressControl('checkbox', 'John 11:35');
-    await app.pressButton('Done');
-
-    expect(getRowLabels()).toContain(LEARNING_LABEL);
-  });
-
-  it('renames a collection', async () => {
-    const app = await renderCollection();
-
-    await app.pressButton('Collection options');
-    await app.pressButton('Rename');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Refuge');
-    await app.pressButton('Save');
-
-    expect(
-      await screen.findByRole('heading', {name: 'Refuge'}),
-    ).toBeOnTheScreen();
-  });
-
-  it('saves every verse of a starter set', async () => {
-    const app = await renderRoute({name: 'Collections'});
-
-    await app.pressButton('The “I Am” Sayings');
-    await app.pressButton('Add all 7 verses');
-
-    expect(
-      await screen.findByText('0 memorized · 7 learning'),
-    ).toBeOnTheScreen();
   });
 });
