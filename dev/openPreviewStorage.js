@@ -4,6 +4,7 @@ import {splitIntoBatches} from '../data/storage/batches';
 import {serializeRecords} from '../data/storage/serializeRecords';
 import {serializeDeviceValues} from '../data/stores/deviceStore';
 import {getLocalDate} from '../logic/dates/localDates';
+import {parseRecordKey} from '../logic/records/recordKeys';
 import {createFakeStorage} from '../test/fakes/createFakeStorage';
 import {createSampleRecords} from './sampleData/createSampleRecords';
 import {SAMPLE_YEAR_COUNTS} from './sampleSizes';
@@ -25,12 +26,22 @@ async function seedStorage(storage, sample, seed) {
   });
 }
 
+/** A read that includes a record of one of `types` never settles. */
+function suspendReads(recordStorage, types) {
+  const getMany = recordStorage.getMany.bind(recordStorage);
+  recordStorage.getMany = keys =>
+    keys.some(key => types.includes(parseRecordKey(key).type))
+      ? new Promise(() => {})
+      : getMany(keys);
+}
+
 /** Each sample has its own databases, which are filled once and then kept. */
 export async function openPreviewStorage({
   sample,
   seed = '1',
   storage: storageKind,
   records: recordsState,
+  loadingTypes,
 }) {
   const createInstance =
     storageKind === 'memory' ? () => createFakeStorage() : createAsyncStorage;
@@ -46,6 +57,9 @@ export async function openPreviewStorage({
   if (recordsState === 'loading') {
     // Every list starts by listing the keys; Today's verse does not.
     storage.records.getAllKeys = () => new Promise(() => {});
+  }
+  if (loadingTypes) {
+    suspendReads(storage.records, loadingTypes.split(','));
   }
   if (recordsState === 'unreadable') {
     storage.records.getItem = key =>

@@ -15,6 +15,11 @@ module.exports = [
   },
   {name: 'today.loading', query: 'sample=empty&bible=slow'},
   {
+    name: 'today.prayerLoading',
+    query: 'sample=one-year&loadingTypes=person',
+    open: page => page.getByText('Write about').scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'today.error',
     query: 'sample=empty&bible=offline',
     open: waitForVerse,

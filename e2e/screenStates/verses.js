@@ -43,6 +43,11 @@ module.exports = [
     },
   },
   createState('dailyVerses', FILLED, 'Previous daily verses'),
+  createState(
+    'dailyVersesLoading',
+    `${FILLED}&loadingTypes=dailyVerse`,
+    'Previous daily verses',
+  ),
   createState('detailMemorized', FILLED, MEMORIZED_ROW),
   {
     name: 'verses.detailLearning',
@@ -81,6 +86,11 @@ module.exports = [
   ),
   createState('verseCollections', FILLED, MEMORIZED_ROW, /^Collections, /),
   createState('collections', FILLED, 'Collections'),
+  createState(
+    'collectionsLoading',
+    `${FILLED}&loadingTypes=collection`,
+    'Collections',
+  ),
   createState('collectionEditor', EMPTY, 'Try a starter set', 'New collection'),
   createState('collection', FILLED, 'Collections', COLLECTION_ROW),
   createState(
