@@ -1,35 +1,16 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {getSetting} from '../../data/stores/settings';
 import {
-  createAnswer,
   createBlessing,
   createPeopleWithRequests,
   createPerson,
   createRequest,
 } from '../factories/prayerRecords';
 import {renderApp} from '../renderApp';
+import {renderPrayerTab} from '../renderPrayerTab';
 
 const BEN = [createPerson('Ben'), createRequest('A new job', 'Ben')];
-const ANSWER = createAnswer('A new job', {answerText: 'Hired'});
-
-async function renderPrayerTab(records, ...buttonNames) {
-  const app = await renderApp({records});
-  await app.openTab('Prayer');
-  for (const name of buttonNames) {
-    await app.pressButton(name);
-  }
-  const fillField = (label, text) =>
-    app.user.paste(screen.getByLabelText(label), text);
-  return {...app, fillField};
-}
-
-async function renderAnsweredPrayer() {
-  const app = await renderPrayerTab([...BEN, ANSWER]);
-  await app.pressControl('radio', 'Answered');
-  await app.pressButton(/Hired/);
-  return app;
-}
 
 describe('people', () => {
   it('undoes a prayer on a second tap', async () => {
@@ -98,69 +79,10 @@ describe('people', () => {
 });
 
 describe('requests', () => {
-  it('adds a request to the existing person whose name is typed', async () => {
-    const app = await renderPrayerTab(BEN, 'Add to Prayer', 'Add a request');
-
-    await app.fillField('Who is it for?', 'ben ');
-    await app.fillField('Request', 'A safe trip');
-    await app.pressButton('Save');
-
-    expect(screen.getByLabelText('Ben, 2 requests')).toBeOnTheScreen();
-  });
-
-  it('attaches a verse from the lookup', async () => {
-    const app = await renderPrayerTab(BEN, 'A new job', 'Edit', 'Add a verse');
-
-    await app.fillField('Reference', 'James 1:5');
-    await app.pressButton('Insert');
-    await app.pressButton('Save');
-
-    expect(screen.getByTestId('prayerPage.requestRow')).toHaveTextContent(
-      /James 1:5/,
-    );
-  });
-
   it('opens the share card of a request', async () => {
     await renderPrayerTab(BEN, 'A new job', 'Share');
 
     expect(screen.getByTestId('shareCardPage')).toHaveTextContent(/A new job/);
-  });
-
-  it('names the missing field', async () => {
-    await renderPrayerTab(
-      [createPerson('Ben')],
-      'Add a request for Ben',
-      'Save',
-    );
-
-    expect(
-      screen.getByText('Write what you’re praying for.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('keeps the typed text when the save fails', async () => {
-    const app = await renderPrayerTab(BEN, 'A new job', 'Edit');
-    await app.fillField('Request', 'A job nearby');
-    jest
-      .spyOn(app.services.storage.records, 'setMany')
-      .mockRejectedValueOnce(new Error('disk full'));
-
-    await app.pressButton('Save');
-
-    expect(screen.getByLabelText('Request')).toHaveDisplayValue('A job nearby');
-  });
-
-  it('keeps the opened text when the record changes under the editor', async () => {
-    const app = await renderPrayerTab(BEN, 'A new job', 'Edit');
-    const {recordStore} = await app.getStores();
-
-    await act(() =>
-      recordStore.writeRecords([
-        {type: 'prayerRequest', id: 'A new job', fields: {text: 'Any job'}},
-      ]),
-    );
-
-    expect(screen.getByLabelText('Request')).toHaveDisplayValue('A new job');
   });
 
   it('keeps a request when its deletion is cancelled', async () => {
@@ -169,42 +91,6 @@ describe('requests', () => {
     await app.pressButton('Cancel');
 
     expect(screen.getByText('A new job')).toBeOnTheScreen();
-  });
-
-  it('deletes a request from its editor after confirmation', async () => {
-    const app = await renderPrayerTab(
-      BEN,
-      'A new job',
-      'Edit',
-      'Delete request',
-    );
-
-    await app.pressButton('Delete');
-
-    expect(screen.getByLabelText('Ben, No open requests')).toBeOnTheScreen();
-  });
-});
-
-describe('answered prayers', () => {
-  it('changes the date of an answer', async () => {
-    const app = await renderAnsweredPrayer();
-    await app.pressButton('Edit answer');
-
-    await app.pressButton(/^Answered on/);
-    await app.fillField('Answered on', '2026-12-24');
-    await app.pressButton('Save');
-
-    expect(screen.getByText('Answered Dec 24, 2026')).toBeOnTheScreen();
-  });
-
-  it('returns a reopened request to its person', async () => {
-    const app = await renderAnsweredPrayer();
-
-    await app.pressButton('Reopen request');
-    await app.pressButton('Reopen');
-    await app.pressButton('See your people');
-
-    expect(screen.getByLabelText('Pray for A new job')).toBeOnTheScreen();
   });
 });
 
