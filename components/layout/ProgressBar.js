@@ -1,13 +1,13 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {useAnimatedNumber} from '../../styles/motion';
-import {RADII} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
+import {createProgressBarStyles} from './progressBarStyles';
 
 /** `progress` runs from 0 to 1. */
 export default function ProgressBar({progress, label, style}) {
-  const styles = useThemedStyles(createStyles);
+  const styles = useThemedStyles(createProgressBarStyles);
   const percentage = Math.round(progress * 100);
   const width = useAnimatedNumber(percentage);
   const fillStyle = useAnimatedStyle(() => ({width: `${width.get()}%`}));
@@ -20,23 +20,7 @@ export default function ProgressBar({progress, label, style}) {
       aria-valuemax={100}
       aria-valuenow={percentage}
       style={[styles.track, style]}>
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <Animated.View style={[styles.fill, styles.roundedFill, fillStyle]} />
     </View>
   );
-}
-
-function createStyles({colors}) {
-  return StyleSheet.create({
-    track: {
-      backgroundColor: colors.border,
-      borderRadius: RADII.pill,
-      height: 6,
-      overflow: 'hidden',
-    },
-    fill: {
-      backgroundColor: colors.accent,
-      borderRadius: RADII.pill,
-      height: '100%',
-    },
-  });
 }

@@ -1,25 +1,20 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {RADII} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
+import {createProgressBarStyles} from './progressBarStyles';
 
 /** A ProgressBar for values that change on every key: no animation and no layout. */
 export default function StaticProgressBar({progress, style}) {
-  const styles = useThemedStyles(createStyles);
+  const styles = useThemedStyles(createProgressBarStyles);
   return (
     <View style={[styles.track, style]}>
-      <View style={[styles.fill, {transform: [{scaleX: progress}]}]} />
+      <View
+        style={[
+          styles.fill,
+          styles.scaledFill,
+          {transform: [{scaleX: progress}]},
+        ]}
+      />
     </View>
   );
-}
-
-function createStyles({colors}) {
-  return StyleSheet.create({
-    track: {
-      backgroundColor: colors.border,
-      borderRadius: RADII.pill,
-      overflow: 'hidden',
-    },
-    fill: {backgroundColor: colors.accent, height: 6, transformOrigin: 'left'},
-  });
 }
