@@ -4,16 +4,11 @@ import ListGroup from '../../components/cards/ListGroup';
 import ListRow from '../../components/cards/ListRow';
 import {summarizeChanges} from '../../logic/importers/plans/importChanges';
 import {translate} from '../../logic/localization/translate';
+import {ICONS_BY_RECORD_TYPE} from '../../styles/recordIcons';
 
 const CHANGE_NAMES = ['added', 'updated', 'restored'];
 const ICONS_BY_CATEGORY = {
-  memoryVerse: 'menu-book',
-  collection: 'collections-bookmark',
-  person: 'group',
-  prayerRequest: 'volunteer-activism',
-  prayerAnswer: 'task-alt',
-  blessing: 'favorite-border',
-  journalEntry: 'edit-note',
+  ...ICONS_BY_RECORD_TYPE,
   conflictCopy: 'difference',
   setting: 'settings',
   progress: 'insights',

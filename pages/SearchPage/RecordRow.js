@@ -12,27 +12,16 @@ import {translate} from '../../logic/localization/translate';
 import {createSnippet} from '../../logic/search/createSnippet';
 import {getRecordDate} from '../../logic/search/recordDates';
 import {useIsLargeText} from '../../styles/layoutHooks';
+import {ICONS_BY_RECORD_TYPE} from '../../styles/recordIcons';
 import {SPACING} from '../../styles/spacing';
 
 const LINK_BY_RECORD_TYPE = {
-  memoryVerse: {icon: 'menu-book', route: 'VerseDetail', idParam: 'verseId'},
-  person: {icon: 'person', route: 'Person', idParam: 'personId'},
-  prayerRequest: {
-    icon: 'volunteer-activism',
-    route: 'PrayerRequest',
-    idParam: 'requestId',
-  },
-  prayerAnswer: {
-    icon: 'task-alt',
-    route: 'AnsweredPrayer',
-    idParam: 'requestId',
-  },
-  blessing: {icon: 'favorite', route: 'BlessingEditor', idParam: 'blessingId'},
-  journalEntry: {
-    icon: 'edit-note',
-    route: 'JournalEditor',
-    idParam: 'localDate',
-  },
+  memoryVerse: {route: 'VerseDetail', idParam: 'verseId'},
+  person: {route: 'Person', idParam: 'personId'},
+  prayerRequest: {route: 'PrayerRequest', idParam: 'requestId'},
+  prayerAnswer: {route: 'AnsweredPrayer', idParam: 'requestId'},
+  blessing: {route: 'BlessingEditor', idParam: 'blessingId'},
+  journalEntry: {route: 'JournalEditor', idParam: 'localDate'},
 };
 
 function describeDate(record) {
@@ -53,7 +42,7 @@ function RecordRow({record, query = ''}) {
     return null;
   }
   const {title, text} = summary;
-  const {icon, route, idParam} = LINK_BY_RECORD_TYPE[record.type];
+  const {route, idParam} = LINK_BY_RECORD_TYPE[record.type];
   const heading = title || translate(`searchPage.untitled.${record.type}`);
   const dateText = describeDate(record);
   const snippet = createSnippet(text, query);
@@ -64,7 +53,7 @@ function RecordRow({record, query = ''}) {
       aria-label={[heading, dateText, snippet].filter(Boolean).join('. ')}
       onPress={() => navigation.navigate(route, {[idParam]: record.id})}
       style={styles.row}>
-      {!isLargeText && <IconTile name={icon} />}
+      {!isLargeText && <IconTile name={ICONS_BY_RECORD_TYPE[record.type]} />}
       <View style={styles.content}>
         <View style={styles.heading}>
           <HighlightedText

@@ -7,19 +7,10 @@ import Icon from '../../components/text/Icon';
 import IconTile from '../../components/text/IconTile';
 import {describeRecord} from '../../logic/records/describeRecord';
 import {useIsLargeText} from '../../styles/layoutHooks';
+import {ICONS_BY_RECORD_TYPE} from '../../styles/recordIcons';
 import {SPACING} from '../../styles/spacing';
 
 const EXCERPT_PATTERN = /^.{0,200}/su;
-
-const TYPE_ICONS = {
-  blessing: 'spa',
-  collection: 'collections-bookmark',
-  journalEntry: 'edit-note',
-  memoryVerse: 'menu-book',
-  person: 'person',
-  prayerAnswer: 'task-alt',
-  prayerRequest: 'volunteer-activism',
-};
 
 /** A row that shows a record of any type, with an optional `caption` below it. */
 export default function RecordSummaryRow({
@@ -39,7 +30,7 @@ export default function RecordSummaryRow({
         aria-label={[title, excerpt, caption].filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.row}>
-        {!isLargeText && <IconTile name={TYPE_ICONS[type]} />}
+        {!isLargeText && <IconTile name={ICONS_BY_RECORD_TYPE[type]} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="excerpt" color="textMuted" numberOfLines={2}>
