@@ -18,10 +18,13 @@ function removeListNumbers(text) {
 // `5+6`, `16~18`, `16-end`, and `22f` for a verse and the next one.
 function normalizeRanges(text) {
   return text
-    .replace(/(\d) ?\+ ?(?=\d)/g, '$1,')
+    .replace(/(\d) ?\+ ?(?=\d)/g, '$1&')
     .replace(/(\d)~(?=\d)/g, '$1-')
     .replace(/(\d) ?- ?end\b/gi, '$1ff')
-    .replace(/:(\d+) ?f\b/g, (_, verse) => `:${verse}-${Number(verse) + 1}`);
+    .replace(
+      /(?<=[:,])(\d+) ?f\b/g,
+      (_, verse) => `${verse}-${Number(verse) + 1}`,
+    );
 }
 
 // `?search=Romans+8%3A28`, `/john/3-16.htm` and `/1-john/`.

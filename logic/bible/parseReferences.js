@@ -1,107 +1,8 @@
-import {getVerseCount} from './books';
-import {findReferenceMatches} from './findReferenceMatches';
-import {findVerseError} from './findVerseError';
+import {hasCommaAfterChapter, parseCommaNotation} from './commaNotation';
 import {normalizeReferenceText} from './normalizeReferenceText';
+import {parseReferenceLine} from './parseReferenceLine';
 
-const BOOK_NUMBER_PATTERN = /^(\d|i|first|second|third)/i;
-const CHAPTER_AND_VERSE_PATTERN = /\d:\d/;
-const TRAILING_RANGE_PATTERN = /(\d+) ?-+ ?(\d+)$/;
-// A number of four or more digits, which the parser leaves out of its match.
-const UNMATCHED_NUMBER_PATTERN = /^([:.,-]| ?[:-] ?)?\d{4,}/;
 const MISTYPED_COLON_PATTERN = /^\d?\D+\d+;\d+(-\d+)?\D*$/;
-
-function isReversed({text, start, end}) {
-  if (start.chapter !== end.chapter) {
-    return start.chapter > end.chapter;
-  }
-  if (start.verse === end.verse) {
-    // The parser reads `John 5-3` as John 5:3.
-    const [, first, last] = TRAILING_RANGE_PATTERN.exec(text) ?? [];
-    return Number(first) > Number(last);
-  }
-  return end.verse !== null && start.verse > end.verse;
-}
-
-// The parser reads `Timothy 3:16` and `3 Timothy 3:16` as 1 Timothy.
-function lacksBookNumber({namesBook, start, text}) {
-  return namesBook && /^\d/.test(start.book) && !BOOK_NUMBER_PATTERN.test(text);
-}
-
-function findMatchError(match, line) {
-  const {start, end} = match;
-  // A number after an unclosed bracket, as in `Psalm 23(1`, has no book.
-  if (!start.book) {
-    return {code: 'unrecognized'};
-  }
-  if (lacksBookNumber(match)) {
-    return {code: 'missingBookNumber', book: start.book};
-  }
-  const verseError =
-    findVerseError(start) ?? findVerseError({...end, verse: end.verse ?? 1});
-  if (verseError) {
-    return verseError;
-  }
-  if (UNMATCHED_NUMBER_PATTERN.test(line.slice(match.endIndex))) {
-    return {code: 'verseOutOfRange', book: end.book, chapter: end.chapter};
-  }
-  if (start.book !== end.book) {
-    return {code: 'spansBooks'};
-  }
-  return isReversed(match) ? {code: 'reversedRange'} : null;
-}
-
-function splitByChapter({start, end}, translationId) {
-  const {book} = start;
-  const verseRanges = [];
-  for (let chapter = start.chapter; chapter <= end.chapter; chapter++) {
-    const verseStart = chapter === start.chapter ? start.verse : 1;
-    const verseEnd =
-      chapter === end.chapter && end.verse !== null
-        ? end.verse
-        : Math.max(verseStart, getVerseCount({book, chapter}, translationId));
-    verseRanges.push({book, chapter, verseStart, verseEnd});
-  }
-  return verseRanges;
-}
-
-/** Returns the parts of `line` that are meant as references but name no known book. */
-function findUnrecognizedTexts(line, matches) {
-  if (matches.length === 0) {
-    return [line];
-  }
-  const gapStartIndexes = [0, ...matches.map(match => match.endIndex)];
-  return gapStartIndexes
-    .map((startIndex, index) =>
-      line.slice(startIndex, matches[index]?.startIndex),
-    )
-    .filter(gap => CHAPTER_AND_VERSE_PATTERN.test(gap))
-    .map(gap => gap.replace(/^[ ,;]+|[ ,;]+$/g, ''));
-}
-
-// The parser knows `Cor 13:4` only with a book number.
-function createUnrecognizedError(text) {
-  const [match] = findReferenceMatches(`1 ${text}`);
-  return match?.startIndex === 0 && match.start.book?.startsWith('1')
-    ? {code: 'missingBookNumber', book: match.start.book, text}
-    : {code: 'unrecognized', text};
-}
-
-function parseLine(line, translationId) {
-  const matches = findReferenceMatches(line);
-  const references = [];
-  const errors = findUnrecognizedTexts(line, matches).map(
-    createUnrecognizedError,
-  );
-  for (const match of matches) {
-    const error = findMatchError(match, line);
-    if (error) {
-      errors.push({...error, text: match.text, translationId});
-    } else {
-      references.push(...splitByChapter(match, translationId));
-    }
-  }
-  return {references, errors};
-}
 
 // `John 3;16` is a verse, but `Psalm 23;91` can only be two chapters.
 function correctMistypedColon(line) {
@@ -109,7 +10,9 @@ function correctMistypedColon(line) {
     return line;
   }
   const correctedLine = line.replace(';', ':');
-  return parseLine(correctedLine).errors.length === 0 ? correctedLine : line;
+  return parseReferenceLine(correctedLine).errors.length === 0
+    ? correctedLine
+    : line;
 }
 
 /**
@@ -122,7 +25,12 @@ export function parseReferences(text, translationId) {
     .split(/[\r\n]+/)
     .map(line => line.trim())
     .filter(line => line !== '')
-    .map(line => parseLine(correctMistypedColon(line), translationId));
+    .map(correctMistypedColon)
+    .flatMap(line =>
+      hasCommaAfterChapter(line)
+        ? parseCommaNotation(line, translationId)
+        : parseReferenceLine(line, translationId),
+    );
   return {
     references: results.flatMap(result => result.references),
     errors: results.flatMap(result => result.errors),

@@ -45,6 +45,14 @@ it.each([
   ['Proverbs 3:5+6', 'Proverbs 3:5–6'],
   ['John 3:16~18', 'John 3:16–18'],
   ['john 3;16', 'John 3:16'],
+  ['John 3,16', 'John 3:16'],
+  ['jn3,16-18 (KJV)', 'John 3:16–18'],
+  ['John 3,16f', 'John 3:16–17'],
+  ['Prov 3,5+6', 'Proverbs 3:5–6'],
+  ['1. Cor 13,4', '1 Corinthians 13:4'],
+  ['Rom 8, 28', 'Romans 8:28'],
+  ['Jude 20,21', 'Jude 1:20–21'],
+  ['John 3 v16,17', 'John 3:16–17'],
   ['1-John 1:9', '1 John 1:9'],
   ['Luke 2:42 when he is 12', 'Luke 2:42'],
   ['https://bible.example/?search=Romans+8%3A28-30', 'Romans 8:28–30'],
@@ -61,6 +69,11 @@ it.each([
   ['John 3:16-999', 'John 3 has 36 verses.'],
   ['John 3:1600', 'John 3 has 36 verses.'],
   ['John 3:0', 'John 3 has 36 verses.'],
+  ['John 3,99', 'John 3 has 36 verses.'],
+  [
+    'John 3, 16',
+    'That comma could mean a verse or another chapter. Write it like John 3:16, or like Psalm 1 and 2.',
+  ],
   ['John 22:1', 'John has 21 chapters.'],
   ['John 20-22', 'John has 21 chapters.'],
   ['John 0:1', 'John has 21 chapters.'],
@@ -113,11 +126,25 @@ it('does not read the number of a list item as the number of a book', () => {
   ]);
 });
 
-it('reads a semicolon as a separator where it cannot be a colon', () => {
-  expect(readReferences('Psalm 23;91').references).toEqual([
-    'Psalm 23:1–6',
-    'Psalm 91:1–16',
-  ]);
+it.each(['Psalm 23;91', 'Psalm 23,91', 'Psalm 23, 91'])(
+  'reads %j as two chapters, because there is no such verse',
+  text => {
+    expect(readReferences(text).references).toEqual([
+      'Psalm 23:1–6',
+      'Psalm 91:1–16',
+    ]);
+  },
+);
+
+it.each([
+  ['John 3,16.18', 'John 3:16, 18'],
+  ['Rom 8,28; 12,2', 'Rom 8:28; 12:2'],
+  ['Rom 8,38-9,2', 'Rom 8:38-9:2'],
+  ['John 3,16, Rom 12:1,2; 1 John 1,9', 'John 3:16; Rom 12:1-2; 1 John 1:9'],
+  ['Psalm 23,1 John 1:9', 'Psalm 23; 1 John 1:9'],
+  ['Psalm 1+2', 'Psalm 1 and 2'],
+])('reads %j like %j', (text, cleanText) => {
+  expect(parseReferences(text)).toEqual(parseReferences(cleanText));
 });
 
 it('reports an invalid verse that follows a valid one', () => {

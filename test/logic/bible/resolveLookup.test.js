@@ -45,7 +45,7 @@ it('leads from chapter 1 of every book to its verses, with none selected', () =>
   );
 });
 
-it.each(['John 3:16', 'Jude 20', 'Psalm 117:1-2'])(
+it.each(['John 3:16', 'John 3,16', 'Jude 20', 'Psalm 117:1-2'])(
   'selects the verses of %j',
   text => {
     expect(resolveLookup(text, 'WEB')).toMatchObject({
@@ -66,6 +66,7 @@ it.each([
   ['Hezekiah 4:12', 'unrecognized'],
   ['3:16', 'unrecognized'],
   ['John 3:16,99', 'verseOutOfRange'],
+  ['Psalm 1,2,3', 'ambiguousComma'],
 ])('reports %j as %s', (text, code) => {
   expect(resolveLookup(text, 'WEB')).toMatchObject({
     step: 'error',
