@@ -1,7 +1,10 @@
 // Soft hyphens and direction marks, which text copied from other apps carries.
 // The zero-width joiners stay, because emoji and some scripts need them.
 const INVISIBLE_CHARACTERS = /(?!\u200c|\u200d)\p{Cf}/gu;
-const LIST_MARKER = /^(?:[-–—*•◦▪·☐☑✓]\s*|\d+[.)]\s+|\d+\t)?(?:\[[ x]?\]\s*)?/i;
+const BULLET = /^[-–—*•◦▪·☐☑✓>]\s*/;
+// As in `1. John`, `1)John`, `1-John` and `2.1 John`.
+const LIST_NUMBER = /^(\d+)(?:[.)]\s+|\t|[.)-](?=\p{Lu})|[.)](?=\d ?\p{Lu}))/u;
+const CHECKBOX = /^\[[ x]?\]\s*/i;
 
 export function normalizeLineBreaks(text) {
   return text.replace(/\r\n?/g, '\n');
@@ -20,13 +23,26 @@ export function hasLetter(text) {
   return /\p{L}/u.test(text);
 }
 
-/** Returns the non-empty `{rowNumber, text}` lines, without bullets, numbering or bold marks. */
+function splitListMarker(line) {
+  return {
+    listNumber: LIST_NUMBER.exec(line)?.[1],
+    text: line
+      .replace(LIST_NUMBER, '')
+      .replace(BULLET, '')
+      .replace(CHECKBOX, ''),
+  };
+}
+
+/**
+ * Returns the non-empty lines as `{rowNumber, listNumber, text}`. `text` has no
+ * bullet, numbering or bold marks.
+ */
 export function splitListLines(text) {
   return normalizeLineBreaks(text)
     .split('\n')
     .map((line, index) => ({
       rowNumber: index + 1,
-      text: line.replaceAll('**', '').trim().replace(LIST_MARKER, ''),
+      ...splitListMarker(line.replaceAll('**', '').trim()),
     }))
     .filter(line => /[\p{L}\p{N}]/u.test(line.text));
 }

@@ -7,14 +7,14 @@ import {truncateAtWord} from '../../text/truncateAtWord';
 import {createMemoryVerseId} from '../../verses/memoryVerses';
 import {createSkippedRow} from '../importResult';
 import {parseTranslationName} from './translationNames';
-import {removeVerseNumbers} from './verseText';
+import {removeFootnoteMarks, removeVerseNumbers} from './verseText';
 
 // `1.234` and `1,234` do not match: each is either a fraction or a thousand.
 const DAY_COUNT =
   /^([-+]?\d{1,4}(?:[.,](?:\d{1,2}|\d{4,}))?)(?: ?d| ?days?)?$/i;
 const MAX_QUOTED_LENGTH = 20;
 const MEMORIZED_STATUS =
-  /^(memori[sz]ed|learned|mastered|known|done|yes|y|true|1|x|✓|✔)$/i;
+  /^(memori[sz]ed|learned|mastered|known|done|completed?|yes|y|true|1|x|[✓✔✅☑]\ufe0f?)$/i;
 
 /** Returns null for a cell with no number, and NaN for an unreadable one. */
 function parseDayCount(cell = '') {
@@ -78,7 +78,7 @@ function createVerse(row, verseRange) {
   const passage = {
     reference: formatReference(verseRange),
     ...verseRange,
-    text: removeVerseNumbers(text, verseRange),
+    text: removeVerseNumbers(removeFootnoteMarks(text), verseRange),
     translation: parseTranslationName(translation) ?? translation,
     isOwnText: text !== '',
   };

@@ -1,11 +1,18 @@
 import {hasLetter} from '../textLines';
-import {hasReference, isReferenceOnly} from './splitReferenceLine';
+import {
+  hasReference,
+  isReferenceOnly,
+  splitReferenceLine,
+} from './splitReferenceLine';
 import {cleanCell, parseDelimitedText} from './splitRows';
 import {isTranslationName} from './translationNames';
 import {countColumnNames, SAMPLE_ROW_COUNT} from './verseColumns';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const PUNCTUATION_DELIMITERS = [';', ','];
+// As in `John 11:35,4,Jesus wept.` and `John 11:35,35 Jesus wept.`
+const NUMBER_CELL = /[,;]\d+[,;][^\s\d]/;
+const REPEATED_VERSE_NUMBER = /:(\d+)(?:[-–]\d+)?[,;]\1\b/;
 
 function isOtherText(cell) {
   return hasLetter(cell) && !hasReference(cell) && !isTranslationName(cell);
@@ -23,8 +30,21 @@ function isSplitSentence({cells, hasLeadingSpace}) {
   return hasLeadingSpace && cells.filter(isOtherText).length > 1;
 }
 
+// The comma of `Proverbs 3:5,6 Trust in the Lord` separates no cells.
+function isPartOfReference(delimiter, line) {
+  return (
+    PUNCTUATION_DELIMITERS.includes(delimiter) &&
+    !NUMBER_CELL.test(line) &&
+    !REPEATED_VERSE_NUMBER.test(line) &&
+    splitReferenceLine(line)?.reference.includes(delimiter)
+  );
+}
+
 function readSampleRows(text, delimiter) {
-  return parseDelimitedText(text, {delimiter, preview: SAMPLE_ROW_COUNT})
+  const sampleLines = text
+    .split('\n', SAMPLE_ROW_COUNT)
+    .filter(line => !isPartOfReference(delimiter, line));
+  return parseDelimitedText(sampleLines.join('\n'), {delimiter})
     .data.filter(cells => cells.length > 1)
     .map(cells => ({
       cells: cells.map(cleanCell),

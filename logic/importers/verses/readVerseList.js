@@ -1,3 +1,4 @@
+import {findReferenceMatches} from '../../bible/findReferenceMatches';
 import {ImportError} from '../ImportError';
 import {cleanText, splitListLines} from '../textLines';
 import {
@@ -12,6 +13,27 @@ import {isSentence, isVerseText} from './verseText';
 // Bible apps append a link to a verse that is copied from them.
 const LINK_LINE = /^https?:\/\/\S+$/;
 const SEPARATOR_BEFORE_BOOK = /[,;] ?(?=\d? ?\p{L})/u;
+
+function restoreBookNumber(line) {
+  const text = `${line.listNumber} ${line.text}`;
+  const [match] = findReferenceMatches(text);
+  return match?.startIndex === 0 ? {...line, text} : line;
+}
+
+/** `1. John 1:9` is 1 John, unless the reference before or after it is numbered too. */
+function restoreBookNumbers(lines) {
+  const isolatedLines = lines
+    .filter(line => hasReference(line.text))
+    .filter(
+      (line, index, referenceLines) =>
+        line.listNumber &&
+        !referenceLines[index - 1]?.listNumber &&
+        !referenceLines[index + 1]?.listNumber,
+    );
+  return lines.map(line =>
+    isolatedLines.includes(line) ? restoreBookNumber(line) : line,
+  );
+}
 
 /** Splits `John 3:16, Romans 8:99`, so that an invalid reference is skipped alone. */
 function splitReferenceSeries({rowNumber, text}) {
@@ -125,7 +147,7 @@ function removeLabels(items) {
  * text may share that line, or stand on the lines below or above it.
  */
 export function readVerseList(text) {
-  const lines = splitListLines(text)
+  const lines = restoreBookNumbers(splitListLines(text))
     .filter(line => !LINK_LINE.test(line.text))
     .flatMap(splitReferenceSeries);
   const items = removeLabels(groupLines(lines));

@@ -38,7 +38,9 @@ function readSplitReference(getCell) {
   const getNumbers = role => getCell(role).replace(/[.,]0+$/, '');
   const verses = ['verseNumbers', 'lastVerseNumber'].map(getNumbers);
   const verseRange = verses.filter(Boolean).join('-');
-  const numbers = getNumbers('chapter') + (verseRange && `:${verseRange}`);
+  const numbers = verseRange.includes(':')
+    ? verseRange
+    : getNumbers('chapter') + (verseRange && `:${verseRange}`);
   return {
     reference: `${getCell('book')} ${numbers}`.trim(),
     issueCode: CHAPTER_AND_VERSES.test(numbers.normalize('NFKC'))
@@ -66,11 +68,11 @@ function createVerseRow({rowNumber, cells}, columns, defaultTranslation) {
   };
 }
 
-// An unquoted delimiter in the text shifts every later cell.
-function hasExtraCells({cells}, headerCells) {
-  return (
-    headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean)
-  );
+// An unquoted delimiter in the reference or the text shifts every later cell.
+function hasExtraCells({cells}, headerCells, columns) {
+  const exceedsHeader =
+    headerCells.length > 0 && cells.slice(headerCells.length).some(Boolean);
+  return exceedsHeader || /^\d[-–\d]*$/.test(cells[columns.text]);
 }
 
 /** Names each column that holds words but has no role, by its header or first cell. */
@@ -104,7 +106,7 @@ export function readVerseTable(rows) {
     .find(isTranslationName);
   const verseRows = dataRows.map(row => {
     const verseRow = createVerseRow(row, columns, headerTranslation);
-    return hasExtraCells(row, headerCells)
+    return hasExtraCells(row, headerCells, columns)
       ? {...verseRow, issueCode: 'extraCells'}
       : verseRow;
   });

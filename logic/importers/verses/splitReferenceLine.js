@@ -13,12 +13,22 @@ const LEADING_SEPARATOR = /^["”)\]]?[-–—\s:;,.|]*/;
 const TRAILING_SEPARATOR = /[-–—\s|([]*$/;
 const REFERENCE_CONJUNCTION = /^\W*(and|to|thru|through)?\W*$/i;
 // The parser's match can include a translation, or stop short of an odd dash.
-const REFERENCE_END = /^(?:[^\p{L}\s]*\d)?(?:[a-c]\b|ff\b)?/u;
+const REFERENCE_END = /^(?:[^\p{L}\s]*\d)?(?:[a-c]\b|ff?\b| ?[-–] ?end\b)?/u;
+// The parser reads `Week 1 John 3:16` as 1 John, and the date `Mar 3` as Mark 3.
+const NUMBERED_LABEL =
+  /(?:^#|^\d+\/|^(?:week|day|lesson) |\bmar\.? )\d+\b(?![:.,]\d)/gi;
+
+/** Keeps the length of `line`, so that an index in the result is one in `line`. */
+function maskNumberedLabels(line) {
+  return line.replace(NUMBERED_LABEL, label => '#'.repeat(label.length));
+}
 
 /** Joins matches such as `John 3:16, 18` into `{startIndex, endIndex}` spans. */
 function findReferenceSpans(line) {
   const spans = [];
-  for (const {text, startIndex} of findReferenceMatches(line)) {
+  for (const {text, startIndex} of findReferenceMatches(
+    maskNumberedLabels(line),
+  )) {
     const digitEndIndex = startIndex + text.replace(/\D+$/, '').length;
     const [suffix] = REFERENCE_END.exec(line.slice(digitEndIndex));
     const endIndex = digitEndIndex + suffix.length;
@@ -76,7 +86,7 @@ export function isReferenceOnly(text) {
 
 /** Also true for a mistyped reference, which is reported where a title is not. */
 export function hasChapterAndVerse(text) {
-  return /^\W*\d? ?\p{L}[\p{L} .]*\d{1,3} ?: ?\d/u.test(text);
+  return /^\W*\d? ?\p{L}[\p{L} .]*\d{1,3}( ?: ?|,)\d/u.test(text);
 }
 
 export function hasReference(text) {

@@ -2,6 +2,12 @@ const MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT = 10;
 const MIN_VERSE_WORD_COUNT = 5;
 // As in `16 For`, `16For`, `[16] For` and `¹⁶ For`.
 const VERSE_NUMBER = /(?<=^|[ “"])\[?(\p{N}{1,3})\]? ?(?=[\p{L}“‘"'(])/gu;
+// As in `loved[a]`, `[b]only` and `world(A)`. A supplied word has spaces around it.
+const FOOTNOTE_MARK = /(?<=\S)(\[[a-z]\]|\([A-Z]{1,2}\))|\[[a-z]\](?=\S)/g;
+
+export function removeFootnoteMarks(text) {
+  return text.replace(FOOTNOTE_MARK, '');
+}
 
 function countWords(text) {
   return text.split(' ').length;
@@ -9,7 +15,7 @@ function countWords(text) {
 
 /** Distinguishes a verse from a title, which can be several words long. */
 export function isSentence(text) {
-  const isPunctuated = /[.,;!?][”’"')]*$/.test(text);
+  const isPunctuated = /[.,;!?][”’"')]*$/.test(removeFootnoteMarks(text));
   const minWordCount = isPunctuated ? 2 : MIN_UNPUNCTUATED_SENTENCE_WORD_COUNT;
   return countWords(text) >= minWordCount;
 }

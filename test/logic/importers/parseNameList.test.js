@@ -3,6 +3,8 @@ import {parseNameList} from '../../../logic/importers/parseNameList';
 it.each([
   ['lines', 'Mom\r\n\r\nMary-Jo\r\n'],
   ['commas', 'Mom, Mary-Jo,'],
+  ['a final conjunction', 'Mom, and Mary-Jo'],
+  ['numbering and no space', '1.Mom\n2)Mary-Jo'],
   ['bullets', '• Mom\n- Mary-Jo'],
   ['a number column', '1\tMom\n2\tMary-Jo'],
   ['a title', 'Prayer list\n1. Mom\n2. Mary-Jo'],
@@ -15,14 +17,17 @@ it.each([
   ]);
 });
 
-it.each([': ', ':', ' - ', '\t'])('reads a request after %j', separator => {
-  expect(
-    parseNameList(`Mom${separator}Peace, at 6:30 - and rest`),
-  ).toMatchObject({
-    people: [{name: 'Mom'}],
-    prayerRequests: [{text: 'Peace, at 6:30 - and rest'}],
-  });
-});
+it.each([': ', ':', ' - ', '- ', '—', '\t'])(
+  'reads a request after %j',
+  separator => {
+    expect(
+      parseNameList(`Mom${separator}Peace, at 6:30 - and rest`),
+    ).toMatchObject({
+      people: [{name: 'Mom'}],
+      prayerRequests: [{text: 'Peace, at 6:30 - and rest'}],
+    });
+  },
+);
 
 it('reports a line that is too long for a name', () => {
   expect(parseNameList(`Mom\n${'a'.repeat(61)}`).skippedRows).toMatchObject([

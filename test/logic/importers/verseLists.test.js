@@ -6,6 +6,13 @@ it.each([
   ['commas', 'jn 3:16,1jn1.9'],
   ['bullets', '• John 3:16\n- [x] 1 John 1:9'],
   ['numbering', '1. John 3:16\n2) 1 John 1:9'],
+  ['numbering and no space', '1.John 3:16\n2.1 John 1:9'],
+  ['a comma before the verse', 'John 3,16\n1. John 1,9'],
+  ['a hyphen after the book number', 'John 3:16\n1-John 1:9'],
+  ['a topic', 'Salvation: John 3:16; 1 John 1:9'],
+  ['numbered labels', 'Week 1 John 3:16\nWeek 2 1 John 1:9'],
+  ['numeric dates', '3/1 John 3:16\n3/8 1 John 1:9'],
+  ['dates in March', 'Mar 3 - John 3:16\nMar 10: 1 John 1:9'],
   ['a title', 'Verses to learn in 2027!\n\nJohn 3:16\n1 John 1:9'],
   ['bold marks', '- **John 3:16**\n**1 John 1:9**'],
   ['labels', 'Week 1: John 3:16\n1 John 1:9 (grace)'],
@@ -21,10 +28,31 @@ it.each([
 });
 
 it.each([
+  'John 3:35,36 (KJV)',
+  'John 3:35, 36 KJV',
+  'John 3,35-36 KJV',
+  'John 3:35f KJV',
+  'John 3:35-end KJV',
+])('reads both verses of %j', text => {
+  expect(parseVerseText(text).memoryVerses).toMatchObject([
+    {reference: 'John 3:35–36', text: '', translation: 'KJV'},
+  ]);
+});
+
+it('does not take a comma between verse numbers for the start of the text', () => {
+  const {memoryVerses} = parseVerseText('1 Thess 5:16,17 Rejoice. Pray.');
+
+  expect(memoryVerses).toMatchObject([
+    {reference: '1 Thessalonians 5:16–17', text: 'Rejoice. Pray.'},
+  ]);
+});
+
+it.each([
   ['after the reference', 'John 11:35 KJV Jesus, then, wept.'],
   ['after a comma', 'John 11:35 (KJV), Jesus, then, wept.'],
   ['after a dash', 'John 11:35 (kjv) – Jesus, then, wept.'],
   ['before the reference', 'Jesus, then, wept. — John 11:35 (KJV)'],
+  ['in a quote block', '> Jesus, then, wept.\n> — John 11:35 (KJV)'],
   ['below the reference', 'John 11:35 KJV\nJesus, then,\nwept.'],
   [
     'below the title of its translation',
@@ -64,6 +92,16 @@ it.each([
   expect(memoryVerses[0].text).toBe('Always rejoice. Pray without ceasing.');
 });
 
+it.each([
+  ['Jesus[a] wept.(AB)', 'Jesus wept.'],
+  ['Jesus [b]wept.', 'Jesus wept.'],
+  ['Jesus, [a] man, wept.', 'Jesus, [a] man, wept.'],
+])('removes only the footnote marks of %j', (text, expectedText) => {
+  const {memoryVerses} = parseVerseText(`John 11:35\n${text}`);
+
+  expect(memoryVerses[0].text).toBe(expectedText);
+});
+
 it('keeps a number that is part of the wording', () => {
   const {memoryVerses} = parseVerseText('Rev 21:12\nThe wall had 12 gates.');
 
@@ -95,11 +133,14 @@ it('reports a heading between references instead of using it as text', () => {
   });
 });
 
-it('reports a mistyped reference on the first line', () => {
-  expect(parseVerseText('Hezekiah 3:1\nJohn 3:16').skippedRows).toMatchObject([
-    {rowNumber: 1, label: 'Hezekiah 3:1'},
-  ]);
-});
+it.each(['Hezekiah 3:1', 'Hezekiah 3,1'])(
+  'reports the mistyped %j on the first line',
+  label => {
+    expect(parseVerseText(`${label}\nJohn 3:16`).skippedRows).toMatchObject([
+      {rowNumber: 1, label},
+    ]);
+  },
+);
 
 it('rejects a list whose text could belong to either adjacent reference', () => {
   const text = 'Jesus wept.\nJohn 11:35\nJohn 3:16\nPray always.\nLuke 18:1';
