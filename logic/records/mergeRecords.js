@@ -6,8 +6,9 @@ import {
   hasTypedText,
   isLiveRecord,
   isRestorable,
+  isTextRecordType,
 } from './recordFields';
-import {includesVersion, isNewerVersion} from './versions';
+import {extendVersionVector, includesVersion, isNewerVersion} from './versions';
 
 // The exported functions take `storedRecord` and `author`, and return
 // `{record, conflictCopy}`, as applyEdit does.
@@ -40,13 +41,24 @@ function mergeVersions(storedRecord, record, author, shouldMergeProgress) {
   };
 }
 
+/**
+ * The winner of a text record takes both vectors. The loser's earlier versions,
+ * which an old backup can hold, would otherwise return as copies after a purge.
+ */
 export function mergePulledRecord(storedRecord, pulledRecord, author) {
-  return mergeVersions(
+  const result = mergeVersions(
     storedRecord,
     pulledRecord,
     author,
     (winner, loser) => !includesVersion(winner, loser),
   );
+  if (!storedRecord || !isTextRecordType(storedRecord.type)) {
+    return result;
+  }
+  const record = result.record
+    ? extendVersionVector(pulledRecord, storedRecord)
+    : extendVersionVector(storedRecord, pulledRecord);
+  return {...result, record: record === storedRecord ? null : record};
 }
 
 /** A backup holds a tombstone only for a parent that a live child keeps visible. */

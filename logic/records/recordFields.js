@@ -40,6 +40,10 @@ function getTypedFieldNames(type) {
   return TYPED_FIELD_NAMES[type] ?? [];
 }
 
+export function isTextRecordType(type) {
+  return type in TYPED_FIELD_NAMES;
+}
+
 export function hasTypedText(record) {
   return getTypedFieldNames(record.type).some(name => record[name]);
 }

@@ -14,3 +14,18 @@ export function includesVersion(record, otherRecord) {
   const {updatedBy, updatedAt} = otherRecord;
   return (record.versionVector[updatedBy] ?? '') >= updatedAt;
 }
+
+/** Adds the versions of `otherRecord` to the vector. Returns `record` itself if it has them. */
+export function extendVersionVector(record, otherRecord) {
+  const {versionVector} = record;
+  const laterEntries = Object.entries(otherRecord.versionVector).filter(
+    ([updatedBy, updatedAt]) =>
+      !includesVersion(record, {updatedBy, updatedAt}),
+  );
+  return laterEntries.length === 0
+    ? record
+    : {
+        ...record,
+        versionVector: {...versionVector, ...Object.fromEntries(laterEntries)},
+      };
+}
