@@ -12,7 +12,7 @@ function compareByCreation(first, second) {
 
 function groupRequestsByPerson({requestMap, answerMap}) {
   const requestsByPersonId = new Map();
-  // A purged request has no personId.
+  // A request that was unreadable when it was erased has no personId.
   const assignedRequests = getVisibleRequests({requestMap, answerMap}).filter(
     request => request.personId,
   );

@@ -20,7 +20,7 @@ export function getVisibleRequests({requestMap, answerMap}) {
 
 /** A purged `request` has no text, yet an answer from a stale device keeps it visible. */
 export function getRequestText(request) {
-  return request.text ?? translate('prayer.deletedRequest');
+  return request.text || translate('prayer.deletedRequest');
 }
 
 export function getLastPrayedDate(activityMap, requestId) {

@@ -2,11 +2,11 @@ import {
   getRequestText,
   selectPrayerRequests,
 } from '../../../logic/prayer/prayerRequests';
+import {purgeTombstone} from '../../../logic/records/purgeTombstone';
 import {
   createAnswer,
   createPrayerActivity,
   createPrayerMaps,
-  createPurgedRequest,
   createRequest,
 } from '../../factories/prayerRecords';
 
@@ -70,6 +70,8 @@ describe('selectPrayerRequests', () => {
 
 describe('getRequestText', () => {
   it('returns a label for a purged request', () => {
-    expect(getRequestText(createPurgedRequest('job'))).toBe('Deleted request');
+    const request = purgeTombstone(createRequest('job', 'ben', DELETED), 0);
+
+    expect(getRequestText(request)).toBe('Deleted request');
   });
 });
