@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createPickedFile} from '../../dev/fakes/createFakeFiles';
-import {readLiveRecords} from '../data/backup/backupSteps';
 import {readFixture} from '../readFixture';
+import {readLiveRecords} from '../readLiveRecords';
 import {renderApp} from '../renderApp';
 
 async function renderSettings() {

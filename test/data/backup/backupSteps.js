@@ -11,15 +11,25 @@ import {
 } from '../../../logic/records/recordFields';
 import {getRecordKey} from '../../../logic/records/recordKeys';
 import {createBibleSources} from '../../../services/bibleSources/createBibleSources';
+import {createVersion1Storage} from '../../factories/createVersion1Storage';
 import {createFakeStorage} from '../../fakes/createFakeStorage';
 import {createTestStores} from '../../factories/createTestStores';
+import {readLiveRecords} from '../../readLiveRecords';
 
 function ignoreProgress() {}
+
+export function openVersion1Stores() {
+  return createTestStores({storage: createVersion1Storage()});
+}
 
 export async function exportFile(stores) {
   const files = createFakeFiles();
   await exportBackup(stores, {files, onProgress: ignoreProgress});
   return files.savedFiles[0];
+}
+
+export async function exportRecords(records) {
+  return exportFile(await createTestStores({records}));
 }
 
 export async function readZipText(file, path) {
@@ -49,11 +59,6 @@ export async function importFile(stores, file, options = {}) {
   const plan = await planFile(stores, file);
   await applyImport(stores, plan, options);
   return plan;
-}
-
-export async function readLiveRecords({recordStore}, type) {
-  await recordStore.loadRecordTypes([type]);
-  return recordStore.getRecords(type);
 }
 
 /** Returns what the user sees of the live `records`, by record key. */

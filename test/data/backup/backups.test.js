@@ -9,35 +9,21 @@ import {
   syncDevices,
 } from '../../factories/createSyncDevice';
 import {createTestStores} from '../../factories/createTestStores';
-import {createVersion1Storage} from '../../factories/createVersion1Storage';
+import {createBlessing} from '../../factories/prayerRecords';
 import {readFixture} from '../../readFixture';
+import {readLiveRecords} from '../../readLiveRecords';
 import {
   exportFile,
+  exportRecords,
   importFile,
+  openVersion1Stores,
   planFile,
   readContentByKey,
-  readLiveRecords,
   readZipText,
 } from './backupSteps';
 
 const VERSION_1_BACKUP = readFixture('version1/backup.zip');
 const LATER = '2026-06-01T12:00:00.000Z';
-
-function openVersion1Stores() {
-  return createTestStores({storage: createVersion1Storage()});
-}
-
-async function exportRecords(records) {
-  return exportFile(await createTestStores({records}));
-}
-
-function createBlessing(id, fields) {
-  return createRecord('blessing', id, {
-    text: 'Rain',
-    date: '2026-01-01',
-    ...fields,
-  });
-}
 
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-08T09:00:00')});

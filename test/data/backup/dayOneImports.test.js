@@ -4,7 +4,8 @@ import {createRecord} from '../../factories/createRecord';
 import {createTestStorage} from '../../factories/createTestStorage';
 import {createTestStores} from '../../factories/createTestStores';
 import {readFixture} from '../../readFixture';
-import {importFile, importIntoStores, readLiveRecords} from './backupSteps';
+import {readLiveRecords} from '../../readLiveRecords';
+import {importFile, importIntoStores} from './backupSteps';
 
 describe('Day One', () => {
   function createJournal(text, creationDate = '2024-07-01T12:00:00Z') {

@@ -1,29 +1,18 @@
 import {ARRAY_NAMES_BY_TYPE} from '../../../logic/backup/backupFormat';
 import {RECORD_TYPES} from '../../../logic/records/recordSchemas';
 import {createRecord} from '../../factories/createRecord';
-import {createTestStores} from '../../factories/createTestStores';
-import {createVersion1Storage} from '../../factories/createVersion1Storage';
-import {exportFile, readZipText} from './backupSteps';
+import {createBlessing} from '../../factories/prayerRecords';
+import {
+  exportFile,
+  exportRecords,
+  openVersion1Stores,
+  readZipText,
+} from './backupSteps';
+
 const LATER = '2026-06-01T12:00:00.000Z';
-
-function openVersion1Stores() {
-  return createTestStores({storage: createVersion1Storage()});
-}
-
-async function exportRecords(records) {
-  return exportFile(await createTestStores({records}));
-}
 
 async function readData(file) {
   return JSON.parse(await readZipText(file, 'data.json'));
-}
-
-function createBlessing(id, fields) {
-  return createRecord('blessing', id, {
-    text: 'Rain',
-    date: '2026-01-01',
-    ...fields,
-  });
 }
 
 beforeEach(() => {
@@ -93,7 +82,9 @@ describe('export', () => {
   });
 
   it('leaves out deleted text', async () => {
-    const file = await exportRecords([createBlessing('a', {deletedAt: LATER})]);
+    const file = await exportRecords([
+      createBlessing('a', {text: 'Rain', deletedAt: LATER}),
+    ]);
 
     expect(await readZipText(file, 'data.json')).not.toContain('Rain');
   });

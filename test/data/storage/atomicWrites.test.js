@@ -1,18 +1,14 @@
-import {createRecordStore} from '../../../data/stores/recordStore';
 import {
   createBlessingEdit,
   createBlessingEdits,
 } from '../../factories/recordEdits';
+import {openStore} from '../../factories/recordStores';
 import {createFakeStorage} from '../../fakes/createFakeStorage';
 import {createKillSwitch} from '../../fakes/createKillSwitch';
 
 // 300 records and their markers take two batches: three writes stage them, the
 // fourth commits them, and five more apply them.
 const EDITS = createBlessingEdits(300);
-
-function openStore(storage) {
-  return createRecordStore({storage, installationId: 'phone'});
-}
 
 async function interruptWrite(writeCount) {
   const storage = createFakeStorage();

@@ -8,14 +8,10 @@ import {
   createCollectionRecords,
   createVerseRecord,
 } from '../../factories/verseRecords';
+import {readLiveRecords} from '../../readLiveRecords';
 
 const passage = readWebPassage('John 11:35');
 const verse = createVerseRecord('John 11:35');
-
-async function readRecords({recordStore}, type) {
-  await recordStore.loadRecordTypes([type]);
-  return recordStore.getRecords(type);
-}
 
 describe('deleteCollection', () => {
   const records = [
@@ -29,7 +25,7 @@ describe('deleteCollection', () => {
 
     await deleteCollection(stores, 'Short');
 
-    expect(await readRecords(stores, 'memoryVerse')).toEqual([verse]);
+    expect(await readLiveRecords(stores, 'memoryVerse')).toEqual([verse]);
   });
 
   it('deletes only its own memberships', async () => {
@@ -37,9 +33,9 @@ describe('deleteCollection', () => {
 
     await deleteCollection(stores, 'Short');
 
-    expect(await readRecords(stores, 'collectionMembership')).toMatchObject([
-      {collectionId: 'Comfort'},
-    ]);
+    expect(await readLiveRecords(stores, 'collectionMembership')).toMatchObject(
+      [{collectionId: 'Comfort'}],
+    );
   });
 });
 
@@ -51,7 +47,7 @@ describe('addStarterSet', () => {
     await addStarterSet(stores, starterSet, [passage]);
     await addStarterSet(stores, starterSet, [passage]);
 
-    expect(await readRecords(stores, 'collection')).toMatchObject([
+    expect(await readLiveRecords(stores, 'collection')).toMatchObject([
       {name: 'Short verses'},
     ]);
   });

@@ -1,5 +1,4 @@
 import {serializeRecords} from '../../../data/storage/serializeRecords';
-import {createRecordStore} from '../../../data/stores/recordStore';
 import {addDays} from '../../../logic/dates/localDates';
 import {createDeletionEdit} from '../../../logic/records/deletionEdits';
 import {createRecord} from '../../factories/createRecord';
@@ -9,27 +8,18 @@ import {
   createEntryFields,
   ENTRY_DATE,
 } from '../../factories/recordEdits';
+import {
+  createStoreWithBlessing,
+  DISK_ERROR,
+  openStore,
+} from '../../factories/recordStores';
+import {BLESSING} from '../../factories/syncRecords';
 import {createFakeStorage} from '../../fakes/createFakeStorage';
-
-const RAIN = createRecord('blessing', 'rain', {text: 'Rain', date: ENTRY_DATE});
-const DISK_ERROR = new Error('disk I/O error');
-
-function openStore(storage) {
-  return createRecordStore({storage, installationId: 'phone'});
-}
-
-async function createStoreWithRain(extraValues) {
-  const storage = createFakeStorage({
-    ...serializeRecords([RAIN]),
-    ...extraValues,
-  });
-  return {storage, store: await openStore(storage)};
-}
 
 /** Requests 1,000 blessings and then the people, and resolves to the order of arrival. */
 async function loadBlessingsThenPeople(personCount) {
   const blessings = Array.from({length: 1000}, (_, index) => ({
-    ...RAIN,
+    ...BLESSING,
     id: `blessing-${index}`,
   }));
   const people = Array.from({length: personCount}, (_, index) =>
@@ -44,7 +34,7 @@ async function loadBlessingsThenPeople(personCount) {
 
 describe('loading', () => {
   it('lists no keys and reads no record at launch', async () => {
-    const {storage} = await createStoreWithRain();
+    const {storage} = await createStoreWithBlessing();
     jest.spyOn(storage, 'getAllKeys');
     jest.spyOn(storage, 'getMany');
 
@@ -55,7 +45,7 @@ describe('loading', () => {
   });
 
   it('tells a record that is not loaded from one that is absent', async () => {
-    const {store} = await createStoreWithRain();
+    const {store} = await createStoreWithBlessing();
 
     await store.loadRecords('blessing', ['snow']);
 
@@ -88,20 +78,20 @@ describe('loading', () => {
   });
 
   it('reads again after a failed read', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(DISK_ERROR);
 
     await expect(store.loadRecordTypes(['blessing'])).rejects.toBe(DISK_ERROR);
     await store.loadRecordTypes(['blessing']);
 
-    expect(store.getRecords('blessing')).toEqual([RAIN]);
+    expect(store.getRecords('blessing')).toEqual([BLESSING]);
   });
 
   it('keeps a write that overtakes a slow read', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     jest.spyOn(storage, 'getMany').mockImplementationOnce(async () => {
       await store.writeRecords([createBlessingEdit('rain', 'More rain')]);
-      return serializeRecords([RAIN]);
+      return serializeRecords([BLESSING]);
     });
 
     await store.loadRecords('blessing', ['rain']);
@@ -110,7 +100,7 @@ describe('loading', () => {
   });
 
   it('returns the same array after a write of another type', async () => {
-    const {store} = await createStoreWithRain();
+    const {store} = await createStoreWithBlessing();
     await store.loadRecordTypes(['blessing']);
     const blessings = store.getRecords('blessing');
 
@@ -120,7 +110,7 @@ describe('loading', () => {
   });
 
   it('lists a new id in order', async () => {
-    const {store} = await createStoreWithRain();
+    const {store} = await createStoreWithBlessing();
     await store.listRecordIds('blessing');
 
     await store.writeRecords([createBlessingEdit('bread')]);
@@ -131,7 +121,7 @@ describe('loading', () => {
 
 describe('writing', () => {
   it('writes only the record and its outbox marker, in one transaction', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     jest.spyOn(storage, 'setMany');
 
     await store.writeRecords([createBlessingEdit('bread')]);
@@ -147,7 +137,7 @@ describe('writing', () => {
   });
 
   it('applies unawaited writes in call order', async () => {
-    const {store} = await createStoreWithRain();
+    const {store} = await createStoreWithBlessing();
     const appendText = suffix =>
       store.writeRecords([
         {
@@ -159,21 +149,25 @@ describe('writing', () => {
 
     await Promise.all([appendText(' and'), appendText(' sun')]);
 
-    expect(store.getRecord('blessing', 'rain').text).toBe('Rain and sun');
+    expect(store.getRecord('blessing', 'rain').text).toBe(
+      'Rain at last and sun',
+    );
   });
 
   it('keeps a deleted record as a tombstone', async () => {
-    const {store} = await createStoreWithRain();
+    const {store} = await createStoreWithBlessing();
     await store.loadRecordTypes(['blessing']);
 
-    await store.writeRecords([createDeletionEdit(RAIN)]);
+    await store.writeRecords([createDeletionEdit(BLESSING)]);
 
     expect(store.getRecords('blessing')).toEqual([]);
-    expect(store.getRecordMap('blessing').get('rain').text).toBe('Rain');
+    expect(store.getRecordMap('blessing').get('rain').text).toBe(
+      'Rain at last',
+    );
   });
 
   it('shows no change after a failed write', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     await store.loadRecordTypes(['blessing']);
     jest.spyOn(storage, 'setMany').mockRejectedValueOnce(DISK_ERROR);
 
@@ -181,11 +175,11 @@ describe('writing', () => {
       store.writeRecords([createBlessingEdit('bread')]),
     ).rejects.toBe(DISK_ERROR);
 
-    expect(store.getRecords('blessing')).toEqual([RAIN]);
+    expect(store.getRecords('blessing')).toEqual([BLESSING]);
   });
 
   it('accepts a write after a failed one', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     jest.spyOn(storage, 'setMany').mockRejectedValueOnce(DISK_ERROR);
 
     await Promise.allSettled([
@@ -197,7 +191,7 @@ describe('writing', () => {
   });
 
   it('writes none of the edits when one is invalid', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     const edits = [
       createBlessingEdit('bread'),
       createBlessingEdit('long', 'a'.repeat(501)),
@@ -211,7 +205,7 @@ describe('writing', () => {
   });
 
   it('does not write over a record that it failed to read', async () => {
-    const {storage, store} = await createStoreWithRain();
+    const {storage, store} = await createStoreWithBlessing();
     const snapshot = storage.getSnapshot();
     jest.spyOn(storage, 'getMany').mockRejectedValue(DISK_ERROR);
 

@@ -8,19 +8,11 @@ import {
   createMemorizationRecord,
   createVerseRecord,
 } from '../../factories/verseRecords';
+import {readLiveRecords} from '../../readLiveRecords';
 
 const passage = readWebPassage('John 11:35');
 const verse = createVerseRecord('John 11:35');
 const memorization = createMemorizationRecord(verse, {dueDate: '2027-06-01'});
-
-async function readRecords({recordStore}, type) {
-  await recordStore.loadRecordTypes([type]);
-  return recordStore.getRecords(type);
-}
-
-function createPinRecord(settingName, verseId = verse.id) {
-  return createRecord('setting', settingName, {value: verseId});
-}
 
 describe('replaceVerseWording', () => {
   const ownFields = {
@@ -43,7 +35,9 @@ describe('replaceVerseWording', () => {
   it('leaves only the new wording saved', async () => {
     const {stores} = await replaceWording(verse);
 
-    expect(await readRecords(stores, 'memoryVerse')).toMatchObject([ownFields]);
+    expect(await readLiveRecords(stores, 'memoryVerse')).toMatchObject([
+      ownFields,
+    ]);
   });
 
   it('keeps a verse whose wording did not change', async () => {
@@ -51,7 +45,7 @@ describe('replaceVerseWording', () => {
 
     const {stores} = await replaceWording(ownVerse);
 
-    expect(await readRecords(stores, 'memoryVerse')).toEqual([ownVerse]);
+    expect(await readLiveRecords(stores, 'memoryVerse')).toEqual([ownVerse]);
   });
 
   it('carries over the review schedule', async () => {
@@ -86,7 +80,7 @@ describe('replaceVerseWording', () => {
 
   it('carries over the pin', async () => {
     const {stores, verseId} = await replaceWording(verse, [
-      createPinRecord('pinnedVerseId'),
+      createRecord('setting', 'pinnedVerseId', {value: verse.id}),
     ]);
 
     expect(getSetting(stores, 'pinnedVerseId')).toBe(verseId);
@@ -98,8 +92,8 @@ describe('replaceVerseWording', () => {
       createCollectionRecords('Short', [verse]),
     );
 
-    expect(await readRecords(stores, 'collectionMembership')).toContainEqual(
-      expect.objectContaining({collectionId: 'Short', verseId}),
-    );
+    expect(
+      await readLiveRecords(stores, 'collectionMembership'),
+    ).toContainEqual(expect.objectContaining({collectionId: 'Short', verseId}));
   });
 });

@@ -1,41 +1,31 @@
 import {NewerFormatError} from '../../../data/storage/migrateStorage';
 import {serializeRecords} from '../../../data/storage/serializeRecords';
-import {createRecordStore} from '../../../data/stores/recordStore';
 import {createRecord} from '../../factories/createRecord';
-import {createBlessingEdit, ENTRY_DATE} from '../../factories/recordEdits';
+import {createBlessingEdit} from '../../factories/recordEdits';
+import {
+  createStoreWithBlessing,
+  DISK_ERROR,
+  openStore,
+} from '../../factories/recordStores';
+import {BLESSING} from '../../factories/syncRecords';
 import {createFakeStorage} from '../../fakes/createFakeStorage';
-
-const RAIN = createRecord('blessing', 'rain', {text: 'Rain', date: ENTRY_DATE});
-const DISK_ERROR = new Error('disk I/O error');
-
-function openStore(storage) {
-  return createRecordStore({storage, installationId: 'phone'});
-}
-
-async function createStoreWithRain(extraValues) {
-  const storage = createFakeStorage({
-    ...serializeRecords([RAIN]),
-    ...extraValues,
-  });
-  return {storage, store: await openStore(storage)};
-}
 
 describe('unreadable records', () => {
   it.each([
     ['truncated JSON', '{"text":"Sno'],
     ['a missing field', JSON.stringify(createRecord('blessing', 'snow'))],
-    ['another key’s record', JSON.stringify(RAIN)],
+    ['another key’s record', JSON.stringify(BLESSING)],
   ])('reports %s and loads the other records', async (_, value) => {
-    const {store} = await createStoreWithRain({'blessing:snow': value});
+    const {store} = await createStoreWithBlessing({'blessing:snow': value});
 
     await store.loadRecordTypes(['blessing']);
 
-    expect(store.getRecords('blessing')).toEqual([RAIN]);
+    expect(store.getRecords('blessing')).toEqual([BLESSING]);
     expect(store.getState().unreadableKeys).toEqual(['blessing:snow']);
   });
 
   it('leaves the value untouched', async () => {
-    const {storage, store} = await createStoreWithRain({
+    const {storage, store} = await createStoreWithBlessing({
       'blessing:snow': '{"text":"Sno',
     });
 
@@ -46,7 +36,7 @@ describe('unreadable records', () => {
   });
 
   it('keeps the value under another key when a new record takes its key', async () => {
-    const {storage, store} = await createStoreWithRain({
+    const {storage, store} = await createStoreWithBlessing({
       'blessing:snow': '{"text":"Sno',
     });
 
@@ -60,7 +50,7 @@ describe('unreadable records', () => {
 
 describe('format version', () => {
   it('is stored on the first launch', async () => {
-    const {storage} = await createStoreWithRain();
+    const {storage} = await createStoreWithBlessing();
 
     expect(await storage.getItem('meta:formatVersion')).toBe('1');
   });
@@ -74,11 +64,11 @@ describe('format version', () => {
   });
 
   it('writes nothing after a failed read at launch', async () => {
-    const storage = createFakeStorage(serializeRecords([RAIN]));
+    const storage = createFakeStorage(serializeRecords([BLESSING]));
     jest.spyOn(storage, 'getItem').mockRejectedValue(DISK_ERROR);
 
     await expect(openStore(storage)).rejects.toBe(DISK_ERROR);
 
-    expect(storage.getSnapshot()).toEqual(serializeRecords([RAIN]));
+    expect(storage.getSnapshot()).toEqual(serializeRecords([BLESSING]));
   });
 });

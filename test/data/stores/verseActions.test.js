@@ -13,19 +13,11 @@ import {
   createMemorizationRecord,
   createVerseRecord,
 } from '../../factories/verseRecords';
+import {readLiveRecords} from '../../readLiveRecords';
 
 const passage = readWebPassage('John 11:35');
 const verse = createVerseRecord('John 11:35');
 const memorization = createMemorizationRecord(verse, {dueDate: '2027-06-01'});
-
-async function readRecords({recordStore}, type) {
-  await recordStore.loadRecordTypes([type]);
-  return recordStore.getRecords(type);
-}
-
-function createPinRecord(settingName, verseId = verse.id) {
-  return createRecord('setting', settingName, {value: verseId});
-}
 
 describe('saveMemoryVerse', () => {
   it('leaves a verse that is already saved unchanged', async () => {
@@ -33,7 +25,7 @@ describe('saveMemoryVerse', () => {
 
     await saveMemoryVerse(stores, passage, 'topic');
 
-    expect(await readRecords(stores, 'memoryVerse')).toEqual([verse]);
+    expect(await readLiveRecords(stores, 'memoryVerse')).toEqual([verse]);
   });
 
   it.each([
@@ -44,7 +36,7 @@ describe('saveMemoryVerse', () => {
 
     await saveMemoryVerse(stores, {...passage, ...fields}, 'lookup');
 
-    expect(await readRecords(stores, 'memoryVerse')).toHaveLength(2);
+    expect(await readLiveRecords(stores, 'memoryVerse')).toHaveLength(2);
   });
 
   it('writes no memorization', async () => {
@@ -52,7 +44,7 @@ describe('saveMemoryVerse', () => {
 
     await saveMemoryVerse(stores, passage, 'topic');
 
-    expect(await readRecords(stores, 'memorization')).toEqual([]);
+    expect(await readLiveRecords(stores, 'memorization')).toEqual([]);
   });
 
   it('stores the offset at which each verse starts', async () => {
@@ -64,7 +56,10 @@ describe('saveMemoryVerse', () => {
       'topic',
     );
 
-    const [{text, verseBoundaries}] = await readRecords(stores, 'memoryVerse');
+    const [{text, verseBoundaries}] = await readLiveRecords(
+      stores,
+      'memoryVerse',
+    );
     expect(verseBoundaries).toEqual([
       {n: 16, offset: 0},
       {n: 17, offset: text.indexOf('Pray')},
@@ -75,7 +70,9 @@ describe('saveMemoryVerse', () => {
 describe('pinVerse', () => {
   it('replaces the previous pin', async () => {
     const stores = await createTestStores({
-      records: [createPinRecord('pinnedVerseId', 'other-verse')],
+      records: [
+        createRecord('setting', 'pinnedVerseId', {value: 'other-verse'}),
+      ],
     });
 
     await pinVerse(stores, passage, 'daily');
@@ -91,7 +88,7 @@ describe('markMemorized', () => {
 
     await markMemorized(stores, passage, 'daily');
 
-    expect(await readRecords(stores, 'memorization')).toMatchObject([
+    expect(await readLiveRecords(stores, 'memorization')).toMatchObject([
       {id: verse.id, status: 'memorized', dueDate: '2027-01-09'},
     ]);
   });
@@ -101,7 +98,9 @@ describe('markMemorized', () => {
 
     await markMemorized(stores, passage, 'daily');
 
-    expect(await readRecords(stores, 'memorization')).toEqual([memorization]);
+    expect(await readLiveRecords(stores, 'memorization')).toEqual([
+      memorization,
+    ]);
   });
 });
 
@@ -111,7 +110,7 @@ describe('unmarkMemorized', () => {
 
     await unmarkMemorized(stores, verse.id);
 
-    expect(await readRecords(stores, 'memorization')).toMatchObject([
+    expect(await readLiveRecords(stores, 'memorization')).toMatchObject([
       {status: 'learning', memorizedAt: null, dueDate: null},
     ]);
   });
@@ -122,7 +121,10 @@ describe('deleteMemoryVerse', () => {
     'clears %s',
     async settingName => {
       const stores = await createTestStores({
-        records: [verse, createPinRecord(settingName)],
+        records: [
+          verse,
+          createRecord('setting', settingName, {value: verse.id}),
+        ],
       });
 
       await deleteMemoryVerse(stores, verse.id);
@@ -133,7 +135,10 @@ describe('deleteMemoryVerse', () => {
 
   it('keeps the pin of another verse', async () => {
     const stores = await createTestStores({
-      records: [verse, createPinRecord('pinnedVerseId', 'other-verse')],
+      records: [
+        verse,
+        createRecord('setting', 'pinnedVerseId', {value: 'other-verse'}),
+      ],
     });
 
     await deleteMemoryVerse(stores, verse.id);
@@ -146,6 +151,8 @@ describe('deleteMemoryVerse', () => {
 
     await deleteMemoryVerse(stores, verse.id);
 
-    expect(await readRecords(stores, 'memorization')).toEqual([memorization]);
+    expect(await readLiveRecords(stores, 'memorization')).toEqual([
+      memorization,
+    ]);
   });
 });

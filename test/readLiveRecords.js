@@ -1,0 +1,4 @@
+export async function readLiveRecords({recordStore}, type) {
+  await recordStore.loadRecordTypes([type]);
+  return recordStore.getRecords(type);
+}
