@@ -5,6 +5,7 @@ export function createQueryClient() {
     defaultOptions: {
       // With `always`, an offline query fails and shows Try Again; it does not pause.
       queries: {networkMode: 'always', retry: false, staleTime: Infinity},
+      mutations: {networkMode: 'always'},
     },
   });
 }

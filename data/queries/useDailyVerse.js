@@ -20,7 +20,6 @@ export function useDailyVerse(translationId) {
   // A failed write loses no user input, and the next launch repeats it.
   const {mutate: storePassage} = useMutation({
     mutationFn: passage => saveDailyVerse(stores, localDate, passage),
-    networkMode: 'always',
   });
   useEffect(() => {
     if (query.data) {

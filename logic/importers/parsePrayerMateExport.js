@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {createDate, isLocalDate} from '../dates/localDates';
+import {WEEKDAYS} from '../prayer/schedules';
 import {
   collectPrayerList,
   createImportedPerson,
@@ -10,7 +11,6 @@ import {createSkippedRow} from './importResult';
 import {cleanText, normalizeLineBreaks} from './textLines';
 
 const WEEKDAY_SCHEDULING_MODE = 1;
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d)/;
 
 const optionalText = v.fallback(v.string(), '');

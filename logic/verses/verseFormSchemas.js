@@ -4,16 +4,9 @@ import {describeReferenceError} from '../bible/describeReferenceError';
 import {formatReference} from '../bible/formatReference';
 import {parseReferences} from '../bible/parseReferences';
 import {createOptionalText, createRequiredText} from '../forms/textSchemas';
+import {cleanText} from '../importers/textLines';
 import {translate} from '../localization/translate';
 import {TEXT_LIMITS} from '../records/textLimits';
-
-// Copied text often holds line breaks and invisible direction marks.
-function collapseWhitespace(text) {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
 
 function findReferenceMessage(text) {
   const {references, errors} = parseReferences(text);
@@ -34,7 +27,7 @@ function createOwnPassage({reference, translation, text}) {
     ...verseRange,
     reference: formatReference(verseRange),
     translation,
-    text: collapseWhitespace(text),
+    text: cleanText(text),
     isOwnText: true,
   };
 }

@@ -20,11 +20,6 @@ export function createRequest(id, personId, fields) {
   });
 }
 
-export function createPurgedRequest(id) {
-  const deletedAt = '2027-01-02T12:00:00.000Z';
-  return createRecord('prayerRequest', id, {deletedAt, purgedAt: deletedAt});
-}
-
 export function createAnswer(requestId, fields) {
   return createRecord('prayerAnswer', requestId, {
     answerText: 'It went well',

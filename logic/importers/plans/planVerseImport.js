@@ -3,6 +3,7 @@ import {translate} from '../../localization/translate';
 import {getLiveRecord} from '../../prayer/prayerRequests';
 import {createDeterministicId} from '../../records/recordIds';
 import {normalizeSearchText} from '../../text/normalizeSearchText';
+import {createMembershipId} from '../../verses/collections';
 import {createMemoryVerseFields} from '../../verses/memoryVerses';
 import {createMemorizationEdits} from './createMemorizationEdits';
 import {findIdsByName} from './findIdsByName';
@@ -44,7 +45,7 @@ function createMembershipEdits(verseId, collectionIds, membershipMap) {
     .map(collectionId =>
       createMissingRecordEdit(
         'collectionMembership',
-        `${collectionId}:${verseId}`,
+        createMembershipId(collectionId, verseId),
         {collectionId, verseId},
       ),
     )

@@ -4,7 +4,6 @@ import {
   createPerson,
   createPrayerList,
   createPrayerMaps,
-  createPurgedRequest,
   createRequest,
 } from '../../factories/prayerRecords';
 
@@ -74,9 +73,9 @@ describe('selectPrayerList', () => {
     expect(people).toMatchObject([{name: 'Unnamed'}]);
   });
 
-  it('adds no person for a purged request that has a live answer', () => {
+  it('adds no person for an answered request that has lost its personId', () => {
     const people = createPrayerList([
-      createPurgedRequest('sleep'),
+      createRequest('sleep', undefined, DELETED),
       createAnswer('sleep'),
     ]);
 
