@@ -32,12 +32,16 @@ function isSplitSentence({cells, hasLeadingSpace}) {
 
 // The comma of `Proverbs 3:5,6 Trust in the Lord` separates no cells.
 function isPartOfReference(delimiter, line) {
-  return (
-    PUNCTUATION_DELIMITERS.includes(delimiter) &&
-    !NUMBER_CELL.test(line) &&
-    !REPEATED_VERSE_NUMBER.test(line) &&
-    splitReferenceLine(line)?.reference.includes(delimiter)
-  );
+  if (
+    !PUNCTUATION_DELIMITERS.includes(delimiter) ||
+    NUMBER_CELL.test(line) ||
+    REPEATED_VERSE_NUMBER.test(line)
+  ) {
+    return false;
+  }
+  const reference = splitReferenceLine(line)?.reference ?? '';
+  const isQuotedCell = line.includes(`"${reference}`);
+  return reference.includes(delimiter) && !isQuotedCell;
 }
 
 function readSampleRows(text, delimiter) {

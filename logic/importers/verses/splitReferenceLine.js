@@ -86,7 +86,7 @@ export function isReferenceOnly(text) {
 
 /** Also true for a mistyped reference, which is reported where a title is not. */
 export function hasChapterAndVerse(text) {
-  return /^\W*\d? ?\p{L}[\p{L} .]*\d{1,3}( ?: ?|,)\d/u.test(text);
+  return /^\W*\d? ?\p{L}[\p{L} .]*\d{1,3}( ?: ?\d|,\d\d?\b)/u.test(text);
 }
 
 export function hasReference(text) {

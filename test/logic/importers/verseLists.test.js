@@ -102,10 +102,13 @@ it.each([
   expect(memoryVerses[0].text).toBe(expectedText);
 });
 
-it('keeps a number that is part of the wording', () => {
-  const {memoryVerses} = parseVerseText('Rev 21:12\nThe wall had 12 gates.');
+it.each([
+  ['Rev 21:12', 'The wall had 12 gates.'],
+  ['Acts 2:41', 'About 3,000 people were added.'],
+])('keeps a number that is part of the wording of %s', (reference, text) => {
+  const {memoryVerses} = parseVerseText(`${reference}\n${text}`);
 
-  expect(memoryVerses[0].text).toBe('The wall had 12 gates.');
+  expect(memoryVerses[0].text).toBe(text);
 });
 
 it('skips only the invalid references of a line', () => {
