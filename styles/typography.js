@@ -14,6 +14,8 @@ export const TEXT_STYLES = {
   title: {...serifSemiBold, fontSize: 30, lineHeight: 38},
   headline: {...serifSemiBold, fontSize: 22, lineHeight: 29},
   section: {...serifSemiBold, fontSize: 19, lineHeight: 26},
+  // Body text under a heading, which stays the larger of the two at every size.
+  subtitle: {fontSize: 16, lineHeight: 23},
   hero: {...serif, fontSize: 26, lineHeight: 36},
   heroLong: {...serif, fontSize: 20, lineHeight: 30},
   reading: {...serif, fontSize: 18, lineHeight: 28},
@@ -44,6 +46,7 @@ export const MAX_FONT_SCALES = {
   title: 1.8,
   headline: 2,
   section: 2.3,
+  subtitle: 2.4,
   hero: 1.7,
   heroLong: 2.1,
   reading: 2.3,

@@ -7,27 +7,40 @@ import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import IconTile from '../text/IconTile';
 
-const CHEVRON = <Icon name="chevron-right" color="textMuted" />;
+function Chevron() {
+  return (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" color="textMuted" />
+    </View>
+  );
+}
 
-/** A row of a ListGroup. With `onPress` it is a button that ends in a chevron. */
+const CHEVRON = <Chevron />;
+
+/**
+ * A row of a ListGroup. With `onPress` it is a button that ends in a chevron.
+ * With `canStack`, large text moves `value` and `trailing` below the label.
+ */
 export default function ListRow({
   icon,
   label,
   description,
   value,
   isDestructive = false,
+  canStack = true,
   onPress,
   trailing = onPress && CHEVRON,
   ...touchableProps
 }) {
   const isLargeText = useIsLargeText();
-  const rowStyle = [styles.row, isLargeText && styles.stackedRow];
+  const isStacked = isLargeText && canStack;
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
   const content = (
     <>
       {icon && !isLargeText && (
         <IconTile name={icon} isDestructive={isDestructive} />
       )}
-      <View style={[styles.text, isLargeText && styles.stackedText]}>
+      <View style={[styles.text, isStacked && styles.stackedText]}>
         <AppText color={isDestructive ? 'danger' : 'text'}>{label}</AppText>
         {Boolean(description) && (
           <AppText variant="caption" color="textMuted">
@@ -79,4 +92,6 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   stackedText: {flexBasis: '100%'},
   value: {maxWidth: '45%'},
+  // Trims the blank sides of the glyph.
+  chevron: {marginHorizontal: -SPACING.sm},
 });

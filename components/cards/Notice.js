@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import Button from '../buttons/Button';
-import AdaptiveRow from '../layout/AdaptiveRow';
 import AppText from '../text/AppText';
 import Icon from '../text/Icon';
 import {useAnnouncement} from '../text/useAnnouncement';
@@ -17,15 +17,18 @@ export default function Notice({
   style,
 }) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   useAnnouncement(isError ? message : null);
   return (
     <View style={[styles.notice, isError && styles.error, style]}>
-      <AdaptiveRow>
-        <Icon name={icon} size={20} color={isError ? 'danger' : 'accent'} />
+      <View style={styles.row}>
+        {!isLargeText && (
+          <Icon name={icon} size={20} color={isError ? 'danger' : 'accent'} />
+        )}
         <AppText variant="caption" style={styles.message}>
           {message}
         </AppText>
-      </AdaptiveRow>
+      </View>
       {action && <Button isCompact variant="surface" {...action} />}
     </View>
   );
@@ -40,6 +43,7 @@ function createStyles({colors}) {
       padding: SPACING.md,
     },
     error: {backgroundColor: colors.dangerSoft},
+    row: {alignItems: 'center', flexDirection: 'row', gap: SPACING.sm},
     message: {flexShrink: 1},
   });
 }

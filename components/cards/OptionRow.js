@@ -6,6 +6,7 @@ export default function OptionRow({isSelected, ...rowProps}) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
+      canStack={false}
       trailing={<CheckCircle isChecked={isSelected} />}
       {...rowProps}
     />

@@ -25,7 +25,7 @@ export default function EmptyState({title, message, artwork, children}) {
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="textMuted" align="center">
+        <AppText variant="subtitle" color="textMuted" align="center">
           {message}
         </AppText>
       )}

@@ -24,7 +24,11 @@ export default function WelcomeLayout({tagline, title, footer, children}) {
             <AppText role="heading" variant="display" align="center">
               {translate('appName')}
             </AppText>
-            {tagline && <AppText align="center">{tagline}</AppText>}
+            {tagline && (
+              <AppText variant="subtitle" align="center">
+                {tagline}
+              </AppText>
+            )}
           </Column>
           <Landscape theme={theme} />
         </View>

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {TIMINGS, useAnimatedNumber, useReduceMotion} from '../../styles/motion';
@@ -11,9 +11,11 @@ import Confetti from './Confetti';
 import {useTimeout} from './useTimeout';
 
 const DURATION_MS = 2400;
+const BADGE_WIDTH = 232;
 
 export default function Celebration({message, isSmall = false, onClose}) {
   const styles = useThemedStyles(createStyles);
+  const width = BADGE_WIDTH * useWindowDimensions().fontScale;
   const isMotionReduced = useReduceMotion();
   const scale = useAnimatedNumber(1, {
     initialValue: 0.6,
@@ -28,7 +30,7 @@ export default function Celebration({message, isSmall = false, onClose}) {
   return (
     <View testID="celebration" style={styles.overlay}>
       {!isMotionReduced && <Confetti isSmall={isSmall} />}
-      <Animated.View style={[styles.badge, scaleStyle]}>
+      <Animated.View style={[styles.badge, {width}, scaleStyle]}>
         <View testID="celebration.checkmark" style={styles.checkmark}>
           <Icon name="check" size={36} color="onAccent" />
         </View>

@@ -36,7 +36,7 @@ export default function ConfirmPopup({
             {title}
           </AppText>
           {Boolean(message) && (
-            <AppText color="textMuted" align="center">
+            <AppText variant="subtitle" color="textMuted" align="center">
               {message}
             </AppText>
           )}

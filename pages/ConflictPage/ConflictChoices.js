@@ -27,7 +27,9 @@ export default function ConflictChoices({conflict, onResolve}) {
         <AppText role="heading" variant="headline">
           {title}
         </AppText>
-        <AppText color="textMuted">{translate('conflictPage.message')}</AppText>
+        <AppText variant="subtitle" color="textMuted">
+          {translate('conflictPage.message')}
+        </AppText>
         {keepBothMode === 'tooLong' && (
           <Notice message={translate('conflictPage.keepBothModes.tooLong')} />
         )}

@@ -6,6 +6,7 @@ import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import {useRecordConflicts} from '../../data/stores/conflictHooks';
 import {translate} from '../../logic/localization/translate';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 
@@ -13,6 +14,7 @@ import {useThemedStyles} from '../../styles/ThemeContext';
 export default function ConflictNotice({type, id, style}) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const conflicts = useRecordConflicts(type, id);
   if (!conflicts?.length) {
     return null;
@@ -25,7 +27,7 @@ export default function ConflictNotice({type, id, style}) {
       aria-label={label}
       onPress={() => navigation.navigate('Conflict', {conflictCopyId})}
       style={[styles.notice, style]}>
-      <Icon name="difference" size={20} />
+      {!isLargeText && <Icon name="difference" size={20} />}
       <AppText variant="label" color="accent" style={styles.label}>
         {label}
       </AppText>

@@ -38,7 +38,7 @@ export default function VersionCard({
         </AppText>
       </View>
       {isDeleted ? (
-        <AppText color="textMuted">
+        <AppText variant="subtitle" color="textMuted">
           {translate('conflictPage.deletedText')}
         </AppText>
       ) : (

@@ -11,7 +11,9 @@ export default function ImportHeading({title, message}) {
       <AppText role="heading" variant="headline">
         {title}
       </AppText>
-      <AppText color="textMuted">{message}</AppText>
+      <AppText variant="subtitle" color="textMuted">
+        {message}
+      </AppText>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
 import Icon from '../../components/text/Icon';
 import {formatDate} from '../../logic/dates/formatDates';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 
 export default function CalendarHeader({
@@ -12,6 +13,8 @@ export default function CalendarHeader({
   onToggle,
   children,
 }) {
+  // The title grows no more than the days below it.
+  const titleVariant = useIsLargeText() ? 'barTitle' : 'bodyStrong';
   const title = formatDate(`${month}-01`, 'monthYear');
 
   return (
@@ -21,7 +24,7 @@ export default function CalendarHeader({
         aria-expanded={isExpanded}
         onPress={onToggle}
         style={styles.toggle}>
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText variant={titleVariant} style={styles.title}>
           {title}
         </AppText>
         <Icon name={isExpanded ? 'expand-less' : 'expand-more'} color="text" />

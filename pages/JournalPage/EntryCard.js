@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import Card from '../../components/cards/Card';
@@ -19,6 +19,8 @@ function EntryCard({journalEntry}) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const maxLineCount = isLargeText ? 6 : 3;
+  const dateWidth = DATE_WIDTH * useWindowDimensions().fontScale;
+  const indentStyle = {paddingLeft: dateWidth + 2 * SPACING.sm};
   const {date: localDate, insertedRefs} = journalEntry;
   const {title, text} = getEntryExcerpt(journalEntry);
   const labelParts = [formatDate(localDate, 'weekdayLongDate'), title, text];
@@ -29,7 +31,12 @@ function EntryCard({journalEntry}) {
         aria-label={labelParts.filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('JournalEditor', {localDate})}
         style={[styles.content, !isLargeText && styles.contentRow]}>
-        <View style={isLargeText ? styles.dateRow : styles.dateColumn}>
+        <View
+          style={
+            isLargeText
+              ? styles.dateRow
+              : [styles.dateColumn, {width: dateWidth}]
+          }>
           <AppText variant="overline" color="textMuted">
             {formatDate(localDate, 'shortWeekday')}
           </AppText>
@@ -52,7 +59,7 @@ function EntryCard({journalEntry}) {
         </View>
       </Touchable>
       {insertedRefs.length > 0 && (
-        <View style={[styles.references, !isLargeText && styles.indented]}>
+        <View style={[styles.references, !isLargeText && indentStyle]}>
           {insertedRefs
             .slice(0, MAX_REFERENCE_COUNT)
             .map((reference, index) => (
@@ -75,7 +82,7 @@ const styles = StyleSheet.create({
   card: {marginBottom: SPACING.md, padding: 0},
   content: {gap: SPACING.sm, padding: SPACING.lg},
   contentRow: {flexDirection: 'row', paddingLeft: SPACING.sm},
-  dateColumn: {alignItems: 'center', paddingTop: 3, width: DATE_WIDTH},
+  dateColumn: {alignItems: 'center', paddingTop: 3},
   dateRow: {alignItems: 'baseline', flexDirection: 'row', gap: SPACING.sm},
   excerpt: {flexGrow: 1, flexShrink: 1, gap: 2},
   references: {
@@ -87,5 +94,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   conflictNotice: {margin: SPACING.lg, marginTop: 0},
-  indented: {paddingLeft: DATE_WIDTH + 2 * SPACING.sm},
 });

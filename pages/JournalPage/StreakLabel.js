@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../components/text/AppText';
 import {useStreak} from '../../data/stores/streakHooks';
 import {translate} from '../../logic/localization/translate';
+import {useIsLargeText} from '../../styles/layoutHooks';
 
 function describeStreak({current, best}) {
   return current > 0
@@ -11,11 +12,12 @@ function describeStreak({current, best}) {
 }
 
 export default function StreakLabel() {
+  const variant = useIsLargeText() ? 'gridLabel' : 'captionStrong';
   const streak = useStreak('journal');
 
   return (
     streak?.best > 0 && (
-      <AppText variant="captionStrong" color="streak" style={styles.label}>
+      <AppText variant={variant} color="streak" style={styles.label}>
         {describeStreak(streak)}
       </AppText>
     )

@@ -43,7 +43,9 @@ export default function LockPage({onUnlock}) {
         {hasFailed ? (
           <Notice isError message={translate('lockPage.failed')} />
         ) : (
-          <AppText color="textMuted">{translate('lockPage.message')}</AppText>
+          <AppText variant="subtitle" color="textMuted">
+            {translate('lockPage.message')}
+          </AppText>
         )}
       </WelcomeLayout>
     </View>

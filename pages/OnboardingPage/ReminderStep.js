@@ -30,7 +30,7 @@ export default function ReminderStep({onBack}) {
           onPress={finishOnboarding}
         />
       }>
-      <AppText color="textMuted">
+      <AppText variant="subtitle" color="textMuted">
         {translate('onboardingPage.reminderMessage')}
       </AppText>
       <ReminderGroup />

@@ -8,12 +8,14 @@ import {useLocalDate} from '../../data/stores/clockStore';
 import {usePrayerRequest} from '../../data/stores/prayerHooks';
 import {formatRelativeDate} from '../../logic/dates/formatDates';
 import {describePrayerDuration} from '../../logic/prayer/answeredPrayers';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
 
 export default function AnsweredCard({requestId}) {
   const navigation = useNavigation();
   const localDate = useLocalDate();
+  const isLargeText = useIsLargeText();
   const request = usePrayerRequest(requestId);
 
   if (request?.status !== 'answered') {
@@ -33,11 +35,11 @@ export default function AnsweredCard({requestId}) {
             {formatRelativeDate(request.answeredAt, localDate)}
           </AppText>
         </AdaptiveRow>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
           {request.text}
         </AppText>
         {request.answerText !== '' && (
-          <AppText variant="excerpt" numberOfLines={3}>
+          <AppText variant="excerpt" numberOfLines={isLargeText ? 6 : 3}>
             {request.answerText}
           </AppText>
         )}

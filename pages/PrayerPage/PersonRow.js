@@ -16,7 +16,7 @@ import ConflictNotice from '../ConflictPage/ConflictNotice';
 import PrayForAllButton from './PrayForAllButton';
 
 // Beyond these limits a name has no room beside the button.
-const MIN_INLINE_WINDOW_WIDTH = 360;
+const MIN_INLINE_WIDTH_PER_FONT_SCALE = 330;
 const MAX_INLINE_NAME_LENGTH = 28;
 
 /** The top of a person's card: the ring, the name and the main action. */
@@ -24,14 +24,15 @@ export default function PersonRow({person}) {
   const navigation = useNavigation();
   const localDate = useLocalDate();
   const isLargeText = useIsLargeText();
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const {lastPrayedDate, prayedCount, requestCount, unprayedRequestIds} =
     usePersonProgress(person);
   const {id: personId, name} = person;
   const description = describePerson(person, lastPrayedDate, localDate);
   const hasRequests = requestCount > 0;
   const hasRoomForLabel =
-    width >= MIN_INLINE_WINDOW_WIDTH && name.length <= MAX_INLINE_NAME_LENGTH;
+    width / fontScale >= MIN_INLINE_WIDTH_PER_FONT_SCALE &&
+    name.length <= MAX_INLINE_NAME_LENGTH;
   const isInline = !isLargeText && (hasRoomForLabel || !hasRequests);
 
   return (

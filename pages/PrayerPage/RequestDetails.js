@@ -11,7 +11,9 @@ export default function RequestDetails({request}) {
     <View style={styles.details}>
       <AppText variant="heroLong">{request.text}</AppText>
       {Boolean(request.notes) && (
-        <AppText color="textMuted">{request.notes}</AppText>
+        <AppText variant="subtitle" color="textMuted">
+          {request.notes}
+        </AppText>
       )}
       {request.passage && <PassageQuote passage={request.passage} />}
       <ConflictNotice type="prayerRequest" id={request.id} />

@@ -4,15 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable';
 import CheckCircle from '../../components/inputs/CheckCircle';
 import AppText from '../../components/text/AppText';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import ConflictNotice from '../ConflictPage/ConflictNotice';
 import {usePrayCheckbox} from './usePrayCheckbox';
 
-const EXCERPT_LINE_COUNT = 4;
-
 /** An open request. Its text opens the details and its circle prays. */
 export default function RequestRow({request}) {
   const navigation = useNavigation();
+  const maxLineCount = useIsLargeText() ? 8 : 4;
   const {isPrayed, checkboxProps} = usePrayCheckbox(request);
 
   return (
@@ -24,7 +24,7 @@ export default function RequestRow({request}) {
             navigation.navigate('PrayerRequest', {requestId: request.id})
           }
           style={styles.text}>
-          <AppText numberOfLines={EXCERPT_LINE_COUNT}>{request.text}</AppText>
+          <AppText numberOfLines={maxLineCount}>{request.text}</AppText>
           {request.passage && (
             <AppText variant="captionStrong" color="accent">
               {request.passage.reference}

@@ -43,7 +43,7 @@ export default function WeeklyScheduleOffer({people}) {
       <AppText role="heading" variant="section">
         {translate('prayerPage.weeklyOffer.title')}
       </AppText>
-      <AppText color="textMuted">
+      <AppText variant="subtitle" color="textMuted">
         {translate('prayerPage.weeklyOffer.message', {
           count: getDailyPeople(people).length,
         })}
@@ -68,5 +68,5 @@ export default function WeeklyScheduleOffer({people}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, marginTop: SPACING.md},
-  actions: {flexWrap: 'wrap', marginTop: SPACING.sm},
+  actions: {marginTop: SPACING.sm},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import AppText from '../../components/text/AppText';
 import {translate} from '../../logic/localization/translate';
@@ -6,8 +6,11 @@ import {SPACING} from '../../styles/spacing';
 import {useTheme} from '../../styles/ThemeContext';
 import {getActivityColors} from './activityColors';
 
+const SWATCH_SIZE = 10;
+
 export default function ActivityLegend() {
   const {colors} = useTheme();
+  const width = SWATCH_SIZE * useWindowDimensions().fontScale;
   const cellColors = getActivityColors(colors);
 
   return (
@@ -15,7 +18,10 @@ export default function ActivityLegend() {
       {[1, 2, 3].map(kindCount => (
         <View key={kindCount} style={styles.entry}>
           <View
-            style={[styles.swatch, {backgroundColor: cellColors[kindCount]}]}
+            style={[
+              styles.swatch,
+              {backgroundColor: cellColors[kindCount], width},
+            ]}
           />
           <AppText variant="smallLabel" color="textMuted">
             {translate(`progressPage.calendar.legend.${kindCount}`)}
@@ -34,5 +40,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.sm,
   },
   entry: {alignItems: 'center', flexDirection: 'row', gap: 6},
-  swatch: {borderRadius: 3, height: 10, width: 10},
+  swatch: {aspectRatio: 1, borderRadius: 3},
 });

@@ -52,7 +52,10 @@ export default function RecentlyDeletedPage({navigation}) {
           keyExtractor={item => item.key}
           renderItem={renderItem}
           ListHeaderComponent={
-            <AppText color="textMuted" style={styles.message}>
+            <AppText
+              variant="subtitle"
+              color="textMuted"
+              style={styles.message}>
               {translate('recentlyDeletedPage.message')}
             </AppText>
           }

@@ -51,5 +51,5 @@ export default function PassageField({passage, onChange}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.md},
-  actions: {flexWrap: 'wrap'},
+  actions: {alignContent: 'stretch', flexWrap: 'wrap'},
 });

@@ -33,7 +33,10 @@ export default function RecordSummaryRow({
         {!isLargeText && <IconTile name={ICONS_BY_RECORD_TYPE[type]} />}
         <View style={styles.text}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="excerpt" color="textMuted" numberOfLines={2}>
+          <AppText
+            variant="excerpt"
+            color="textMuted"
+            numberOfLines={isLargeText ? 4 : 2}>
             {excerpt}
           </AppText>
           {caption && (

@@ -37,7 +37,11 @@ export default function SyncStatusCard() {
         style={styles.title}>
         {title}
       </AppText>
-      <AppText color="textMuted" align="center" style={styles.message}>
+      <AppText
+        variant="subtitle"
+        color="textMuted"
+        align="center"
+        style={styles.message}>
         {getSyncText(`statuses.${status}.${messageName}`)}
       </AppText>
       <SyncActions status={status} />
