@@ -11,6 +11,7 @@ import IconButton from '../buttons/IconButton';
 import KeyboardAvoidingArea from '../layout/KeyboardAvoidingArea';
 import AppText from '../text/AppText';
 import Backdrop from './Backdrop';
+import {useFocusedInputScroll} from './useFocusedInputScroll';
 import {useSheetGesture} from './useSheetGesture';
 
 /** A bottom sheet. A swipe down, Close and the backdrop all call `onClose`. */
@@ -20,6 +21,7 @@ export default function Sheet({title, footer, onClose, testID, children}) {
   const isLargeText = useIsLargeText();
   const closeSheet = () => onClose();
   const {gesture, offsetStyle} = useSheetGesture(closeSheet);
+  const scrollProps = useFocusedInputScroll();
   const insetStyle = {
     marginTop: insets.top + SPACING.lg,
     paddingBottom: insets.bottom,
@@ -53,7 +55,8 @@ export default function Sheet({title, footer, onClose, testID, children}) {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={styles.content}
+          {...scrollProps}>
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -70,6 +73,8 @@ function createStyles({colors}) {
       backgroundColor: colors.background,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
+      // In dark mode the backdrop alone does not outline the panel.
+      boxShadow: `0 0 0 1px ${colors.border}`,
       flexShrink: 1,
       maxWidth: MAX_COLUMN_WIDTH,
       width: '100%',
@@ -92,7 +97,7 @@ function createStyles({colors}) {
     title: {flex: 1},
     content: {
       gap: SPACING.lg,
-      paddingBottom: SPACING.lg,
+      paddingBottom: SPACING.md,
       paddingHorizontal: SPACING.xl,
       paddingTop: SPACING.xs,
     },
@@ -100,7 +105,7 @@ function createStyles({colors}) {
       gap: SPACING.sm,
       paddingBottom: SPACING.md,
       paddingHorizontal: SPACING.xl,
-      paddingTop: SPACING.xs,
+      paddingTop: SPACING.sm,
     },
   });
 }

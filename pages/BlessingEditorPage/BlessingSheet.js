@@ -8,6 +8,7 @@ import TextField from '../../components/inputs/TextField';
 import {useEditorForm} from '../../components/inputs/useEditorForm';
 import Sheet from '../../components/popups/Sheet';
 import {useConfirmedDeletion} from '../../components/popups/useConfirmedDeletion';
+import {SHEET_INPUT_STYLE} from '../../components/popups/useFocusedInputScroll';
 import {useServices, useStores} from '../../data/AppContext';
 import {deleteBlessing, saveBlessing} from '../../data/stores/blessingActions';
 import {useLocalDate} from '../../data/stores/clockStore';
@@ -59,6 +60,7 @@ export default function BlessingSheet({baseRecord}) {
         label={translate('blessingEditorPage.text')}
         autoFocus={!baseRecord}
         characterLimit={TEXT_LIMITS.blessingText}
+        style={SHEET_INPUT_STYLE}
         {...form.getTextFieldProps('text')}
       />
       <ListGroup>

@@ -7,6 +7,7 @@ import TextField from '../../components/inputs/TextField';
 import {useEditorForm} from '../../components/inputs/useEditorForm';
 import {usePopups} from '../../components/popups/PopupContext';
 import Sheet from '../../components/popups/Sheet';
+import {SHEET_INPUT_STYLE} from '../../components/popups/useFocusedInputScroll';
 import AppText from '../../components/text/AppText';
 import {useServices, useStores} from '../../data/AppContext';
 import {useLocalDate} from '../../data/stores/clockStore';
@@ -61,6 +62,7 @@ export default function AnswerSheet({request, baseRecord}) {
         label={translate('markAnsweredPage.answerText')}
         placeholder={translate('markAnsweredPage.answerPlaceholder')}
         characterLimit={TEXT_LIMITS.answerText}
+        style={SHEET_INPUT_STYLE}
         {...form.getTextFieldProps('answerText')}
       />
       <ListGroup>
