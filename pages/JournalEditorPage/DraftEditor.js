@@ -26,9 +26,13 @@ export default function DraftEditor({ref, draft}) {
   return (
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.noticeArea}>
-        <Column style={styles.notices}>
-          <SaveErrorNotice draft={draft} />
-          <ConflictNotice type="journalEntry" id={draft.localDate} />
+        <Column>
+          <SaveErrorNotice draft={draft} style={styles.notice} />
+          <ConflictNotice
+            type="journalEntry"
+            id={draft.localDate}
+            style={styles.notice}
+          />
         </Column>
       </ScrollView>
       <EntryInput
@@ -52,5 +56,5 @@ export default function DraftEditor({ref, draft}) {
 
 const styles = StyleSheet.create({
   noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '35%'},
-  notices: {gap: SPACING.sm},
+  notice: {marginBottom: SPACING.sm},
 });

@@ -4,7 +4,7 @@ import Notice from '../../components/cards/Notice';
 import {translate} from '../../logic/localization/translate';
 import {TEXT_LIMITS} from '../../logic/records/textLimits';
 
-export default function SaveErrorNotice({draft}) {
+export default function SaveErrorNotice({draft, style}) {
   const errorCode = useStore(draft, state => state.errorCode);
 
   if (!errorCode) {
@@ -21,6 +21,7 @@ export default function SaveErrorNotice({draft}) {
         limit: TEXT_LIMITS.journalEntry.toLocaleString(),
       })}
       action={errorCode === 'writeFailed' && retryAction}
+      style={style}
     />
   );
 }

@@ -13,20 +13,23 @@ import MonthPicker from './MonthPicker';
 import MonthStepper from './MonthStepper';
 import StreakLabel from './StreakLabel';
 
+const MIN_GRID_WIDTH = 7 * MIN_TARGET_SIZE;
 const CARD_PADDING = 6;
-const MIN_CARD_WIDTH = 7 * MIN_TARGET_SIZE + 2 * CARD_PADDING;
 
-/** On a narrow phone the card extends into the margins, to fit seven full targets. */
-function useCardMargin() {
+/** Where the column cannot fit seven full targets, the card spans the screen. */
+function useCardWidthStyle() {
   const {width} = useWindowDimensions();
-  const columnWidth = width - 2 * useColumnPadding();
-  return Math.min(0, (columnWidth - Math.min(width, MIN_CARD_WIDTH)) / 2);
+  const columnPadding = useColumnPadding();
+  const freeWidth = width - 2 * columnPadding - MIN_GRID_WIDTH;
+  return freeWidth < 0
+    ? {borderRadius: 0, marginHorizontal: -columnPadding}
+    : {paddingHorizontal: Math.min(CARD_PADDING, freeWidth / 2)};
 }
 
 /** A strip of this week that opens into a month. A null month follows `today`. */
 export default function JournalCalendar({today, selectedMonth, onSelectMonth}) {
   const [view, setView] = useState('week');
-  const marginHorizontal = useCardMargin();
+  const widthStyle = useCardWidthStyle();
   const month = selectedMonth ?? getMonth(today);
 
   function toggleExpanded() {
@@ -40,9 +43,7 @@ export default function JournalCalendar({today, selectedMonth, onSelectMonth}) {
   }
 
   return (
-    <Card
-      testID="journalPage.calendar"
-      style={[styles.card, {marginHorizontal}]}>
+    <Card testID="journalPage.calendar" style={[styles.card, widthStyle]}>
       <CalendarHeader
         month={month}
         isExpanded={view !== 'week'}

@@ -2,6 +2,7 @@ import Button from '../../components/buttons/Button';
 import EmptyState from '../../components/layout/EmptyState';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
+import PageScrollView from '../../components/layout/PageScrollView';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {useOnThisDay} from '../../data/stores/journalHooks';
 import {groupByYearsAgo} from '../../logic/journal/onThisDay';
@@ -15,9 +16,8 @@ export default function OnThisDayPage({navigation}) {
   return (
     <Page testID="onThisDayPage">
       <PageHeader title={translate('onThisDayPage.title')} />
-      <RecordGroupList
-        groups={records && groupByYearsAgo(records, localDate)}
-        emptyState={
+      {records?.length === 0 ? (
+        <PageScrollView>
           <EmptyState
             title={translate('onThisDayPage.emptyTitle')}
             message={translate('onThisDayPage.emptyMessage')}>
@@ -26,8 +26,12 @@ export default function OnThisDayPage({navigation}) {
               onPress={() => navigation.navigate('JournalEditor', {localDate})}
             />
           </EmptyState>
-        }
-      />
+        </PageScrollView>
+      ) : (
+        <RecordGroupList
+          groups={records && groupByYearsAgo(records, localDate)}
+        />
+      )}
     </Page>
   );
 }

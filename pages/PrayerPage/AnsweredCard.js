@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
+import Touchable from '../../components/buttons/Touchable';
 import Card from '../../components/cards/Card';
 import AdaptiveRow from '../../components/layout/AdaptiveRow';
 import AppText from '../../components/text/AppText';
@@ -23,10 +24,10 @@ export default function AnsweredCard({requestId}) {
   }
   const duration = describePrayerDuration(request);
   return (
-    <View testID="prayerPage.answeredCard" style={styles.item}>
-      <Card
+    <Card testID="prayerPage.answeredCard" style={styles.card}>
+      <Touchable
         onPress={() => navigation.navigate('AnsweredPrayer', {requestId})}
-        style={styles.card}>
+        style={styles.content}>
         <AdaptiveRow gap={SPACING.xs}>
           <AppText variant="captionStrong" color="accent" style={styles.name}>
             {request.personName}
@@ -48,14 +49,19 @@ export default function AnsweredCard({requestId}) {
             {duration}
           </AppText>
         )}
-      </Card>
-      <ConflictNotice type="prayerAnswer" id={requestId} />
-    </View>
+      </Touchable>
+      <ConflictNotice
+        type="prayerAnswer"
+        id={requestId}
+        style={styles.notice}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  item: {gap: SPACING.sm, paddingBottom: SPACING.md},
-  card: {gap: SPACING.xs},
+  card: {marginBottom: SPACING.md, padding: 0},
+  content: {gap: SPACING.xs, padding: SPACING.lg},
   name: {flexGrow: 1, flexShrink: 1},
+  notice: {margin: SPACING.lg, marginTop: 0},
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
+import Touchable from '../../components/buttons/Touchable';
 import Card from '../../components/cards/Card';
 import AppText from '../../components/text/AppText';
 import IconTile from '../../components/text/IconTile';
@@ -16,12 +17,12 @@ export default function BlessingCard({blessing}) {
   const isLargeText = useIsLargeText();
 
   return (
-    <View testID="prayerPage.blessingCard" style={styles.item}>
-      <Card
+    <Card testID="prayerPage.blessingCard" style={styles.card}>
+      <Touchable
         onPress={() =>
           navigation.navigate('BlessingEditor', {blessingId: blessing.id})
         }
-        style={styles.card}>
+        style={styles.content}>
         {!isLargeText && <IconTile name="wb-sunny" size={40} />}
         <View style={styles.text}>
           <AppText variant="excerpt">{blessing.text}</AppText>
@@ -29,14 +30,20 @@ export default function BlessingCard({blessing}) {
             {formatRelativeDate(blessing.date, localDate)}
           </AppText>
         </View>
-      </Card>
-      <ConflictNotice type="blessing" id={blessing.id} />
-    </View>
+      </Touchable>
+      <ConflictNotice type="blessing" id={blessing.id} style={styles.notice} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  item: {gap: SPACING.sm, paddingBottom: SPACING.md},
-  card: {alignItems: 'center', flexDirection: 'row', gap: SPACING.md},
+  card: {marginBottom: SPACING.md, padding: 0},
+  content: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
   text: {flexShrink: 1, gap: 2},
+  notice: {margin: SPACING.lg, marginTop: 0},
 });

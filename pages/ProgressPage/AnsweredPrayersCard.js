@@ -16,6 +16,7 @@ export default function AnsweredPrayersCard({answeredDates, months}) {
       title={translate('progressPage.answers.title')}
       caption={translate('progressPage.answers.caption', {
         count: answeredDates.length,
+        total: answeredDates.length.toLocaleString('en'),
         periodCount,
       })}
       summary={translate('progressPage.answers.summary', {

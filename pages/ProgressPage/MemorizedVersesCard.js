@@ -18,7 +18,11 @@ export default function MemorizedVersesCard({memorizedDates, months}) {
   return (
     <ChartCard
       title={translate('progressPage.verses.title')}
-      caption={translate('progressPage.verses.caption', {count, periodCount})}
+      caption={translate('progressPage.verses.caption', {
+        count,
+        total: count.toLocaleString('en'),
+        periodCount,
+      })}
       summary={translate('progressPage.verses.summary', {
         values: describeMonthlyValues(months, totals),
       })}>

@@ -2,14 +2,13 @@ import {useState} from 'react';
 
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
-import PageScrollView from '../../components/layout/PageScrollView';
-import SkeletonCards from '../../components/layout/SkeletonCards';
 import {useLocalDate} from '../../data/stores/clockStore';
 import {usePrayNowQueue} from '../../data/stores/prayerHooks';
 import {useRecord} from '../../data/stores/recordHooks';
 import {useDueVerses} from '../../data/stores/reviewHooks';
 import {translate} from '../../logic/localization/translate';
 import QuietTimeSession from './QuietTimeSession';
+import QuietTimeSkeleton from './QuietTimeSkeleton';
 
 export default function QuietTimePage() {
   // A quiet time that runs past midnight stays on the date on which it began.
@@ -34,9 +33,7 @@ export default function QuietTimePage() {
       ) : (
         <>
           <PageHeader isModal title={translate('quietTimePage.title')} />
-          <PageScrollView>
-            <SkeletonCards cardCount={1} lineCount={6} />
-          </PageScrollView>
+          <QuietTimeSkeleton />
         </>
       )}
     </Page>

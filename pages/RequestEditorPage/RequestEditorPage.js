@@ -1,5 +1,7 @@
+import Column from '../../components/layout/Column';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
+import SkeletonCards from '../../components/layout/SkeletonCards';
 import {usePrayerList} from '../../data/stores/prayerHooks';
 import {useBaseRecord} from '../../data/stores/useBaseRecord';
 import {translate} from '../../logic/localization/translate';
@@ -16,12 +18,16 @@ export default function RequestEditorPage({route}) {
   return (
     <Page testID="requestEditorPage">
       <PageHeader isModal title={translate(titleKey)} />
-      {people && baseRecord !== undefined && (
+      {people && baseRecord !== undefined ? (
         <RequestForm
           baseRecord={baseRecord}
           people={people}
           initialPersonId={baseRecord?.personId ?? personId}
         />
+      ) : (
+        <Column>
+          <SkeletonCards />
+        </Column>
       )}
     </Page>
   );

@@ -1,3 +1,6 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+
 import ListGroup from '../../components/cards/ListGroup';
 import ListRow from '../../components/cards/ListRow';
 import Page from '../../components/layout/Page';
@@ -17,10 +20,13 @@ import TranslationRow from './TranslationRow';
 
 export default function SettingsPage({navigation}) {
   const themeName = getTheme(useSetting('appTheme'), 'light').name;
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <Page testID="settingsPage">
       <TabHeader title={translate('tabs.Settings')} />
-      <PageScrollView>
+      <PageScrollView ref={scrollViewRef}>
         <ReminderGroup title={translate('settingsPage.reminderGroup')} />
         <ListGroup title={translate('settingsPage.lookGroup')}>
           <ListRow

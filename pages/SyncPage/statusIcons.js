@@ -1,7 +1,7 @@
 export const STATUS_ICONS = {
   accountChanged: 'switch-account',
   checking: 'cloud-queue',
-  cloudFull: 'disc-full',
+  cloudFull: 'storage',
   downloading: 'cloud-download',
   failed: 'sync-problem',
   off: 'sync-disabled',
