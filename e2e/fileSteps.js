@@ -6,6 +6,10 @@ function getFixturePath(relativePath) {
   return path.join(__dirname, '..', 'test', 'fixtures', relativePath);
 }
 
+function createTextFile(name, text) {
+  return {name, mimeType: 'text/plain', buffer: Buffer.from(text)};
+}
+
 /** Starts on Settings, and resolves to the path of the downloaded backup. */
 async function exportBackup(page) {
   const downloadPromise = page.waitForEvent('download');
@@ -20,4 +24,4 @@ async function chooseFile(page, file) {
   await (await chooserPromise).setFiles(file);
 }
 
-module.exports = {chooseFile, exportBackup, getFixturePath};
+module.exports = {chooseFile, createTextFile, exportBackup, getFixturePath};

@@ -47,11 +47,14 @@ function createAnswer(requestId, fields) {
   });
 }
 
+function createBlessing(id, fields) {
+  return createRecord('blessing', id, {date: getPastDate(3), ...fields});
+}
+
 /** Returns the records of two devices that changed the same items while apart. */
 export function createConflictingRecords() {
   const morning = {updatedBy: 'tablet', updatedAt: getPastTimestamp(1)};
   const evening = {updatedBy: 'phone', updatedAt: getPastTimestamp(1, '21:35')};
-  const blessing = {text: 'Rain on the garden at last', date: getPastDate(3)};
   return [
     [
       createEntry(
@@ -65,15 +68,17 @@ export function createConflictingRecords() {
         notes: 'She checks in at 6. Bring soup on Thursday.',
         ...morning,
       }),
-      createRecord('blessing', 'rain', {
-        ...blessing,
+      createBlessing('rain', {
         text: 'Rain on the garden at last, and the first tomatoes',
         ...morning,
       }),
       createAnswer('scan', {answerText: LONG_ANSWER, ...morning}),
+      createPerson('miriam', {name: 'Miriam', ...morning}),
+      createBlessing('walk', {text: 'A walk with Dad', ...morning}),
     ],
     [
-      createPerson('miriam', {name: 'Aunt Miriam'}),
+      createPerson('miriam', {name: 'Aunt Miriam', ...evening}),
+      createBlessing('walk', {text: 'A long walk with Dad', ...evening}),
       createEntry(
         1,
         'They called at four. The second interview is on Monday, and I want to walk in thankful whatever comes of it.',
@@ -85,8 +90,8 @@ export function createConflictingRecords() {
         notes: 'She checks in at 6.',
         ...evening,
       }),
-      createRecord('blessing', 'rain', {
-        ...blessing,
+      createBlessing('rain', {
+        text: 'Rain on the garden at last',
         ...evening,
         deletedAt: evening.updatedAt,
       }),

@@ -1,4 +1,9 @@
-const {chooseFile, exportBackup, getFixturePath} = require('../fileSteps');
+const {
+  chooseFile,
+  createTextFile,
+  exportBackup,
+  getFixturePath,
+} = require('../fileSteps');
 const {openTab, pressButton} = require('../fixtures');
 
 const query = 'sample=empty';
@@ -16,10 +21,6 @@ async function openFile(page, file, expectedHeading) {
 
 function previewFixture(page, relativePath) {
   return openFile(page, getFixturePath(relativePath), 'Ready to import');
-}
-
-function createTextFile(name, text) {
-  return {name, mimeType: 'text/plain', buffer: Buffer.from(text)};
 }
 
 async function previewList(page, buttonName, text) {

@@ -1,12 +1,11 @@
+const {chooseFile, createTextFile} = require('../fileSteps');
 const {openTab, pressButton} = require('../fixtures');
-const {
-  getEntryInput,
-  startTodayEntry,
-  searchRecords,
-} = require('../journalSteps');
+const {getEntryInput, startTodayEntry} = require('../journalSteps');
+const {openFromVerses} = require('../verseSteps');
 
 const EMPTY = 'sample=empty';
 const ONE_YEAR = 'sample=one-year';
+const ENTRY_YEARS = [2023, 2024, 2025, 2026];
 
 async function openJournal(page) {
   await openTab(page, 'Journal');
@@ -23,40 +22,41 @@ async function openPreviousMonth(page) {
   await pressButton(page, 'Previous month');
 }
 
-async function openSampleEntry(page) {
-  await searchRecords(page, 'psalm WEB thank');
-  await page.getByTestId('recordRow').first().click();
-  await page
-    .getByTestId('journalEditorPage')
-    .locator('blockquote')
-    .first()
-    .waitFor();
+async function openOnThisDay(page) {
+  await openTab(page, 'Journal');
+  await pressButton(page, /^On this day/);
+  await page.getByTestId('recordRow').first().waitFor();
 }
 
-async function openFailedSave(page) {
-  await startTodayEntry(page);
-  await page.evaluate(() => {
-    const {put} = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function putUnlessEntry(value, key) {
-      if (key.includes('journalEntry')) {
-        throw new DOMException('The disk is full', 'QuotaExceededError');
-      }
-      return put.call(this, value, key);
-    };
-  });
-  await getEntryInput(page).fill('A lamp only shows the next few feet.');
-  await page.getByRole('button', {name: 'Try Again'}).waitFor();
+/** Imports an entry that quotes today's verse, for January 8 of each year. */
+async function importVerseEntries(page, years) {
+  const entries = years.map(year => ({
+    creationDate: `${year}-01-08T12:00:00Z`,
+    text: 'A lamp only shows the next few feet.\n\n> Psalm 119:105 (WEB)',
+  }));
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Import');
+  await chooseFile(
+    page,
+    createTextFile('Journal.json', JSON.stringify({entries})),
+  );
+  await pressButton(page, 'Import');
+  await pressButton(page, 'Done');
 }
 
-function suspendEntryReads(page) {
-  return page.evaluate(() => {
-    const {get} = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function getUnlessEntry(key) {
-      return key.startsWith('journalEntry:2026')
-        ? new Promise(() => {})
-        : get.call(this, key);
-    };
-  });
+async function openVerseEntries(page) {
+  await pressButton(page, 'Pin');
+  await importVerseEntries(page, ENTRY_YEARS);
+  await openFromVerses(page, /^Psalm 119:105/, 'All 4 entries');
+}
+
+async function deleteListedEntries(page, entryCount) {
+  for (let index = 0; index < entryCount; index += 1) {
+    await pressButton(page, /^Journal entry/);
+    await pressButton(page, 'Delete entry');
+    await pressButton(page, 'Delete');
+    await page.getByTestId('journalEditorPage').waitFor({state: 'detached'});
+  }
 }
 
 async function writeOnThreeDays(page) {
@@ -91,20 +91,30 @@ module.exports = [
   },
   {
     name: 'journal.loading',
-    query: ONE_YEAR,
-    needsOwnPage: true,
+    query: `${ONE_YEAR}&loadingTypes=journalEntry`,
+    open: page => openTab(page, 'Journal'),
+  },
+  {
+    name: 'journal.conflict',
+    query: `${EMPTY}&cloud=conflicts`,
+    open: openJournal,
+  },
+  {name: 'journal.verseEntries', query: EMPTY, open: openVerseEntries},
+  {
+    name: 'journal.verseEntriesEmpty',
+    query: EMPTY,
     async open(page) {
-      await suspendEntryReads(page);
-      await openTab(page, 'Journal');
+      await openVerseEntries(page);
+      await deleteListedEntries(page, ENTRY_YEARS.length);
     },
   },
   {
-    name: 'journal.verseEntries',
-    query: 'sample=ten-years',
+    name: 'journal.onThisDayEmpty',
+    query: EMPTY,
     async open(page) {
-      await searchRecords(page, 'John 14:27', 'Verses');
-      await pressButton(page, /^John 14:27 · /);
-      await pressButton(page, /^All \d+ entries$/);
+      await importVerseEntries(page, [2026]);
+      await openOnThisDay(page);
+      await deleteListedEntries(page, 1);
     },
   },
   {
@@ -134,65 +144,6 @@ module.exports = [
   {
     name: 'journal.onThisDay',
     query: ONE_YEAR,
-    async open(page) {
-      await openTab(page, 'Journal');
-      await pressButton(page, /^On this day/);
-      await page.getByTestId('recordRow').first().waitFor();
-    },
-  },
-  {name: 'journalEditor.new', query: EMPTY, open: startTodayEntry},
-  {name: 'journalEditor.filled', query: ONE_YEAR, open: openSampleEntry},
-  {
-    name: 'journalEditor.tooLong',
-    query: EMPTY,
-    async open(page) {
-      await startTodayEntry(page);
-      await getEntryInput(page).fill(
-        'Thankful for a quiet start. '.repeat(3600),
-      );
-      await page.getByText(/An entry holds up to/).waitFor();
-    },
-  },
-  {
-    name: 'journalEditor.deletePrompt',
-    query: EMPTY,
-    async open(page) {
-      await startTodayEntry(page);
-      await getEntryInput(page).fill('Thankful for a quiet start.');
-      await pressButton(page, 'Delete entry');
-    },
-  },
-  {
-    name: 'journalEditor.saveFailed',
-    query: EMPTY,
-    needsOwnPage: true,
-    open: openFailedSave,
-  },
-  {
-    name: 'journalEditor.leavePrompt',
-    needsOwnPage: true,
-    query: EMPTY,
-    async open(page) {
-      await openFailedSave(page);
-      await pressButton(page, 'Back');
-      await page.getByText('Leave without saving?').waitFor();
-    },
-  },
-  {name: 'search.start', query: EMPTY, open: page => searchRecords(page, '')},
-  {
-    name: 'search.results',
-    query: ONE_YEAR,
-    async open(page) {
-      await searchRecords(page, 'peace');
-      await page.getByTestId('recordRow').first().waitFor();
-    },
-  },
-  {
-    name: 'search.noResults',
-    query: EMPTY,
-    async open(page) {
-      await searchRecords(page, 'shepherd');
-      await page.getByText('Nothing found.').waitFor();
-    },
+    open: openOnThisDay,
   },
 ];

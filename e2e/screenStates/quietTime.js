@@ -15,6 +15,17 @@ module.exports = [
     query: 'sample=empty&records=loading',
     open: page => openStep(page, 0),
   },
+  {
+    name: 'quietTime.verseFailed',
+    query: 'sample=empty&bible=offline',
+    async open(page) {
+      await openStep(page, 0);
+      await page
+        .getByTestId('quietTimePage')
+        .getByRole('button', {name: 'Try Again'})
+        .waitFor();
+    },
+  },
   ...STEP_NAMES.map((stepName, stepIndex) => ({
     name: `quietTime.${stepName}`,
     query: 'sample=one-year',

@@ -71,6 +71,15 @@ module.exports = [
       await pressButton(page, /^Prayer/);
     },
   },
+  {
+    name: 'settings.noPasscode',
+    query: `${query}&unlock=noPasscode`,
+    async open(page) {
+      await openTab(page, 'Settings');
+      await toggleSwitch(page, 'App lock');
+      await page.getByRole('alert').waitFor();
+    },
+  },
   {name: 'settings.about', query, open: page => openSettingsRow(page, 'About')},
   {
     name: 'lock.default',

@@ -73,7 +73,8 @@ module.exports = [
     openSyncPage,
     /^Prayer request, /,
   ),
-  createState('conflictDeleted', 'conflicts', openSyncPage, /^Blessing, /),
+  createState('conflictDeleted', 'conflicts', openSyncPage, /^Blessing, Rain/),
+  createState('conflictPerson', 'conflicts', openSyncPage, /^Person, /),
   createState(
     'conflictTooLong',
     'conflicts',
