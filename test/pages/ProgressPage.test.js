@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {createRecord} from '../factories/createRecord';
 import {createAnswer, createRequest} from '../factories/prayerRecords';
@@ -39,5 +40,18 @@ describe('Progress', () => {
     expect(
       screen.getByLabelText(/^Prayers answered by month.*June 2025: 1/),
     ).toBeOnTheScreen();
+  });
+
+  it('announces the period after a step', async () => {
+    const app = await renderProgress([
+      createRequest('job', 'ben'),
+      createAnswer('job', {answeredAt: '2025-06-10'}),
+    ]);
+
+    await app.pressButton('Earlier year');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Feb 2025 – Jan 2026',
+    );
   });
 });
