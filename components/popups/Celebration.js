@@ -42,7 +42,7 @@ export default function Celebration({message, isSmall = false, onClose}) {
   );
 }
 
-function createStyles({colors}) {
+function createStyles({colors, isDark}) {
   return StyleSheet.create({
     overlay: {
       alignItems: 'center',
@@ -54,7 +54,8 @@ function createStyles({colors}) {
     },
     badge: {
       backgroundColor: colors.surface,
-      borderColor: colors.border,
+      // A shadow does not separate the badge from dark cards.
+      borderColor: isDark ? colors.accent : colors.border,
       borderRadius: RADII.sheet,
       borderWidth: 1,
       boxShadow: `0 12px 48px ${colors.backdrop}`,

@@ -37,6 +37,18 @@ async function openLongPrayNow(page) {
   await pressButton(page, 'Pray now');
 }
 
+async function openPrayNowWithVerse(page) {
+  await openFromPrayerTab(page, 'Add to Prayer', 'Add a request');
+  await fillField(page, 'Who is it for?', 'Mom');
+  await fillField(page, 'Request', REQUEST);
+  await fillField(page, 'Notes (optional)', 'Check-in is at 6:30.');
+  await pressButton(page, 'Add a verse');
+  await fillField(page, 'Reference', 'Psalm 46:1');
+  await pressButton(page, 'Insert');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Pray now');
+}
+
 /** Confetti keeps the page changing until the celebration closes, so motion is off. */
 async function openCelebration(page) {
   await page.emulateMedia({reducedMotion: 'reduce'});
@@ -145,12 +157,5 @@ module.exports = [
   createTabState('prayNow.person', ONE_YEAR, 'Pray now'),
   {name: 'prayNow.longContent', query: EMPTY, open: openLongPrayNow},
   createTabState('prayNow.summary', ONE_REQUEST, 'Pray now', /^Skip/),
-  createTabState(
-    'prayNow.verse',
-    ONE_YEAR,
-    'Pray now',
-    /^Skip/,
-    /^Skip/,
-    /^Skip/,
-  ),
+  {name: 'prayNow.verse', query: EMPTY, open: openPrayNowWithVerse},
 ];

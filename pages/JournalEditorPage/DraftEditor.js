@@ -55,6 +55,6 @@ export default function DraftEditor({ref, draft}) {
 }
 
 const styles = StyleSheet.create({
-  noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '35%'},
+  noticeArea: {flexGrow: 0, flexShrink: 0, maxHeight: '40%'},
   notice: {marginBottom: SPACING.sm},
 });
