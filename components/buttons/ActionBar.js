@@ -4,7 +4,7 @@ import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import Card from '../cards/Card';
 import AppText from '../text/AppText';
-import Icon from '../text/Icon';
+import InlineIcon from '../text/InlineIcon';
 import Touchable from './Touchable';
 
 /** A card of labelled icon buttons. `actions` is `[{icon, label, onPress}]`. */
@@ -19,7 +19,7 @@ export default function ActionBar({actions, disabled, style}) {
           disabled={disabled}
           onPress={onPress}
           style={isLargeText ? styles.stackedAction : styles.action}>
-          <Icon name={icon} />
+          <InlineIcon name={icon} size={24} />
           <AppText
             variant="smallLabel"
             align={isLargeText ? 'left' : 'center'}
@@ -34,7 +34,7 @@ export default function ActionBar({actions, disabled, style}) {
 
 const styles = StyleSheet.create({
   bar: {padding: SPACING.sm},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', paddingHorizontal: SPACING.xs},
   action: {
     alignItems: 'center',
     flexGrow: 1,

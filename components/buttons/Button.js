@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../styles/spacing';
 import {useTheme} from '../../styles/ThemeContext';
 import AppText from '../text/AppText';
-import Icon from '../text/Icon';
 import {BUTTON_COLORS} from './buttonColors';
+import ButtonIcon from './ButtonIcon';
 import Touchable from './Touchable';
 
 export default function Button({
@@ -45,7 +45,7 @@ export default function Button({
         style,
       ]}
       {...touchableProps}>
-      {icon && <Icon name={icon} size={20} color={foreground} />}
+      {icon && <ButtonIcon name={icon} color={foreground} />}
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
         color={foreground}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
 import AppText from '../text/AppText';
-import Icon from '../text/Icon';
+import InlineIcon from '../text/InlineIcon';
 import Touchable from './Touchable';
 
 /** A 36 pt pill inside a full-size tap target. */
@@ -18,7 +18,7 @@ export default function Chip({
   return (
     <Touchable aria-label={label} style={styles.target} {...touchableProps}>
       <View style={[styles.pill, isHighlighted && styles.highlighted]}>
-        {icon && <Icon name={icon} size={18} color={color} />}
+        {icon && <InlineIcon name={icon} size={18} color={color} />}
         <AppText variant="label" color={color} style={styles.label}>
           {label}
         </AppText>

@@ -8,6 +8,9 @@ import IconButton from '../buttons/IconButton';
 import Icon from '../text/Icon';
 import AppTextInput from './AppTextInput';
 
+// The field has one line, so a longer value grows less with the system text size.
+const MAX_SHORT_VALUE_LENGTH = 14;
+
 export default function SearchField({
   label,
   value,
@@ -17,10 +20,12 @@ export default function SearchField({
 }) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
+  const hasIcon = !isLargeText || value === '';
   return (
     <View style={[styles.field, style]}>
-      <Icon name="search" size={22} color="textMuted" />
+      {hasIcon && <Icon name="search" size={22} color="textMuted" />}
       <AppTextInput
+        variant={value.length > MAX_SHORT_VALUE_LENGTH ? 'queryLong' : 'query'}
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
@@ -57,6 +62,7 @@ function createStyles({colors}) {
       paddingLeft: SPACING.lg,
       paddingRight: SPACING.xs,
     },
-    input: {flex: 1},
+    // Android pads a TextInput by default.
+    input: {flex: 1, paddingHorizontal: 0},
   });
 }

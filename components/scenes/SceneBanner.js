@@ -32,7 +32,11 @@ export default function SceneBanner({overline, title, caption}) {
 
 const styles = StyleSheet.create({
   banner: {borderRadius: RADII.card, overflow: 'hidden'},
-  text: {gap: 2, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl},
+  text: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.xl,
+  },
   // Crops the foreground, which would push the requests off a small screen.
   landscape: {aspectRatio: 3, marginBottom: -1},
 });

@@ -6,6 +6,20 @@ import {useThemedStyles} from '../../styles/ThemeContext';
 import {FONT_FAMILIES, TEXT_STYLES} from '../../styles/typography';
 import AppText from './AppText';
 
+/** Joins the `ranges` that only a space separates, so a phrase has one mark. */
+function mergeAdjacentRanges(text, ranges) {
+  const mergedRanges = [];
+  for (const {start, end} of ranges) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange && text.slice(lastRange.end, start) === ' ') {
+      lastRange.end = end;
+    } else {
+      mergedRanges.push({start, end});
+    }
+  }
+  return mergedRanges;
+}
+
 /** An AppText that marks the words of `text` that match `query`. */
 export default function HighlightedText({
   text,
@@ -14,7 +28,9 @@ export default function HighlightedText({
   ...textProps
 }) {
   const styles = useThemedStyles(createStyles);
-  const ranges = query ? findMatchRanges(text, query) : [];
+  const ranges = query
+    ? mergeAdjacentRanges(text, findMatchRanges(text, query))
+    : [];
   const weightStyle = TEXT_STYLES[variant].fontFamily
     ? styles.serifBold
     : styles.systemBold;

@@ -11,6 +11,7 @@ import EmptyState from '../../components/layout/EmptyState';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import PageList from '../../components/layout/PageList';
+import IconTile from '../../components/text/IconTile';
 import {useMemoryVerses} from '../../data/stores/verseHooks';
 import {translate} from '../../logic/localization/translate';
 import {truncateAtWord} from '../../logic/text/truncateAtWord';
@@ -36,6 +37,7 @@ export default function CollectionVersesPage({route}) {
     () => filterVersesByText(sortedVerses, query),
     [query, sortedVerses],
   );
+  const emptyKey = `collectionVersesPage.${query ? 'noMatch' : 'empty'}`;
 
   function renderVerse({item, index}) {
     return (
@@ -58,24 +60,24 @@ export default function CollectionVersesPage({route}) {
           onPress={() => navigation.goBack()}
         />
       </PageHeader>
-      <Column style={styles.field}>
-        <SearchField
-          label={translate('collectionVersesPage.search')}
-          value={typedText}
-          onChangeText={setTypedText}
-        />
-      </Column>
+      {sortedVerses.length > 0 && (
+        <Column style={styles.field}>
+          <SearchField
+            label={translate('collectionVersesPage.search')}
+            value={typedText}
+            onChangeText={setTypedText}
+          />
+        </Column>
+      )}
       <PageList
         data={verses}
         keyExtractor={verse => verse.id}
         renderItem={renderVerse}
         ListEmptyComponent={
           <EmptyState
-            title={translate(
-              query
-                ? 'collectionVersesPage.noMatch'
-                : 'versesPage.empty.all.title',
-            )}>
+            artwork={query ? <IconTile name="search-off" size={64} /> : null}
+            title={translate(`${emptyKey}.title`)}
+            message={translate(`${emptyKey}.message`)}>
             <Button
               label={translate('versesPage.lookUp')}
               onPress={() => navigation.navigate('Lookup')}

@@ -1,3 +1,4 @@
+import Button from '../../components/buttons/Button';
 import CardSegment from '../../components/cards/CardSegment';
 import EmptyState from '../../components/layout/EmptyState';
 import Page from '../../components/layout/Page';
@@ -10,7 +11,7 @@ import {isReferenceMemorized} from '../../logic/verses/verseLists';
 import DailyVerseRow from '../VersesPage/DailyVerseRow';
 import {usePreviousDailyVerses} from '../VersesPage/usePreviousDailyVerses';
 
-export default function DailyVersesPage() {
+export default function DailyVersesPage({navigation}) {
   const memoryVerses = useMemoryVerses() ?? [];
   const {dailyVerses, isLoading, loadNextPage} = usePreviousDailyVerses();
 
@@ -42,8 +43,12 @@ export default function DailyVersesPage() {
           ) : (
             <EmptyState
               title={translate('dailyVersesPage.emptyTitle')}
-              message={translate('dailyVersesPage.emptyMessage')}
-            />
+              message={translate('dailyVersesPage.emptyMessage')}>
+              <Button
+                label={translate('dailyVersesPage.readToday')}
+                onPress={() => navigation.navigate('Today')}
+              />
+            </EmptyState>
           )
         }
       />

@@ -7,7 +7,7 @@ import {PASSING_PERCENTAGE} from '../../logic/memorization/grades';
 
 /** `onContinue` is null while the grade is too low to go on. */
 export default function LessonResult({header, grade, onRetry, onContinue}) {
-  const retryButton = {label: translate('learnPage.retry'), onPress: onRetry};
+  const retryButton = {label: translate('actions.tryAgain'), onPress: onRetry};
   const buttons = onContinue
     ? [
         {...retryButton, variant: 'soft'},

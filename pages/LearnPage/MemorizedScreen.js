@@ -31,7 +31,7 @@ export default function MemorizedScreen({memoryVerse}) {
           )}
         />
         <ExerciseCard>
-          <HeroPassage passage={memoryVerse} />
+          <HeroPassage passage={memoryVerse} buttonVariant="soft" />
         </ExerciseCard>
       </ExerciseLayout>
     </>

@@ -34,7 +34,7 @@ export default function LookupFooter({passage, callerRouteKey}) {
         )}
         <Button
           label={translate(
-            callerRouteKey ? 'lookupPage.insert' : 'passageActions.learn',
+            callerRouteKey ? 'lookupPage.insert' : 'verseActions.learn',
           )}
           onPress={callerRouteKey ? insertPassage : learnPassage}
           style={styles.mainButton}

@@ -23,12 +23,12 @@ export default function PassagePreview({passage, isPicker}) {
 
   const pinAction = {
     icon: 'push-pin',
-    label: translate(isPinned ? 'passageActions.unpin' : 'passageActions.pin'),
+    label: translate(isPinned ? 'verseActions.unpin' : 'verseActions.pin'),
     onPress: togglePin,
   };
   const readAction = {
     icon: 'menu-book',
-    label: translate('lookupPage.readChapter'),
+    label: translate('verseActions.readChapter'),
     onPress: () => navigation.navigate('Reader', {...verseRange, translation}),
   };
   const ownTextAction = {
@@ -40,7 +40,11 @@ export default function PassagePreview({passage, isPicker}) {
   return (
     <>
       <Card testID="lookupPage.preview" style={styles.card}>
-        <PassageTitle reference={passage.reference} statusText={statusText} />
+        <PassageTitle
+          variant="reference"
+          reference={passage.reference}
+          statusText={statusText}
+        />
         <PassageExcerpt text={passage.text} />
       </Card>
       {isLargeText && <SaveButton passage={passage} />}

@@ -7,7 +7,7 @@ export default function SaveButton({passage, style}) {
   return (
     <Button
       variant="soft"
-      label={translate(isSaved ? 'lookupPage.saved' : 'passageActions.save')}
+      label={translate(isSaved ? 'verseActions.saved' : 'verseActions.save')}
       disabled={isSaved}
       onPress={savePassage}
       style={style}

@@ -67,6 +67,9 @@ export default function OwnTextPage({route: {params}}) {
             placeholder={translate('ownTextPage.referencePlaceholder')}
             autoCapitalize="words"
             autoCorrect={false}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.focusField('translation')}
             {...form.getTextFieldProps('reference')}
           />
         )}
@@ -76,6 +79,9 @@ export default function OwnTextPage({route: {params}}) {
           autoCapitalize="characters"
           autoCorrect={false}
           characterLimit={TEXT_LIMITS.translationLabel}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.focusField('text')}
           {...form.getTextFieldProps('translation')}
         />
         <TextField

@@ -6,6 +6,9 @@ import {isPassingGrade} from '../../logic/memorization/grades';
 /** The grade, if there is one, suggests an answer; the user decides. */
 export default function AnswerButtons({grade, onAnswer}) {
   const suggestsCorrect = !grade || isPassingGrade(grade);
+  const suggestionKey = suggestsCorrect
+    ? 'practicePage.suggestGotIt'
+    : 'practicePage.suggestMissed';
 
   function createButton(isCorrect) {
     return {
@@ -21,11 +24,7 @@ export default function AnswerButtons({grade, onAnswer}) {
   return (
     <>
       <AppText variant="caption" color="textMuted" align="center">
-        {grade
-          ? translate('practicePage.suggestion', {
-              answer: createButton(suggestsCorrect).label,
-            })
-          : translate('practicePage.question')}
+        {translate(grade ? suggestionKey : 'practicePage.question')}
       </AppText>
       <ButtonRow buttons={[createButton(false), createButton(true)]} />
     </>

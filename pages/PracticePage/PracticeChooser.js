@@ -15,12 +15,7 @@ import {translate} from '../../logic/localization/translate';
 import {getMemorizedVerses} from '../../logic/memorization/selectPracticeVerses';
 import {SPACING} from '../../styles/spacing';
 import NothingMemorized from './NothingMemorized';
-
-function describeCount(verses) {
-  return translate('practicePage.verseCount', {
-    count: getMemorizedVerses(verses).length,
-  });
-}
+import ScopeRow from './ScopeRow';
 
 export default function PracticeChooser() {
   const navigation = useNavigation();
@@ -41,31 +36,30 @@ export default function PracticeChooser() {
   const practicableCollections = collections.filter(
     ({verses}) => getMemorizedVerses(verses).length > 0,
   );
-  const hasDueVerses = dueVerses.length > 0;
 
   const header = (
     <View>
       <ListGroup title={translate('practicePage.chooser.title')}>
-        <ListRow
-          icon={hasDueVerses ? 'psychology' : 'check'}
-          label={translate(
-            `practicePage.chooser.${hasDueVerses ? 'due' : 'caughtUp'}`,
-          )}
-          description={translate(
-            `practicePage.chooser.${hasDueVerses ? 'dueNote' : 'caughtUpNote'}`,
-          )}
-          value={hasDueVerses && describeCount(dueVerses)}
-          onPress={
-            hasDueVerses
-              ? () => navigation.replaceParams({scope: 'due'})
-              : undefined
-          }
-        />
-        <ListRow
+        {dueVerses.length > 0 ? (
+          <ScopeRow
+            icon="psychology"
+            label={translate('practicePage.chooser.due')}
+            note={translate('practicePage.chooser.dueNote')}
+            verses={dueVerses}
+            onPress={() => navigation.replaceParams({scope: 'due'})}
+          />
+        ) : (
+          <ListRow
+            icon="check"
+            label={translate('practicePage.chooser.caughtUp')}
+            description={translate('practicePage.chooser.caughtUpNote')}
+          />
+        )}
+        <ScopeRow
           icon="shuffle"
           label={translate('practicePage.chooser.all')}
-          description={translate('practicePage.chooser.allNote')}
-          value={describeCount(memoryVerses)}
+          note={translate('practicePage.chooser.allNote')}
+          verses={memoryVerses}
           onPress={() => navigation.replaceParams({scope: 'all'})}
         />
       </ListGroup>
@@ -87,10 +81,10 @@ export default function PracticeChooser() {
         <CardSegment
           isFirst={index === 0}
           isLast={index === practicableCollections.length - 1}>
-          <ListRow
+          <ScopeRow
             icon="collections-bookmark"
             label={collection.name}
-            value={describeCount(collection.verses)}
+            verses={collection.verses}
             onPress={() =>
               navigation.replaceParams({collectionId: collection.id})
             }

@@ -1,5 +1,7 @@
-import {useRef, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
 
+import {useAndroidBack} from '../../components/popups/useAndroidBack';
 import {useChapter} from '../../data/queries/useChapter';
 import {slicePassage} from '../../logic/bible/createPassage';
 import ChapterBar from './ChapterBar';
@@ -20,6 +22,10 @@ export default function ChapterView({
   const readingVerseRef = useRef(sourceRange?.verseStart ?? 1);
   const selectedPassage =
     selection && query.data && slicePassage(query.data, selection);
+  const hasSelectedText = Boolean(selectedPassage?.text);
+  const clearSelection = useCallback(() => setSelection(null), []);
+  const isFocused = useIsFocused();
+  useAndroidBack(hasSelectedText && isFocused ? clearSelection : null);
 
   return (
     <>
@@ -38,11 +44,8 @@ export default function ChapterView({
           onSelectTranslation={onSelectTranslation}
         />
       )}
-      {selectedPassage?.text ? (
-        <SelectionBar
-          passage={selectedPassage}
-          onClose={() => setSelection(null)}
-        />
+      {hasSelectedText ? (
+        <SelectionBar passage={selectedPassage} onClose={clearSelection} />
       ) : (
         <ChapterBar
           book={book}

@@ -18,12 +18,15 @@ const MESSAGE_KEYS_BY_CODE = {
 };
 
 /** Explains a failed passage `query`, with Try Again and a built-in translation. */
-export default function PassageError({query, onSelectTranslation}) {
+export default function PassageError({
+  title = translate('passageError.title'),
+  query,
+  onSelectTranslation,
+}) {
   const {bibleSources} = useServices();
   const {translation} = bibleSources.find(
     source => source.translation.isBuiltIn,
   );
-  const title = translate('passageError.title');
   const messageKey =
     MESSAGE_KEYS_BY_CODE[query.error.code] ?? 'passageError.unavailable';
   useAnnouncement(title);
@@ -64,7 +67,7 @@ export default function PassageError({query, onSelectTranslation}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.lg},
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, gap: SPACING.xs},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   action: {flexGrow: 1},
 });

@@ -7,13 +7,13 @@ import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 
 /** A reference and, once the passage is saved, its `statusText`. */
-export default function PassageTitle({reference, statusText}) {
+export default function PassageTitle({reference, statusText, variant}) {
   const isLargeText = useIsLargeText();
   useAnnouncement(statusText);
 
   return (
-    <View style={styles.title}>
-      <AppText variant="barTitle" style={styles.reference}>
+    <View style={[styles.title, !isLargeText && styles.wrapping]}>
+      <AppText variant={variant} style={styles.reference}>
         {reference}
       </AppText>
       {statusText && (
@@ -37,11 +37,11 @@ export default function PassageTitle({reference, statusText}) {
 const styles = StyleSheet.create({
   title: {
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     flexDirection: 'row',
     flexShrink: 1,
-    flexWrap: 'wrap',
   },
+  wrapping: {flexWrap: 'wrap'},
   reference: {flexShrink: 1},
   status: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs},
 });

@@ -29,12 +29,12 @@ export default function SelectionBar({passage, onClose}) {
   }));
 
   const saveProps = {
-    label: translate(isNarrow ? 'actions.save' : 'passageActions.save'),
-    'aria-label': translate('passageActions.save'),
+    label: translate(isNarrow ? 'actions.save' : 'verseActions.save'),
+    'aria-label': translate('verseActions.save'),
     onPress: savePassage,
   };
   const learnProps = {
-    label: translate('passageActions.learn'),
+    label: translate('verseActions.learn'),
     onPress: () => navigation.navigate('Learn', {verseId}),
   };
 
@@ -44,7 +44,11 @@ export default function SelectionBar({passage, onClose}) {
       style={[styles.bar, offsetStyle]}>
       <Column style={{paddingBottom: bottom + SPACING.md}}>
         <View style={styles.header}>
-          <PassageTitle reference={passage.reference} statusText={statusText} />
+          <PassageTitle
+            variant="barTitle"
+            reference={passage.reference}
+            statusText={statusText}
+          />
           <IconButton
             icon="close"
             label={translate('readerPage.clearSelection')}
@@ -63,7 +67,7 @@ export default function SelectionBar({passage, onClose}) {
               icon="push-pin"
               variant={isPinned ? 'filled' : 'soft'}
               label={translate(
-                isPinned ? 'passageActions.unpin' : 'passageActions.pin',
+                isPinned ? 'verseActions.unpin' : 'verseActions.pin',
               )}
               onPress={togglePin}
             />

@@ -47,7 +47,7 @@ export default function VerseRow({
         })}
         aria-checked={isSelected}
         accessibilityActions={[
-          {name: 'save', label: translate('passageActions.save')},
+          {name: 'save', label: translate('verseActions.save')},
         ]}
         onAccessibilityAction={onSave}
         onLongPress={onSave}

@@ -14,7 +14,7 @@ function describeStatus(memoryVerse) {
     return null;
   }
   const status = memoryVerse.pinned ? 'pinned' : memoryVerse.status;
-  return translate(`passageActions.status.${status}`);
+  return translate(`verseActions.status.${status}`);
 }
 
 /** Save and Pin for `passage`. Each action resolves to false after showing its failure. */

@@ -19,9 +19,11 @@ export function useQuickSave() {
       const verseId = await saveMemoryVerse(stores, passage, 'reader');
       haptics.playTap();
       showToast({
-        message: translate('readerPage.saved', {reference: passage.reference}),
+        message: translate('verseActions.savedVerse', {
+          reference: passage.reference,
+        }),
         action: {
-          label: translate('passageActions.learn'),
+          label: translate('verseActions.learn'),
           onPress: () => navigation.navigate('Learn', {verseId}),
         },
       });

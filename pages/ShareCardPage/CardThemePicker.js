@@ -1,11 +1,11 @@
 import {useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import ThemeSwatch from '../../components/inputs/ThemeSwatch';
 import {translate} from '../../logic/localization/translate';
-import {SPACING} from '../../styles/spacing';
 import {getTheme, THEME_IDS} from '../../styles/themes';
+import ScrollingRow from './ScrollingRow';
 
 const SWATCH_WIDTH = 68;
 const COLOR_SCHEMES = ['dark', 'light'];
@@ -20,14 +20,10 @@ export default function CardThemePicker({theme, onChange}) {
 
   return (
     <>
-      <ScrollView
+      <ScrollingRow
         ref={scrollViewRef}
-        horizontal
         role="radiogroup"
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={scrollToSelectedTheme}
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}>
+        onContentSizeChange={scrollToSelectedTheme}>
         {THEME_IDS.map(themeId => {
           const swatchTheme = getTheme(themeId, theme.colorScheme);
           return (
@@ -41,7 +37,7 @@ export default function CardThemePicker({theme, onChange}) {
             />
           );
         })}
-      </ScrollView>
+      </ScrollingRow>
       <SegmentedControl
         options={COLOR_SCHEMES.map(value => ({
           value,
@@ -55,7 +51,5 @@ export default function CardThemePicker({theme, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, marginHorizontal: -SPACING.xl},
-  stripContent: {paddingHorizontal: SPACING.lg},
   swatch: {width: SWATCH_WIDTH},
 });

@@ -1,10 +1,11 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import NumberTile, {getTileWidth} from '../../components/inputs/NumberTile';
 import AppText from '../../components/text/AppText';
 import {includesVerse} from '../../logic/bible/verseSelection';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
+import ScrollingRow from './ScrollingRow';
 
 /** One scrolling row, which keeps the card in view. `kind` is `verse` or `sentence`. */
 export default function SegmentPicker({kind, segments, selection, onPress}) {
@@ -14,11 +15,7 @@ export default function SegmentPicker({kind, segments, selection, onPress}) {
       <AppText variant="caption" color="textMuted">
         {translate(`shareCardPage.segments.${kind}.hint`)}
       </AppText>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}>
+      <ScrollingRow>
         {segments.map(({n}) => (
           <NumberTile
             key={n}
@@ -32,13 +29,11 @@ export default function SegmentPicker({kind, segments, selection, onPress}) {
             onPress={() => onPress(n)}
           />
         ))}
-      </ScrollView>
+      </ScrollingRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   picker: {gap: SPACING.xs},
-  strip: {marginHorizontal: -SPACING.xl},
-  stripContent: {paddingHorizontal: SPACING.lg},
 });

@@ -14,6 +14,7 @@ import {usePassageList} from '../../data/queries/usePassageList';
 import {addStarterSet} from '../../data/stores/collectionActions';
 import {translate} from '../../logic/localization/translate';
 import {createStarterCollectionId} from '../../logic/verses/collections';
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 import PassageList from '../TopicSearchPage/PassageList';
 
@@ -28,6 +29,9 @@ export default function StarterSetPage({route}) {
   const {name, description, references} = starterSet;
   const passageList = usePassageList(references);
   const {passages} = passageList;
+  const addKey = useIsLargeText()
+    ? 'starterSetPage.addAllShort'
+    : 'starterSetPage.addAll';
 
   async function handleAdd() {
     if (await runAction(() => addStarterSet(stores, starterSet, passages))) {
@@ -55,7 +59,7 @@ export default function StarterSetPage({route}) {
       <PageFooter>
         <Button
           disabled={passages.length < references.length}
-          label={translate('starterSetPage.addAll', {count: references.length})}
+          label={translate(addKey, {count: references.length})}
           onPress={handleAdd}
         />
       </PageFooter>

@@ -13,6 +13,7 @@ export default function DailyVerseLink({todayVerse}) {
   if (dailyQuery.isError) {
     return (
       <PassageError
+        title={translate('todayPage.loadFailed')}
         query={dailyQuery}
         onSelectTranslation={selectTranslation}
       />
@@ -23,7 +24,7 @@ export default function DailyVerseLink({todayVerse}) {
       <ListRow
         icon="wb-twilight"
         label={translate('todayPage.dailyVerse')}
-        value={passage?.reference}
+        description={passage?.reference}
         disabled={!passage}
         onPress={() =>
           navigation.navigate('VerseDetail', {passage, source: 'daily'})

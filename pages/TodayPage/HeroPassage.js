@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import SkeletonLines from '../../components/layout/SkeletonLines';
 import AppText from '../../components/text/AppText';
+import ReferenceHeading from '../../components/text/ReferenceHeading';
 import {balanceQuotationMarks} from '../../logic/bible/balanceQuotationMarks';
 import {translate} from '../../logic/localization/translate';
 import {truncateAtWord} from '../../logic/text/truncateAtWord';
@@ -14,7 +15,7 @@ const MAX_HERO_LENGTH = 130;
 const MAX_WHOLE_TEXT_LENGTH = 600;
 const EXCERPT_LENGTH = 240;
 
-export default function HeroPassage({passage}) {
+export default function HeroPassage({passage, buttonVariant = 'surface'}) {
   const navigation = useNavigation();
   if (!passage) {
     return <SkeletonLines variant="hero" />;
@@ -30,15 +31,16 @@ export default function HeroPassage({passage}) {
         <AppText variant={text.length > MAX_HERO_LENGTH ? 'heroLong' : 'hero'}>
           {balanceQuotationMarks(text)}
         </AppText>
-        <AppText variant="caption">
-          <AppText variant="bodyStrong">{passage.reference}</AppText>
-          {`\u00a0· ${passage.translation}`}
-        </AppText>
+        <ReferenceHeading
+          reference={passage.reference}
+          translation={passage.translation}
+          translationColor="text"
+        />
       </View>
       {isExcerpt && (
         <Button
           isCompact
-          variant="surface"
+          variant={buttonVariant}
           label={translate('todayPage.readAll')}
           onPress={() =>
             navigation.navigate('VerseDetail', {passage, source: 'daily'})

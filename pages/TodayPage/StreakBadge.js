@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import AppText from '../../components/text/AppText';
-import Icon from '../../components/text/Icon';
+import InlineIcon from '../../components/text/InlineIcon';
 import {useStreak} from '../../data/stores/streakHooks';
 import {translate} from '../../logic/localization/translate';
 import {RADII, SPACING} from '../../styles/spacing';
@@ -23,8 +23,8 @@ export default function StreakBadge() {
       accessibilityHint={translate('todayPage.streakHint')}
       onPress={() => navigation.navigate('Progress')}
       style={styles.badge}>
-      <Icon name="local-fire-department" size={20} color="streak" />
-      <AppText variant="bodyStrong" color="streak">
+      <InlineIcon name="local-fire-department" size={20} color="streak" />
+      <AppText variant="barTitle" color="streak">
         {streak.current}
       </AppText>
     </Touchable>

@@ -7,7 +7,7 @@ import {useLocalDate, useLocalHour} from '../../data/stores/clockStore';
 import {formatDate} from '../../logic/dates/formatDates';
 import {getPartOfDay} from '../../logic/dates/getPartOfDay';
 import {translate} from '../../logic/localization/translate';
-import {SPACING} from '../../styles/spacing';
+import {MIN_TARGET_SIZE, SPACING} from '../../styles/spacing';
 
 export default function TodayHeader({children}) {
   const localDate = useLocalDate();
@@ -31,5 +31,6 @@ export default function TodayHeader({children}) {
 const styles = StyleSheet.create({
   header: {paddingTop: SPACING.md},
   greeting: {flexGrow: 1, flexShrink: 1},
-  trailing: {flexDirection: 'row'},
+  // Reserves the streak badge's row, so that the verse stays put when it loads.
+  trailing: {flexDirection: 'row', minHeight: MIN_TARGET_SIZE},
 });

@@ -27,6 +27,7 @@ export default function VerseHero({todayVerse, style, children}) {
         </AppText>
         {hasFailed ? (
           <PassageError
+            title={translate('todayPage.loadFailed')}
             query={dailyQuery}
             onSelectTranslation={selectTranslation}
           />

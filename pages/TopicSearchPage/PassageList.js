@@ -1,5 +1,6 @@
 import GroupHeading from '../../components/layout/GroupHeading';
 import SkeletonCards from '../../components/layout/SkeletonCards';
+import {translate} from '../../logic/localization/translate';
 import PassageError from '../ReaderPage/PassageError';
 import PassageCard from './PassageCard';
 import ResultList from './ResultList';
@@ -25,6 +26,9 @@ export default function PassageList({passageList, ...listProps}) {
                 />
               )}
               <PassageError
+                title={translate('topicSearchPage.loadFailed', {
+                  count: failures.length,
+                })}
                 query={{error: failures[0].error, refetch}}
                 onSelectTranslation={selectTranslation}
               />

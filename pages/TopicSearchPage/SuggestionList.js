@@ -32,9 +32,11 @@ export default function SuggestionList({header, query}) {
       header={
         <>
           {header}
-          <AppText variant="caption" color="textMuted">
-            {translate('topicSearchPage.suggestions.note')}
-          </AppText>
+          {(isFetching || references.length > 0) && (
+            <AppText variant="caption" color="textMuted">
+              {translate('topicSearchPage.suggestions.note')}
+            </AppText>
+          )}
         </>
       }
       ListEmptyComponent={references.length === 0 ? placeholder : null}

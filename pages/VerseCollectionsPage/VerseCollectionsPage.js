@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import Button from '../../components/buttons/Button';
 import ListGroup from '../../components/cards/ListGroup';
+import SkeletonCards from '../../components/layout/SkeletonCards';
 import Sheet from '../../components/popups/Sheet';
 import AppText from '../../components/text/AppText';
 import {useRecords} from '../../data/stores/recordHooks';
@@ -13,7 +14,7 @@ import MembershipRow from './MembershipRow';
 export default function VerseCollectionsPage({route}) {
   const navigation = useNavigation();
   const {verseId} = route.params;
-  const collections = sortCollections(useRecords('collection') ?? []);
+  const collections = useRecords('collection');
 
   return (
     <Sheet
@@ -30,9 +31,10 @@ export default function VerseCollectionsPage({route}) {
           }
         />
       }>
-      {collections.length > 0 ? (
+      {!collections && <SkeletonCards cardCount={1} />}
+      {collections?.length > 0 && (
         <ListGroup>
-          {collections.map(({id, name}) => (
+          {sortCollections(collections).map(({id, name}) => (
             <MembershipRow
               key={id}
               collectionId={id}
@@ -41,7 +43,8 @@ export default function VerseCollectionsPage({route}) {
             />
           ))}
         </ListGroup>
-      ) : (
+      )}
+      {collections?.length === 0 && (
         <AppText color="textMuted">
           {translate('verseCollectionsPage.empty')}
         </AppText>

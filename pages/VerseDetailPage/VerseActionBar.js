@@ -24,7 +24,7 @@ export default function VerseActionBar({passage, source, style}) {
     if (isPinned) {
       await runAction(() => unpinVerse(stores));
     } else if (await runAction(() => pinVerse(stores, passage, source))) {
-      showToast({message: translate('verseActions.pinned')});
+      showToast({message: translate('verseActions.status.pinned')});
     }
   }
 

@@ -43,7 +43,7 @@ export default function VerseDetails({passage, memoryVerse, source}) {
           <Button
             variant="soft"
             icon="bookmark-add"
-            label={translate('verseDetailPage.save')}
+            label={translate('verseActions.save')}
             onPress={savePassage}
           />
         )}

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+
 import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
 import {
   createCollectionRecords,
@@ -90,6 +91,14 @@ describe('collections', () => {
 
     expect(
       await screen.findByRole('heading', {name: 'Refuge'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that a collection was deleted elsewhere', async () => {
+    await renderRoute({name: 'Collection', params: {collectionId: 'Comfort'}});
+
+    expect(
+      await screen.findByText('This collection has been deleted'),
     ).toBeOnTheScreen();
   });
 

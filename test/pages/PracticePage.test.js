@@ -41,16 +41,14 @@ it('hides the text until it is revealed', async () => {
 });
 
 it.each([
-  ['pwc', 'Got it'],
-  ['pwm', 'Missed'],
-])('suggests for the keys %s the answer %s', async (keys, answer) => {
+  ['pwc', 'That looks right, but you decide.'],
+  ['pwm', 'That looks like a miss, but you decide.'],
+])('follows the keys %s with the suggestion "%s"', async (keys, suggestion) => {
   await startReview();
 
   await typeFirstLetters(keys);
 
-  expect(
-    screen.getByText(`Suggested: ${answer}. You decide.`),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(suggestion)).toBeOnTheScreen();
 });
 
 it('describes the mistakes in dictated text', async () => {
@@ -157,5 +155,5 @@ it('shows the empty state when nothing is memorized', async () => {
 
   await app.pressButton('Practice');
 
-  expect(screen.getByText('Nothing to practice yet.')).toBeOnTheScreen();
+  expect(screen.getByText('Nothing to practice yet')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ it('saves a verse on a long press', async () => {
     screen.getByRole('checkbox', {name: /^Verse 106\./}),
   );
 
-  expect(await screen.findByText('Saved Psalm 119:106')).toBeOnTheScreen();
+  expect(await screen.findByText('Psalm 119:106 saved')).toBeOnTheScreen();
 });
 
 it('saves the range between two tapped verses', async () => {

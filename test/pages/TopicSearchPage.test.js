@@ -84,7 +84,9 @@ describe('free text', () => {
   it('gets the preset topics with a note when TopicAI is unavailable', async () => {
     await renderResults('beekeeping');
 
-    expect(screen.getByText(/On-device AI isn’t available/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/AI suggestions aren’t available/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Anxiety'})).toBeOnTheScreen();
   });
 
@@ -127,8 +129,18 @@ describe('free text', () => {
 });
 
 describe('Bible words', () => {
-  it('highlights the words that match', async () => {
+  it('highlights adjacent matching words as one phrase', async () => {
     const app = await renderResults('green pastures');
+
+    await app.pressControl('radio', 'Bible words');
+
+    expect(screen.getAllByTestId('highlightedText.match')[0]).toHaveTextContent(
+      'green pastures',
+    );
+  });
+
+  it('highlights only the words that match', async () => {
+    const app = await renderResults('green still');
 
     await app.pressControl('radio', 'Bible words');
 
@@ -137,7 +149,7 @@ describe('Bible words', () => {
     );
     expect([...firstMatch.children, ...secondMatch.children]).toEqual([
       'green',
-      'pastures',
+      'still',
     ]);
   });
 
