@@ -14,9 +14,13 @@ async function openStep(page, step, reference = 'Psalm 46:1') {
   await skipToStep(page, step);
 }
 
-async function answerReference(page, reference) {
-  await openStep(page, 5);
+async function passStep(page, step) {
+  await openStep(page, step);
   await typeFirstLetters(page, 'giorasavphit');
+}
+
+async function answerReference(page, reference) {
+  await passStep(page, 5);
   await pressButton(page, 'Continue');
   await page.getByLabel('Book, chapter and verse').fill(reference);
   await pressButton(page, 'Check');
@@ -72,6 +76,14 @@ module.exports = [
     },
   },
   {
+    name: 'learn.tilesComplete',
+    query,
+    async open(page) {
+      await openStep(page, 3, '1 Thessalonians 5:17');
+      await pressButtons(page, ['Pray', 'without', 'ceasing']);
+    },
+  },
+  {
     name: 'learn.firstLetters',
     query,
     async open(page) {
@@ -79,7 +91,17 @@ module.exports = [
       await typeFirstLetters(page, 'giomasa');
     },
   },
+  {name: 'learn.firstLettersPassed', query, open: page => passStep(page, 4)},
   {name: 'learn.recall', query, open: page => openStep(page, 5)},
+  {
+    name: 'learn.recallWholeWords',
+    query,
+    async open(page) {
+      await openStep(page, 5);
+      await page.getByRole('radio', {name: 'Whole words'}).click();
+      await page.getByLabel('The verse from memory').fill('God is our refuge');
+    },
+  },
   {
     name: 'learn.recallFailed',
     query,
@@ -92,6 +114,14 @@ module.exports = [
     name: 'learn.wrongReference',
     query,
     open: page => answerReference(page, 'Psalm 45:1'),
+  },
+  {
+    name: 'learn.revealedReference',
+    query,
+    async open(page) {
+      await passStep(page, 5);
+      await pressButtons(page, ['Continue', 'Reveal']);
+    },
   },
   {
     name: 'learn.memorized',

@@ -1,5 +1,6 @@
-const {openTab, pressButton} = require('../fixtures');
+const {pressButton} = require('../fixtures');
 const {answerReview, pressButtons} = require('../learnSteps');
+const {openFromVerses, searchTopic} = require('../verseSteps');
 
 const query = 'sample=one-year';
 
@@ -11,6 +12,14 @@ async function startReview(page, inputMode) {
 async function selectInputMode(page, inputMode) {
   await page.getByRole('radio', {name: inputMode}).click();
   await page.getByRole('radio', {name: inputMode, checked: true}).waitFor();
+}
+
+async function finishReviews(page) {
+  await pressButton(page, 'Start review');
+  await answerReview(page, 'Got it');
+  await answerReview(page, 'Missed');
+  await answerReview(page, 'Got it');
+  await page.getByText('3 verses practiced').waitFor();
 }
 
 module.exports = [
@@ -28,8 +37,7 @@ module.exports = [
     name: 'practice.chooser',
     query,
     async open(page) {
-      await openTab(page, 'Verses');
-      await pressButton(page, 'Practice');
+      await openFromVerses(page, 'Practice');
       await page.getByText('All memorized').waitFor();
     },
   },
@@ -56,8 +64,7 @@ module.exports = [
     name: 'practice.graded',
     query,
     async open(page) {
-      await openTab(page, 'Verses');
-      await pressButton(page, /^Philippians 4:13, memorized/);
+      await openFromVerses(page, /^Philippians 4:13, memorized/);
       await page
         .getByTestId('verseDetailPage')
         .getByRole('button', {name: 'Practice'})
@@ -70,14 +77,35 @@ module.exports = [
     },
   },
   {
-    name: 'practice.summary',
+    name: 'practice.secondVerse',
     query,
     async open(page) {
       await pressButton(page, 'Start review');
       await answerReview(page, 'Got it');
-      await answerReview(page, 'Missed');
-      await answerReview(page, 'Got it');
-      await page.getByText('3 verses practiced').waitFor();
+      await page.getByRole('button', {name: 'Finish'}).waitFor();
+    },
+  },
+  {
+    name: 'practice.longPassage',
+    query: 'sample=empty',
+    async open(page) {
+      await searchTopic(page, 'Psalm 119');
+      await pressButton(page, /^Psalm 119:1–176/);
+      const detailPage = page.getByTestId('verseDetailPage');
+      await pressButtons(detailPage, ['Mark Memorized', 'Practice']);
+      await pressButton(page, 'Reveal');
+      await page.getByTestId('celebration').waitFor({state: 'detached'});
+    },
+  },
+  {name: 'practice.summary', query, open: finishReviews},
+  {
+    name: 'practice.caughtUp',
+    query,
+    async open(page) {
+      await finishReviews(page);
+      await pressButton(page, 'Done');
+      await openFromVerses(page, 'Practice');
+      await page.getByText('You’re all caught up').waitFor();
     },
   },
 ];

@@ -1,4 +1,5 @@
 const {openTab, pressButton} = require('../fixtures');
+const {startTodayEntry} = require('../journalSteps');
 const {
   getVerseRow,
   openLookup,
@@ -7,12 +8,28 @@ const {
 } = require('../scriptureSteps');
 
 const query = 'sample=empty';
+const LONG_PRESS_MS = 800;
 
 function createLookupState(name, text, extraQuery = '') {
   return {
     name: `lookup.${name}`,
     query: query + extraQuery,
     open: page => openLookup(page, text),
+  };
+}
+
+function createRequestCardState(name, answerText) {
+  return {
+    name: `shareCard.${name}`,
+    query,
+    async open(page) {
+      await openRequestCard(page, {
+        name: 'Mom',
+        text: 'Peace before Tuesday’s surgery',
+        answerText,
+      });
+      await page.getByRole('alert').waitFor({state: 'detached'});
+    },
   };
 }
 
@@ -88,13 +105,71 @@ module.exports = [
       await pressButton(page, 'Go to chapter');
     },
   },
+  {
+    name: 'reader.bookPicker',
+    query,
+    async open(page) {
+      await openReader(page, 'John 3');
+      await pressButton(page, 'Go to chapter');
+      await pressButton(page, 'All books');
+      await page.getByText('1 Thessalonians').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'reader.footer',
+    query,
+    async open(page) {
+      await openReader(page, 'Acts 8:40');
+      await page.getByText('Read more online').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'reader.saved',
+    query,
+    async open(page) {
+      await openReader(page, 'John 11:35');
+      await getVerseRow(page, 35).click({delay: LONG_PRESS_MS});
+      await page.getByText('John 11:35 saved').waitFor();
+    },
+  },
   createLookupState('books', ''),
   createLookupState('chapters', '1 Corinthians'),
   createLookupState('wholeChapter', 'Romans 8'),
   createLookupState('verse', 'jn 3 16'),
+  createLookupState('longReference', '1 Thessalonians 5:16-18'),
+  {
+    name: 'lookup.saved',
+    query,
+    async open(page) {
+      await openLookup(page, 'Song of Solomon 8:6-7');
+      await pressButton(page, 'Save to memory');
+      await page
+        .getByTestId('lookupPage.preview')
+        .getByLabel('Saved')
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'lookup.expanded',
+    query,
+    async open(page) {
+      await openLookup(page, 'Romans 8');
+      await pressButton(page, /More$/);
+    },
+  },
+  {
+    name: 'lookup.insert',
+    query,
+    async open(page) {
+      await startTodayEntry(page);
+      await pressButton(page, 'Insert verse');
+      await page.getByRole('textbox', {name: 'Reference'}).fill('John 3:16');
+    },
+  },
   createLookupState('severalPassages', 'John 3:35-4:2'),
   createLookupState('omittedVerse', 'Acts 8:37'),
   createLookupState('invalid', 'John 3:16-99'),
+  createLookupState('invalidChapter', 'John 30'),
   createLookupState('unknownBook', 'Anxiety'),
   createLookupState('ambiguousBook', 'Timothy 3:16'),
   createLookupState('loading', 'John 3:16', '&bible=slow'),
@@ -117,25 +192,11 @@ module.exports = [
       await pressButton(page, 'Share');
     },
   },
-  {
-    name: 'shareCard.request',
-    query,
-    open: page =>
-      openRequestCard(page, {
-        name: 'Mom',
-        text: 'Peace before Tuesday’s surgery',
-      }),
-  },
-  {
-    name: 'shareCard.answer',
-    query,
-    open: page =>
-      openRequestCard(page, {
-        name: 'Mom',
-        text: 'Peace before Tuesday’s surgery',
-        answerText: 'She slept through the night, and the surgery went well.',
-      }),
-  },
+  createRequestCardState('request'),
+  createRequestCardState(
+    'answer',
+    'She slept through the night, and the surgery went well.',
+  ),
   {
     name: 'shareCard.denied',
     query: `${query}&permissions=denied`,

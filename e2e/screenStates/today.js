@@ -1,23 +1,44 @@
 const {openTab, pressButton} = require('../fixtures');
 const {openLookup} = require('../scriptureSteps');
+const {openFromVerses} = require('../verseSteps');
 
 function waitForVerse(page) {
   return page.getByTestId('todayPage.streakBadge').waitFor();
 }
 
+function scrollToLastCard(page) {
+  return page.getByText('Write about this verse').scrollIntoViewIfNeeded();
+}
+
+async function pinPassage(page, reference) {
+  await openLookup(page, reference);
+  await pressButton(page, 'Pin');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Today');
+}
+
 module.exports = [
   {name: 'today.firstDay', query: 'sample=empty', open: waitForVerse},
+  {name: 'today.invitations', query: 'sample=empty', open: scrollToLastCard},
   {
     name: 'today.filled',
     query: 'sample=one-year',
     hasTabletCapture: true,
     open: page => page.getByText(/prayed today/).waitFor(),
   },
+  {
+    name: 'today.cards',
+    query: 'sample=one-year',
+    async open(page) {
+      await page.getByText(/prayed today/).waitFor();
+      await scrollToLastCard(page);
+    },
+  },
   {name: 'today.loading', query: 'sample=empty&bible=slow'},
   {
     name: 'today.prayerLoading',
     query: 'sample=one-year&loadingTypes=person',
-    open: page => page.getByText('Write about').scrollIntoViewIfNeeded(),
+    open: scrollToLastCard,
   },
   {
     name: 'today.error',
@@ -28,8 +49,7 @@ module.exports = [
     name: 'today.pinned',
     query: 'sample=empty',
     async open(page) {
-      await waitForVerse(page);
-      await pressButton(page, 'Pin');
+      await pinPassage(page, '1 Thessalonians 5:16-17');
       await page.getByText('Pinned verse').waitFor();
     },
   },
@@ -37,13 +57,25 @@ module.exports = [
     name: 'today.pinnedChapter',
     query: 'sample=empty',
     async open(page) {
-      await openLookup(page, 'Psalm 91');
-      await pressButton(page, 'Pin');
-      await pressButton(page, 'Close');
-      await openTab(page, 'Today');
+      await pinPassage(page, 'Psalm 91');
       await page
         .getByRole('button', {name: 'Read all'})
         .scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'today.pinnedOffline',
+    query: 'sample=one-year&bible=offline',
+    async open(page) {
+      await openFromVerses(page, /^Philippians 4:13/);
+      await page
+        .getByTestId('verseDetailPage')
+        .getByRole('button', {name: 'Pin', exact: true})
+        .click();
+      await pressButton(page, 'Back');
+      await openTab(page, 'Today');
+      await page.getByRole('alert').waitFor({state: 'detached'});
+      await page.getByTestId('passageError').scrollIntoViewIfNeeded();
     },
   },
   {

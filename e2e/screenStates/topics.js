@@ -1,3 +1,4 @@
+const {pressButton} = require('../fixtures');
 const {
   openFromVerses,
   searchBibleWords,
@@ -18,6 +19,11 @@ module.exports = [
     open: page => openFromVerses(page, 'Browse topics'),
   },
   {
+    name: 'topics.browseWithAI',
+    query: `${query}&ai=available`,
+    open: page => openFromVerses(page, 'Browse topics'),
+  },
+  {
     name: 'topics.group',
     query,
     open: page => openFromVerses(page, 'Browse topics', /^All \d+, Feelings/),
@@ -26,6 +32,15 @@ module.exports = [
     name: 'topics.results',
     query,
     open: page => searchTopic(page, 'worried and can’t sleep'),
+  },
+  {
+    name: 'topics.saved',
+    query,
+    async open(page) {
+      await searchTopic(page, 'sleep');
+      await pressButton(page, 'Save Psalm 4:8');
+      await page.getByRole('alert').waitFor();
+    },
   },
   {
     name: 'topics.crisis',

@@ -45,7 +45,14 @@ module.exports = [
     async open(page) {
       await openWidgets(page);
       await page.getByRole('switch', {name: 'Memory practice'}).click();
-      await page.getByText('This widget is off').waitFor();
+      await page.getByText('This widget is off').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'widgets.instructions',
+    query: 'sample=empty',
+    async open(page) {
+      await openLoadedWidgets(page);
       await page.getByText('Widgets never show').scrollIntoViewIfNeeded();
     },
   },

@@ -1,0 +1,102 @@
+const {pressButton} = require('../fixtures');
+const {openFromVerses, swipeRowLeft} = require('../verseSteps');
+
+const EMPTY = 'sample=empty';
+const FILLED = 'sample=one-year';
+const COLLECTION_ROW = 'When I’m anxious';
+
+function createState(name, query, ...buttonNames) {
+  return {
+    name: `collections.${name}`,
+    query,
+    open: page => openFromVerses(page, ...buttonNames),
+  };
+}
+
+function createCollectionState(name, ...buttonNames) {
+  return createState(
+    name,
+    FILLED,
+    'Collections',
+    COLLECTION_ROW,
+    ...buttonNames,
+  );
+}
+
+async function openEmptyCollection(page) {
+  await openFromVerses(page, 'Try a starter set', 'New collection');
+  await page
+    .getByLabel('Name')
+    .fill('Verses for the long drive to work on winter mornings');
+  await pressButton(page, 'Save');
+  await page.getByText('No verses here yet').waitFor();
+}
+
+module.exports = [
+  createState('list', FILLED, 'Collections'),
+  createState('loading', `${FILLED}&loadingTypes=collection`, 'Collections'),
+  createState('editor', EMPTY, 'Try a starter set', 'New collection'),
+  createState(
+    'editorError',
+    EMPTY,
+    'Try a starter set',
+    'New collection',
+    'Save',
+  ),
+  createCollectionState('filled'),
+  createCollectionState('menu', 'Collection options'),
+  createCollectionState('rename', 'Collection options', 'Rename'),
+  createCollectionState(
+    'deletePrompt',
+    'Collection options',
+    'Delete collection',
+  ),
+  {
+    name: 'collections.removePrompt',
+    query: FILLED,
+    async open(page) {
+      await openFromVerses(page, 'Collections', COLLECTION_ROW);
+      const row = page
+        .getByTestId('collectionPage')
+        .getByRole('button', {name: /, Learning$/});
+      await swipeRowLeft(page, row);
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+  {name: 'collections.empty', query: EMPTY, open: openEmptyCollection},
+  createCollectionState('verses', 'Choose verses'),
+  {
+    name: 'collections.versesEmpty',
+    query: EMPTY,
+    async open(page) {
+      await openEmptyCollection(page);
+      await pressButton(page, 'Choose verses');
+    },
+  },
+  {
+    name: 'collections.versesNoMatch',
+    query: FILLED,
+    async open(page) {
+      await openFromVerses(
+        page,
+        'Collections',
+        COLLECTION_ROW,
+        'Choose verses',
+      );
+      await page.getByLabel('Search saved verses').fill('zebra');
+    },
+  },
+  createState('starterSet', EMPTY, 'Try a starter set', 'The Romans Road'),
+  createState(
+    'starterSetLoading',
+    `${EMPTY}&bible=slow`,
+    'Try a starter set',
+    'The Romans Road',
+  ),
+  createState(
+    'starterSetOffline',
+    `${EMPTY}&bible=offline`,
+    'Try a starter set',
+    'The Romans Road',
+  ),
+];
