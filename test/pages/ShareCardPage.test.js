@@ -35,10 +35,18 @@ it('shares a 1080 by 1350 image', async () => {
   await pressButton('Share');
 
   const [capture] = services.viewCapture.captures;
-  expect(capture).toMatchObject({width: 1080, height: 1350, isReleased: true});
+  expect(capture).toMatchObject({width: 1080, height: 1350});
   expect(services.sharing.sharedFiles).toMatchObject([
     {uri: capture.uri, mimeType: 'image/png'},
   ]);
+});
+
+it('releases the image after sharing it', async () => {
+  const {pressButton, services} = await renderVerseCard();
+
+  await pressButton('Share');
+
+  expect(services.viewCapture.captures).toMatchObject([{isReleased: true}]);
 });
 
 it('shows no error when the share sheet is cancelled', async () => {
@@ -66,6 +74,13 @@ it('saves the image to photos', async () => {
   await app.pressButton('Save to photos');
 
   expect(app.services.photoLibrary.savedUris).toHaveLength(1);
+});
+
+it('confirms a saved image', async () => {
+  const app = await renderVerseCard();
+
+  await app.pressButton('Save to photos');
+
   expect(screen.getByText('Saved to your photos')).toBeOnTheScreen();
 });
 

@@ -1,26 +1,18 @@
 import {screen} from '@testing-library/react-native';
 
-import {createMemorizedFields} from '../../logic/memorization/reviewSchedule';
-import {createMemoryVerseFields} from '../../logic/verses/memoryVerses';
-import {createRecord} from '../factories/createRecord';
-import {readWebPassage} from '../factories/readWebPassage';
+import {
+  createMemorizationRecord,
+  createVerseRecord,
+} from '../factories/verseRecords';
 import {renderApp} from '../renderApp';
 
-function createVerseRecord(id, reference) {
-  const fields = createMemoryVerseFields(readWebPassage(reference), 'lookup');
-  return createRecord('memoryVerse', id, fields);
-}
-
 async function renderWidgetsPage() {
+  const memorizedVerse = createVerseRecord('John 11:35');
   const app = await renderApp({
     records: [
-      createVerseRecord('verse-1', 'John 11:35'),
-      createVerseRecord('verse-2', 'John 3:16'),
-      createRecord(
-        'memorization',
-        'verse-1',
-        createMemorizedFields('2027-01-07T12:00:00.000Z', '2027-01-07'),
-      ),
+      memorizedVerse,
+      createMemorizationRecord(memorizedVerse),
+      createVerseRecord('John 3:16'),
     ],
   });
   await app.openTab('Settings');

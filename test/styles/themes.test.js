@@ -16,6 +16,7 @@ const COLOR_PAIRS = [
   ['onAccent', 'accent'],
   ['danger', 'dangerSoft'],
   ['text', 'dangerSoft'],
+  ['text', 'border'],
   ['text', 'skyTop'],
   ['text', 'skyBottom'],
   ['background', 'text'],
