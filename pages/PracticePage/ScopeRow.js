@@ -13,7 +13,7 @@ export default function ScopeRow({icon, label, note, verses, onPress}) {
       accessibilityHint={note}
       icon={icon}
       label={label}
-      description={note ? `${countText} · ${note}` : countText}
+      description={note ? `${countText}, ${note}` : countText}
       onPress={onPress}
     />
   );

@@ -12,7 +12,7 @@ export default function PassageTitle({reference, statusText, variant}) {
   useAnnouncement(statusText);
 
   return (
-    <View style={[styles.title, !isLargeText && styles.wrapping]}>
+    <View style={styles.title}>
       <AppText variant={variant} style={styles.reference}>
         {reference}
       </AppText>
@@ -40,8 +40,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     flexDirection: 'row',
     flexShrink: 1,
+    flexWrap: 'wrap',
   },
-  wrapping: {flexWrap: 'wrap'},
   reference: {flexShrink: 1},
   status: {alignItems: 'center', flexDirection: 'row', gap: SPACING.xs},
 });

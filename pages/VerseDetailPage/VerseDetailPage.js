@@ -24,7 +24,8 @@ export default function VerseDetailPage({route}) {
       />
       {isLoading && (
         <PageScrollView>
-          <SkeletonCards />
+          <SkeletonCards cardCount={1} lineCount={9} />
+          <SkeletonCards cardCount={2} lineCount={2} />
         </PageScrollView>
       )}
       {!isLoading && passage && (
