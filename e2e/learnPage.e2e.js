@@ -1,5 +1,10 @@
 const {expect, openApp, openTab, pressButton, test} = require('./fixtures');
-const {pressButtons, typeFirstLetters} = require('./learnSteps');
+const {
+  pressButtons,
+  skipToStep,
+  startLearning,
+  typeFirstLetters,
+} = require('./learnSteps');
 
 const WORDS =
   'God is our refuge and strength a very present help in trouble'.split(' ');
@@ -31,4 +36,18 @@ test('a verse from a topic is learned in five steps and reviewed the next day', 
   await pressButton(page, 'Got it');
 
   await expect(page.getByText('Next review: In 3 days')).toBeVisible();
+});
+
+test('a recitation scrolls to the cursor at the largest text size', async ({
+  page,
+}) => {
+  await openApp(page, 'sample=empty&fontScale=3.1');
+  await startLearning(page, 'Psalm 46:1');
+  await skipToStep(page, 5);
+
+  await typeFirstLetters(page, FIRST_LETTERS.slice(0, -1));
+
+  await expect(
+    page.getByTestId('learnPage').getByText('in', {exact: true}),
+  ).toBeInViewport();
 });

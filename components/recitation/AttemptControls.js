@@ -1,14 +1,29 @@
-import {useAttempt, useDeferredPosition} from './AttemptContext';
-import HelpButtons from './HelpButtons';
+import {translate} from '../../logic/localization/translate';
+import Button from '../buttons/Button';
+import AdaptiveRow from '../layout/AdaptiveRow';
+import {useAttempt} from './AttemptContext';
 import WordCount from './WordCount';
 
 export default function AttemptControls({onReveal}) {
-  const {words, showHint} = useAttempt();
-  const position = useDeferredPosition();
+  const {showHint} = useAttempt();
   return (
-    <>
-      <WordCount position={position} count={words.length} />
-      <HelpButtons onReveal={onReveal} onHint={showHint} />
-    </>
+    <AdaptiveRow>
+      <WordCount />
+      {onReveal && (
+        <Button
+          isCompact
+          variant="text"
+          label={translate('recitation.reveal')}
+          onPress={onReveal}
+        />
+      )}
+      <Button
+        isCompact
+        variant="soft"
+        icon="lightbulb"
+        label={translate('recitation.hint')}
+        onPress={showHint}
+      />
+    </AdaptiveRow>
   );
 }

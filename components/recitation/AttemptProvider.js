@@ -1,15 +1,15 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
 import {
-  EMPTY_ATTEMPT,
   applyHint,
   applyInsertedText,
   gradeAttempt,
 } from '../../logic/memorization/firstLetterAttempt';
 import {splitWords} from '../../logic/memorization/splitWords';
 import {AttemptContext} from './AttemptContext';
+import {createAttemptStore} from './attemptStore';
 
 function describeLastWord({position, missedPositions}, words) {
   const word = words[position - 1].text;
@@ -18,39 +18,39 @@ function describeLastWord({position, missedPositions}, words) {
     : word;
 }
 
-/** Holds a first-letter attempt, so that a key renders only the parts that read it. */
+/** Holds a first-letter attempt at `text`, and calls `onComplete(grade)` after its last word. */
 export default function AttemptProvider({text, onComplete, children}) {
   const inputRef = useRef(null);
   const words = useMemo(() => splitWords(text), [text]);
-  const [attempt, setAttempt] = useState(EMPTY_ATTEMPT);
+  const [attemptStore] = useState(createAttemptStore);
 
-  const insertText = useCallback(
-    insertedText =>
-      setAttempt(current => applyInsertedText(current, words, insertedText)),
-    [words],
-  );
-  const showHint = useCallback(() => {
-    setAttempt(current => applyHint(current, words));
-    inputRef.current.focus();
-  }, [words]);
-
-  // useAnnouncement would skip a repeated word, as in `holy, holy, holy`.
-  useEffect(() => {
-    if (attempt.position > 0) {
-      AccessibilityInfo.announceForAccessibility(
-        describeLastWord(attempt, words),
-      );
+  function setAttempt(attempt) {
+    const hasAdvanced = attempt.position > attemptStore.getState().position;
+    attemptStore.setState(attempt);
+    if (!hasAdvanced) {
+      return;
     }
-  }, [attempt, words]);
-
-  useEffect(() => {
+    // useAnnouncement would skip a repeated word, as in `holy, holy, holy`.
+    AccessibilityInfo.announceForAccessibility(
+      describeLastWord(attempt, words),
+    );
     if (attempt.position === words.length) {
       onComplete(gradeAttempt(attempt, words));
     }
-  }, [attempt, onComplete, words]);
+  }
+
+  function insertText(insertedText) {
+    setAttempt(applyInsertedText(attemptStore.getState(), words, insertedText));
+  }
+
+  function showHint() {
+    inputRef.current.focus();
+    setAttempt(applyHint(attemptStore.getState(), words));
+  }
 
   return (
-    <AttemptContext value={{words, attempt, inputRef, insertText, showHint}}>
+    <AttemptContext
+      value={{words, attemptStore, inputRef, insertText, showHint}}>
       {children}
     </AttemptContext>
   );

@@ -1,21 +1,23 @@
+import {useStore} from 'zustand';
+
 import {translate} from '../../logic/localization/translate';
 import AppText from '../text/AppText';
 import {useAttempt} from './AttemptContext';
 import KeyCaptureInput from './KeyCaptureInput';
 import PartialText from './PartialText';
 
-export default function AttemptText({showsBlanks, onCursorLayout}) {
-  const {words, attempt, inputRef, insertText} = useAttempt();
+export default function AttemptText({showsBlanks, onCursorMove}) {
+  const {words, attemptStore, inputRef, insertText} = useAttempt();
+  const hasStarted = useStore(attemptStore, ({position}) => position > 0);
   return (
     <>
       <PartialText
         words={words}
-        position={attempt.position}
-        missedPositions={attempt.missedPositions}
+        attemptStore={attemptStore}
         showsBlanks={showsBlanks}
-        onCursorLayout={onCursorLayout}
+        onCursorMove={onCursorMove}
       />
-      {!showsBlanks && attempt.position === 0 && (
+      {!showsBlanks && !hasStarted && (
         <AppText variant="caption" color="textMuted">
           {translate('recitation.firstLetterPrompt')}
         </AppText>

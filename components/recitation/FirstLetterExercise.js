@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 
-import AdaptiveRow from '../layout/AdaptiveRow';
 import AttemptControls from './AttemptControls';
 import AttemptProvider from './AttemptProvider';
 import AttemptText from './AttemptText';
@@ -29,16 +28,12 @@ export default function FirstLetterExercise({
         fitsContent
         ref={cursorScroll.scrollViewRef}
         onLayout={cursorScroll.onViewportLayout}
-        actions={
-          <AdaptiveRow>
-            <AttemptControls onReveal={onReveal} />
-          </AdaptiveRow>
-        }>
+        actions={<AttemptControls onReveal={onReveal} />}>
         {header}
         <ExerciseCard onLayout={cursorScroll.onCardLayout} style={styles.card}>
           <AttemptText
             showsBlanks={showsBlanks}
-            onCursorLayout={cursorScroll.onCursorLayout}
+            onCursorMove={cursorScroll.onCursorMove}
           />
         </ExerciseCard>
       </ExerciseLayout>

@@ -1,4 +1,4 @@
-import {memo, useRef} from 'react';
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {translate} from '../../logic/localization/translate';
@@ -10,7 +10,7 @@ import {ANSWER_INPUT_PROPS} from './answerInputProps';
  * An invisible input over its parent, so that a tap brings a dismissed keyboard
  * back. It is never cleared, because setting its text races with fast typing.
  */
-function KeyCaptureInput({ref, onInsertText}) {
+export default function KeyCaptureInput({ref, onInsertText}) {
   const previousText = useRef('');
 
   function handleChangeText(text) {
@@ -32,8 +32,6 @@ function KeyCaptureInput({ref, onInsertText}) {
     />
   );
 }
-
-export default memo(KeyCaptureInput);
 
 const styles = StyleSheet.create({
   // iOS gives neither touches nor VoiceOver focus to a view with no opacity.

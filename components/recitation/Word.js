@@ -1,34 +1,27 @@
-import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {joinWords} from '../../logic/memorization/splitWords';
 import AppText from '../text/AppText';
 import WavyUnderline from './WavyUnderline';
 
-function Word({word, variant, isMissed = false}) {
-  const text = (
-    <AppText
-      variant={variant}
-      color={isMissed ? 'danger' : 'text'}
-      style={styles.text}>
-      {joinWords([word])}
-    </AppText>
-  );
-
-  if (!isMissed) {
-    return text;
-  }
+/** `state` is `'revealed'`, `'hidden'` or `'missed'`, which underlines the parent view. */
+export default function Word({word, variant, state = 'revealed'}) {
   return (
-    <View style={styles.missedWord}>
-      {text}
-      <WavyUnderline />
-    </View>
+    <>
+      <AppText
+        variant={variant}
+        color={state === 'missed' ? 'danger' : 'text'}
+        selectable={false}
+        style={[styles.text, state === 'hidden' && styles.hidden]}>
+        {joinWords([word])}
+      </AppText>
+      {state === 'missed' && <WavyUnderline />}
+    </>
   );
 }
 
-export default memo(Word);
-
 const styles = StyleSheet.create({
-  text: {maxWidth: '100%', paddingVertical: 3},
-  missedWord: {maxWidth: '100%'},
+  // An opacity of 0 forms a stacking context. zIndex keeps it when the word is revealed.
+  text: {maxWidth: '100%', paddingVertical: 3, zIndex: 0},
+  hidden: {opacity: 0},
 });

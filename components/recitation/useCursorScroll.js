@@ -24,14 +24,16 @@ export function useCursorScroll() {
       }
     }
 
+    function setLayout(name, layout) {
+      const previous = layouts.current[name];
+      layouts.current[name] = layout;
+      if (layout.y !== previous?.y || layout.height !== previous?.height) {
+        scrollToCursor();
+      }
+    }
+
     function createLayoutHandler(name) {
-      return ({nativeEvent: {layout}}) => {
-        const previous = layouts.current[name];
-        layouts.current[name] = layout;
-        if (layout.y !== previous?.y || layout.height !== previous?.height) {
-          scrollToCursor();
-        }
-      };
+      return ({nativeEvent}) => setLayout(name, nativeEvent.layout);
     }
 
     return {
@@ -39,6 +41,8 @@ export function useCursorScroll() {
       onViewportLayout: createLayoutHandler('viewport'),
       onCardLayout: createLayoutHandler('card'),
       onCursorLayout: createLayoutHandler('cursor'),
+      // For a cursor that moves between views, which sends no layout event.
+      onCursorMove: layout => setLayout('cursor', layout),
     };
   }, []);
 }

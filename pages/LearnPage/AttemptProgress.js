@@ -1,12 +1,10 @@
 import StepProgress from '../../components/layout/StepProgress';
-import {
-  useAttempt,
-  useDeferredPosition,
-} from '../../components/recitation/AttemptContext';
+import {useAttempt} from '../../components/recitation/AttemptContext';
+import {useDeferredPosition} from '../../components/recitation/attemptStore';
 
 export default function AttemptProgress(progressProps) {
-  const {words} = useAttempt();
-  const position = useDeferredPosition();
+  const {words, attemptStore} = useAttempt();
+  const position = useDeferredPosition(attemptStore);
   return (
     <StepProgress
       {...progressProps}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import StepProgress from '../../components/layout/StepProgress';
+import {createAttemptStore} from '../../components/recitation/attemptStore';
 import ExerciseCard from '../../components/recitation/ExerciseCard';
 import ExerciseLayout from '../../components/recitation/ExerciseLayout';
 import PartialText from '../../components/recitation/PartialText';
@@ -24,6 +25,7 @@ export default function TileStep({lesson, header, progressProps, onFinish}) {
   const cursorScroll = useCursorScroll();
   const words = useMemo(() => splitWords(lesson.text), [lesson.text]);
   const [seed] = useState(Math.random);
+  const [attemptStore] = useState(createAttemptStore);
   const [usedTiles, setUsedTiles] = useState([]);
   const [wrongTile, setWrongTile] = useState(null);
   const position = usedTiles.length;
@@ -38,6 +40,7 @@ export default function TileStep({lesson, header, progressProps, onFinish}) {
     if (isMatch) {
       haptics.playTap();
       setUsedTiles([...usedTiles, tile]);
+      attemptStore.setState({position: position + 1});
     }
   }
 
@@ -69,8 +72,8 @@ export default function TileStep({lesson, header, progressProps, onFinish}) {
           <PartialText
             showsBlanks={hasFixedTiles}
             words={words}
-            position={position}
-            onCursorLayout={cursorScroll.onCursorLayout}
+            attemptStore={attemptStore}
+            onCursorMove={cursorScroll.onCursorMove}
           />
         </ExerciseCard>
         <AppText variant="caption" color={wrongTile ? 'danger' : 'textMuted'}>
