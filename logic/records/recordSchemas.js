@@ -55,7 +55,7 @@ const FIELDS_BY_TYPE = {
     memorizedAt: v.nullish(timestamp),
     dueDate: v.nullish(localDate),
     reviewState: v.nullish(
-      v.looseObject({
+      v.object({
         lastReviewDate: localDate,
         stability: v.number(),
         difficulty: v.number(),
@@ -69,9 +69,7 @@ const FIELDS_BY_TYPE = {
     ...PASSAGE_FIELDS,
     source: v.string(),
     isOwnText: v.optional(v.boolean()),
-    verseBoundaries: v.nullish(
-      v.array(v.looseObject({n: ordinal, offset: count})),
-    ),
+    verseBoundaries: v.nullish(v.array(v.object({n: ordinal, offset: count}))),
   },
   monthlyActivity: {
     month: v.pipe(v.string(), v.regex(/^\d{4}-\d{2}$/)),
@@ -102,21 +100,21 @@ const FIELDS_BY_TYPE = {
     personId: identifier,
     text: createTextSchema(TEXT_LIMITS.requestText),
     notes: v.nullish(createTextSchema(TEXT_LIMITS.requestNotes)),
-    passage: v.nullish(v.looseObject(PASSAGE_FIELDS)),
+    passage: v.nullish(v.object(PASSAGE_FIELDS)),
   },
 };
 
 const METADATA_SCHEMA = v.looseObject(METADATA_FIELDS);
-const PURGED_SCHEMA = v.looseObject({...METADATA_FIELDS, deletedAt: timestamp});
+const PURGED_SCHEMA = v.object({...METADATA_FIELDS, deletedAt: timestamp});
 
 const CONFLICT_COPY_SCHEMA = v.variant(
   'recordType',
   Object.entries(FIELDS_BY_TYPE).map(([type, {id, ...fields}]) =>
-    v.looseObject({
+    v.object({
       ...METADATA_FIELDS,
       recordType: v.literal(type),
       recordId: id ?? identifier,
-      recordFields: v.looseObject(fields),
+      recordFields: v.object(fields),
     }),
   ),
 );
@@ -129,7 +127,7 @@ const SETTING_SCHEMA = v.pipe(
 const SCHEMAS_BY_TYPE = new Map([
   ...Object.entries(FIELDS_BY_TYPE).map(([type, fields]) => [
     type,
-    v.looseObject({...METADATA_FIELDS, ...fields}),
+    v.object({...METADATA_FIELDS, ...fields}),
   ]),
   ['conflictCopy', CONFLICT_COPY_SCHEMA],
   ['setting', SETTING_SCHEMA],
