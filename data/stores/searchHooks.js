@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 
-import {createRecordSearch} from '../../logic/search/createRecordSearch';
 import {summarizeRecord} from '../../logic/search/summarizeRecord';
 import {useRecordMap, useRecords} from './recordHooks';
 
-/** Returns `searchRecords(query)`, or undefined while the records load. */
-export function useRecordSearch() {
+/** Returns the `sources` of createRecordSearch, or undefined while they load. */
+export function useSearchSources() {
   const memoryVerses = useRecords('memoryVerse');
   const personMap = useRecordMap('person');
   const requestMap = useRecordMap('prayerRequest');
@@ -22,8 +21,7 @@ export function useRecordSearch() {
       blessings,
       journalEntries,
     };
-    const isLoaded = Object.values(sources).every(Boolean);
-    return isLoaded ? createRecordSearch(sources) : undefined;
+    return Object.values(sources).every(Boolean) ? sources : undefined;
   }, [
     answerMap,
     blessings,

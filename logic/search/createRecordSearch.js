@@ -1,28 +1,32 @@
 import {selectPeople} from '../prayer/people';
-import {getLiveRecord} from '../prayer/prayerRequests';
 import {isLiveRecord} from '../records/recordFields';
 import {normalizeSearchText} from '../text/normalizeSearchText';
-import {containsSearchTerms, getSearchTerms} from '../text/searchTerms';
+import {containsSearchTerm, getSearchTerms} from '../text/searchTerms';
 import {compareNewestFirst, selectNewestRecords} from './recordDates';
 import {summarizeRecord} from './summarizeRecord';
 
 const COLLAPSED_RECORD_COUNT = 3;
-const MAX_SHORT_QUERY_LENGTH = 2;
 
-function selectSearchGroups(sources) {
+function selectRecordsByType(sources) {
   const {personMap, requestMap, answerMap} = sources;
-  const requests = [...requestMap.values()];
-  const getAnswer = request => getLiveRecord(answerMap, request.id);
-  return Object.entries({
+  const openRequests = [];
+  const answers = [];
+  requestMap.forEach(request => {
+    const answer = answerMap.get(request.id);
+    if (isLiveRecord(answer)) {
+      answers.push(answer);
+    } else if (isLiveRecord(request)) {
+      openRequests.push(request);
+    }
+  });
+  return {
     memoryVerse: sources.memoryVerses,
     person: selectPeople({personMap, requestMap, answerMap, personOrder: []}),
-    prayerRequest: requests.filter(
-      request => isLiveRecord(request) && !getAnswer(request),
-    ),
-    prayerAnswer: requests.map(getAnswer).filter(Boolean),
+    prayerRequest: openRequests,
+    prayerAnswer: answers,
     blessing: sources.blessings,
     journalEntry: sources.journalEntries,
-  }).map(([type, records]) => ({type, records, normalizedTexts: []}));
+  };
 }
 
 function getSearchText(record, sources) {
@@ -32,6 +36,16 @@ function getSearchText(record, sources) {
   }
   const {title, text} = summarizeRecord(record, sources);
   return `${title}\n${text}`;
+}
+
+function findMatches(documents, searchTerms) {
+  let matches = documents;
+  for (const searchTerm of searchTerms) {
+    matches = matches.filter(({normalizedText}) =>
+      containsSearchTerm(normalizedText, searchTerm),
+    );
+  }
+  return matches.map(({record}) => record);
 }
 
 function createResult(type, matches, isExpanded) {
@@ -50,24 +64,15 @@ function createResult(type, matches, isExpanded) {
  * `personMap`, `requestMap` and `answerMap`.
  */
 export function createRecordSearch(sources) {
-  const groups = selectSearchGroups(sources);
-
-  function findMatches({records, normalizedTexts}, searchTerms) {
-    // Only a short query matches enough records to repay a literal scan.
-    const literalQuery = searchTerms.join(' ');
-    const isShortQuery = literalQuery.length <= MAX_SHORT_QUERY_LENGTH;
-    return records.filter((record, index) => {
-      if (normalizedTexts[index] === undefined) {
-        const text = getSearchText(record, sources);
-        // Normalizing is most of the cost, and a literal match does not need it.
-        if (isShortQuery && text.includes(` ${literalQuery}`)) {
-          return true;
-        }
-        normalizedTexts[index] = normalizeSearchText(text);
-      }
-      return containsSearchTerms(normalizedTexts[index], searchTerms);
-    });
-  }
+  const groups = Object.entries(selectRecordsByType(sources)).map(
+    ([type, records]) => ({
+      type,
+      documents: records.map(record => ({
+        record,
+        normalizedText: normalizeSearchText(getSearchText(record, sources)),
+      })),
+    }),
+  );
 
   return function searchRecords(query, expandedTypes = []) {
     const searchTerms = getSearchTerms(query);
@@ -75,11 +80,11 @@ export function createRecordSearch(sources) {
       return [];
     }
     return groups
-      .map(group =>
+      .map(({type, documents}) =>
         createResult(
-          group.type,
-          findMatches(group, searchTerms),
-          expandedTypes.includes(group.type),
+          type,
+          findMatches(documents, searchTerms),
+          expandedTypes.includes(type),
         ),
       )
       .filter(({matchCount}) => matchCount > 0);

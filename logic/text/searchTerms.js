@@ -19,6 +19,10 @@ export function getSearchTerms(query) {
 /** Returns whether a word of `normalizedText` starts with `searchTerm`. */
 export function containsSearchTerm(normalizedText, searchTerm) {
   let index = normalizedText.indexOf(searchTerm);
+  // A short term occurs inside many words, and one native scan passes them all.
+  if (index > 0 && normalizedText.includes(` ${searchTerm}`, index - 1)) {
+    return true;
+  }
   while (index > 0 && isWordCharacter(normalizedText[index - 1])) {
     index = normalizedText.indexOf(searchTerm, index + 1);
   }

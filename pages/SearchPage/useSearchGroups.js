@@ -2,8 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 
 import {useAnnouncement} from '../../components/text/useAnnouncement';
-import {useRecordSearch} from '../../data/stores/searchHooks';
+import {useSearchSources} from '../../data/stores/searchHooks';
 import {translate} from '../../logic/localization/translate';
+import {createRecordSearch} from '../../logic/search/createRecordSearch';
 import {orderResultsForTab} from '../../logic/search/orderResultsForTab';
 
 const NO_TYPES = [];
@@ -16,12 +17,15 @@ function describeResults(results) {
 /** Ignores changes until the screen has focus, so an autosave above it starts no search. */
 function useFocusedRecordSearch() {
   const isFocused = useIsFocused();
-  const searchRecords = useRecordSearch();
-  const [focusedSearch, setFocusedSearch] = useState({searchRecords});
-  if (isFocused && focusedSearch.searchRecords !== searchRecords) {
-    setFocusedSearch({searchRecords});
+  const sources = useSearchSources();
+  const [focusedSources, setFocusedSources] = useState(sources);
+  if (isFocused && focusedSources !== sources) {
+    setFocusedSources(sources);
   }
-  return focusedSearch.searchRecords;
+  return useMemo(
+    () => focusedSources && createRecordSearch(focusedSources),
+    [focusedSources],
+  );
 }
 
 /** Returns the groups of a RecordGroupList. A new `query` collapses them. */
