@@ -24,7 +24,7 @@ export default function TextField({
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
-  const characterCount = countCodePoints(value);
+  const characterCount = countCodePoints(value.trim());
   const note = error || hint;
 
   return (

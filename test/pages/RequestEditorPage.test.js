@@ -33,6 +33,14 @@ it('names the missing field', async () => {
   expect(screen.getByText('Write what you’re praying for.')).toBeOnTheScreen();
 });
 
+it('does not count a trailing space toward the character limit', async () => {
+  const app = await renderPrayerTab(BEN, 'A new job', 'Edit');
+
+  await app.fillField('Request', `${'a'.repeat(500)} `);
+
+  expect(screen.getByText('500 of 500 characters')).toBeOnTheScreen();
+});
+
 it('keeps the typed text when the save fails', async () => {
   const app = await renderPrayerTab(BEN, 'A new job', 'Edit');
   await app.fillField('Request', 'A job nearby');
