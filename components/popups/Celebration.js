@@ -1,6 +1,8 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsLargeText} from '../../styles/layoutHooks';
 import {TIMINGS, useAnimatedNumber, useReduceMotion} from '../../styles/motion';
 import {RADII, SPACING} from '../../styles/spacing';
 import {useThemedStyles} from '../../styles/ThemeContext';
@@ -16,6 +18,8 @@ const BADGE_WIDTH = 232;
 export default function Celebration({message, isSmall = false, onClose}) {
   const styles = useThemedStyles(createStyles);
   const width = BADGE_WIDTH * useWindowDimensions().fontScale;
+  const {top} = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isMotionReduced = useReduceMotion();
   const scale = useAnimatedNumber(1, {
     initialValue: 0.6,
@@ -30,7 +34,14 @@ export default function Celebration({message, isSmall = false, onClose}) {
   return (
     <View testID="celebration" style={styles.overlay}>
       {!isMotionReduced && <Confetti isSmall={isSmall} />}
-      <Animated.View style={[styles.badge, {width}, scaleStyle]}>
+      <Animated.View
+        style={[
+          styles.badge,
+          {width},
+          // With large text, a centered badge would cover the toast.
+          isLargeText && [styles.topBadge, {top: top + SPACING.sm}],
+          scaleStyle,
+        ]}>
         <View testID="celebration.checkmark" style={styles.checkmark}>
           <Icon name="check" size={36} color="onAccent" />
         </View>
@@ -63,6 +74,7 @@ function createStyles({colors, isDark}) {
       maxWidth: '92%',
       padding: SPACING.xxl,
     },
+    topBadge: {position: 'absolute'},
     checkmark: {
       alignSelf: 'center',
       backgroundColor: colors.accent,

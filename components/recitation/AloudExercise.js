@@ -19,7 +19,7 @@ export default function AloudExercise({header, onReveal}) {
       {header}
       <ExerciseCard style={styles.card}>
         <IconTile name="record-voice-over" size={56} />
-        <AppText color="textMuted" align="center">
+        <AppText variant="subtitle" color="textMuted" align="center">
           {translate('recitation.aloudPrompt')}
         </AppText>
       </ExerciseCard>

@@ -58,7 +58,7 @@ export default function OwnTextPage({route: {params}}) {
             {replacedVerse.reference}
           </AppText>
         )}
-        <AppText color="textMuted">
+        <AppText variant="subtitle" color="textMuted">
           {translate('ownTextPage.introduction')}
         </AppText>
         {!isReferenceFixed && (

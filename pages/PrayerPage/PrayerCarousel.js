@@ -12,7 +12,8 @@ const NEXT_SLIDE_VISIBLE_WIDTH = 26;
 
 function PrayerCarousel() {
   const {carouselState, saveIndex} = useSavedCarousel();
-  const columnWidth = useWindowDimensions().width - 2 * useColumnPadding();
+  const columnPadding = useColumnPadding();
+  const columnWidth = useWindowDimensions().width - 2 * columnPadding;
   const scrollViewRef = useRef(null);
 
   if (!carouselState) {
@@ -47,8 +48,11 @@ function PrayerCarousel() {
       scrollEventThrottle={50}
       onContentSizeChange={restorePosition}
       onScroll={savePosition}
-      style={styles.carousel}
-      contentContainerStyle={styles.slides}>
+      style={[styles.carousel, {marginHorizontal: -columnPadding}]}
+      contentContainerStyle={[
+        styles.slides,
+        {paddingHorizontal: columnPadding},
+      ]}>
       {requestIds.map(id => (
         <RequestSlide key={id} requestId={id} width={slideWidth} />
       ))}
@@ -63,14 +67,6 @@ export default memo(PrayerCarousel);
 
 const styles = StyleSheet.create({
   // A scroll view clips, so it extends over its margins to fit the shadows.
-  carousel: {
-    marginBottom: -SPACING.md,
-    marginHorizontal: -SPACING.xl,
-    marginTop: -SPACING.md,
-  },
-  slides: {
-    gap: SLIDE_GAP,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.md,
-  },
+  carousel: {marginBottom: -SPACING.md, marginTop: -SPACING.md},
+  slides: {gap: SLIDE_GAP, paddingVertical: SPACING.md},
 });

@@ -46,6 +46,7 @@ export default function ReminderGroup({title}) {
           icon="error-outline"
           label={translate('actions.tryAgain')}
           description={translate('reminder.failed')}
+          trailing={null}
           onPress={() => reminder.retryScheduling()}
         />
       )}

@@ -52,7 +52,9 @@ export default function StarterSetPage({route}) {
             <AppText role="heading" variant="title">
               {name}
             </AppText>
-            <AppText color="textMuted">{description}</AppText>
+            <AppText variant="subtitle" color="textMuted">
+              {description}
+            </AppText>
           </View>
         }
       />

@@ -45,7 +45,7 @@ export default function VerseCollectionsPage({route}) {
         </ListGroup>
       )}
       {collections?.length === 0 && (
-        <AppText color="textMuted">
+        <AppText variant="subtitle" color="textMuted">
           {translate('verseCollectionsPage.empty')}
         </AppText>
       )}
