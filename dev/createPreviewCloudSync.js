@@ -7,6 +7,8 @@ import {
 import {
   createConflictingRecords,
   createDeletedRecords,
+  createInitialRecords,
+  createLaterRecords,
 } from './sampleData/createSampleCloudRecords';
 
 const SLOW_REQUEST_MS = 4000;
@@ -43,6 +45,25 @@ function createSignedInCloudSync({contents = [], ...conditions} = {}) {
   });
 }
 
+/** Another device uploads its changes after the first pull. */
+function createChangingCloudSync() {
+  const initialContents = createInitialRecords().map(record =>
+    serializeCloudFile([record]),
+  );
+  const cloudSync = createSignedInCloudSync({contents: initialContents});
+  return {
+    ...cloudSync,
+    async pullRecords(options) {
+      const result = await cloudSync.pullRecords(options);
+      cloudSync.conditions.account.files.set(
+        formatFileName({installationId: 'phone', bucket: 0, revision: 1}),
+        serializeCloudFile(createLaterRecords()),
+      );
+      return result;
+    },
+  };
+}
+
 /** `scenarioName` is the preview's `cloud` query parameter. Without it, the cloud is signed out. */
 export function createPreviewCloudSync(scenarioName) {
   switch (scenarioName) {
@@ -50,6 +71,16 @@ export function createPreviewCloudSync(scenarioName) {
       return createSignedInCloudSync();
     case 'slow':
       return createSignedInCloudSync({delayMs: SLOW_REQUEST_MS});
+    case 'checking':
+      return {
+        ...createSignedInCloudSync(),
+        getStatus: () => new Promise(() => {}),
+      };
+    case 'downloading':
+      return createSignedInCloudSync({
+        contents: [serializeCloudFile([])],
+        areDownloadsPending: true,
+      });
     case 'failing':
       return createSignedInCloudSync({errorCode: 'failed'});
     case 'offline':
@@ -60,6 +91,8 @@ export function createPreviewCloudSync(scenarioName) {
       return createSignedInCloudSync({
         contents: createConflictingRecords().map(serializeCloudFile),
       });
+    case 'changing':
+      return createChangingCloudSync();
     case 'deleted':
       return createSignedInCloudSync({
         contents: [serializeCloudFile(createDeletedRecords())],

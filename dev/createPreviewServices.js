@@ -37,7 +37,10 @@ export async function createPreviewServices(query) {
     files: createBrowserFiles(),
     links: createFakeLinks({initialUrl: query.link}),
     photoLibrary: createFakePhotoLibrary({permission: query.permissions}),
-    reminders: createFakeReminders({permission: query.permissions}),
+    reminders: createFakeReminders({
+      permission: query.permissions,
+      canSchedule: query.reminders !== 'failing',
+    }),
     RichTextInput: BrowserRichTextInput,
     sharing: createBrowserSharing(),
     splashScreen: {

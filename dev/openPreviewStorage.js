@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 import {splitIntoBatches} from '../data/storage/batches';
+import {FORMAT_VERSION} from '../data/storage/migrateStorage';
 import {serializeRecords} from '../data/storage/serializeRecords';
 import {serializeDeviceValues} from '../data/stores/deviceStore';
 import {getLocalDate} from '../logic/dates/localDates';
@@ -26,12 +27,12 @@ async function seedStorage(storage, sample, seed) {
   });
 }
 
-/** A read that includes a record of one of `types` never settles. */
-function suspendReads(recordStorage, types) {
+/** A read that includes a record of one of `types` returns `getResult()`. */
+function overrideReads(recordStorage, types, getResult) {
   const getMany = recordStorage.getMany.bind(recordStorage);
   recordStorage.getMany = keys =>
     keys.some(key => types.includes(parseRecordKey(key).type))
-      ? new Promise(() => {})
+      ? getResult()
       : getMany(keys);
 }
 
@@ -42,6 +43,7 @@ export async function openPreviewStorage({
   storage: storageKind,
   records: recordsState,
   loadingTypes,
+  failingTypes,
 }) {
   const createInstance =
     storageKind === 'memory' ? () => createFakeStorage() : createAsyncStorage;
@@ -59,7 +61,23 @@ export async function openPreviewStorage({
     storage.records.getAllKeys = () => new Promise(() => {});
   }
   if (loadingTypes) {
-    suspendReads(storage.records, loadingTypes.split(','));
+    overrideReads(
+      storage.records,
+      loadingTypes.split(','),
+      () => new Promise(() => {}),
+    );
+  }
+  if (failingTypes) {
+    overrideReads(storage.records, failingTypes.split(','), () =>
+      Promise.reject(new Error(`Cannot read failingTypes ${failingTypes}`)),
+    );
+  }
+  if (recordsState === 'saving') {
+    storage.records.setMany = () => new Promise(() => {});
+  }
+  if (recordsState === 'newer') {
+    // The format version is the first value that a launch reads.
+    storage.records.getItem = async () => String(FORMAT_VERSION + 1);
   }
   if (recordsState === 'unreadable') {
     storage.records.getItem = key =>

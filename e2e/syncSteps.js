@@ -5,4 +5,11 @@ async function openRecentlyDeleted(page) {
   await pressButton(page, /^Recently Deleted/);
 }
 
-module.exports = {openRecentlyDeleted};
+/** The app syncs each time it returns to the foreground. */
+function triggerSync(page) {
+  return page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+}
+
+module.exports = {openRecentlyDeleted, triggerSync};

@@ -1,5 +1,8 @@
 /** `permission` is the user's answer to the request. `calls` records each change. */
-export function createFakeReminders({permission = 'granted'} = {}) {
+export function createFakeReminders({
+  permission = 'granted',
+  canSchedule = true,
+} = {}) {
   const calls = [];
   let permissionStatus = 'undetermined';
   let scheduledTime = null;
@@ -15,6 +18,9 @@ export function createFakeReminders({permission = 'granted'} = {}) {
     getPermissionStatus: async () => permissionStatus,
     async scheduleReminder(localTime) {
       calls.push('scheduleReminder');
+      if (!canSchedule) {
+        throw new Error(`Cannot schedule localTime ${localTime}`);
+      }
       scheduledTime = localTime;
     },
     async cancelReminder() {

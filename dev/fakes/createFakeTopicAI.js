@@ -6,7 +6,7 @@ const DEFAULT_REFERENCES = [
   'Hezekiah 4:12',
 ];
 
-/** `status` is `'available'`, `'unavailable'` or `'failing'`. */
+/** `status` is `'available'`, `'unavailable'`, `'loading'` or `'failing'`. */
 export function createFakeTopicAI({
   status = 'unavailable',
   references = DEFAULT_REFERENCES,
@@ -15,6 +15,9 @@ export function createFakeTopicAI({
     status,
     isAvailable: () => topicAI.status !== 'unavailable',
     async suggestReferences() {
+      if (topicAI.status === 'loading') {
+        return new Promise(() => {});
+      }
       if (topicAI.status === 'failing') {
         throw Object.assign(new Error('Generation error'), {code: 'AppleLLM'});
       }

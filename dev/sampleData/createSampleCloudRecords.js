@@ -1,5 +1,6 @@
 import {addDays, createDate, getLocalDate} from '../../logic/dates/localDates';
 import {createJournalEntryFields} from '../../logic/journal/createJournalEntryFields';
+import {createConflictCopy} from '../../logic/records/conflictCopies';
 import {createRecord} from '../../test/factories/createRecord';
 
 // Two versions of this answer together exceed TEXT_LIMITS.answerText.
@@ -102,6 +103,32 @@ export function createConflictingRecords() {
       }),
     ],
   ];
+}
+
+/** Returns a collection, and two conflicting versions of a blessing. */
+export function createInitialRecords() {
+  return [
+    createRecord('collection', 'advent', {name: 'Advent'}),
+    createBlessing('walk', {text: 'A walk with Dad', updatedBy: 'tablet'}),
+    createBlessing('walk', {
+      text: 'A long walk with Dad',
+      updatedBy: 'phone',
+      updatedAt: getPastTimestamp(2),
+    }),
+  ];
+}
+
+/** Returns the tombstones of the initial collection and of the blessing's conflict copy. */
+export function createLaterRecords() {
+  const [collection, olderBlessing] = createInitialRecords();
+  const deletedAt = getPastTimestamp(1);
+  return [collection, createConflictCopy(olderBlessing)].map(record => ({
+    ...record,
+    deletedAt,
+    updatedAt: deletedAt,
+    updatedBy: 'phone',
+    versionVector: {...record.versionVector, phone: deletedAt},
+  }));
 }
 
 export function createDeletedRecords() {

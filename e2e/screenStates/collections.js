@@ -1,4 +1,5 @@
 const {pressButton} = require('../fixtures');
+const {triggerSync} = require('../syncSteps');
 const {openFromVerses, swipeRowLeft} = require('../verseSteps');
 
 const EMPTY = 'sample=empty';
@@ -32,9 +33,35 @@ async function openEmptyCollection(page) {
   await page.getByText('No verses here yet').waitFor();
 }
 
+async function openDeletedCollection(page) {
+  await openFromVerses(page, 'Try a starter set', /^Advent/);
+  await triggerSync(page);
+  await page.getByText('This collection has been deleted').waitFor();
+}
+
+async function openUnreadableList(page) {
+  // React logs the error that a boundary catches, and console output fails a state.
+  await page.evaluate(() => {
+    const logError = console.error;
+    console.error = (...values) => {
+      if (!values.join().includes('Cannot read failingTypes')) {
+        logError(...values);
+      }
+    };
+  });
+  await openFromVerses(page, 'Collections');
+  await page.getByRole('button', {name: 'Try Again'}).waitFor();
+}
+
 module.exports = [
   createState('list', FILLED, 'Collections'),
   createState('loading', `${FILLED}&loadingTypes=collection`, 'Collections'),
+  {
+    name: 'collections.error',
+    query: `${FILLED}&failingTypes=collection&storage=memory`,
+    needsOwnPage: true,
+    open: openUnreadableList,
+  },
   createState('editor', EMPTY, 'Try a starter set', 'New collection'),
   createState(
     'editorError',
@@ -64,6 +91,11 @@ module.exports = [
     },
   },
   {name: 'collections.empty', query: EMPTY, open: openEmptyCollection},
+  {
+    name: 'collections.missing',
+    query: `${EMPTY}&cloud=changing`,
+    open: openDeletedCollection,
+  },
   createCollectionState('verses', 'Choose verses'),
   {
     name: 'collections.versesEmpty',

@@ -65,6 +65,13 @@ const OPEN_FUNCTIONS = {
     await openImport(page);
     await pressButton(page, 'Paste verses');
   },
+  async discardPrompt(page) {
+    await openImport(page);
+    await pressButton(page, 'Paste verses');
+    await page.getByRole('textbox').fill('John 3:16');
+    await pressButton(page, 'Back');
+    await page.getByRole('alertdialog').waitFor();
+  },
   pasteNamesEmpty: page => previewList(page, 'Paste names', ''),
   async skippedRows(page) {
     await previewList(
@@ -90,8 +97,18 @@ const OPEN_FUNCTIONS = {
   },
 };
 
-module.exports = Object.entries(OPEN_FUNCTIONS).map(([name, open]) => ({
-  name: `import.${name}`,
-  query,
-  open,
-}));
+module.exports = [
+  ...Object.entries(OPEN_FUNCTIONS).map(([name, open]) => ({
+    name: `import.${name}`,
+    query,
+    open,
+  })),
+  {
+    name: 'import.applying',
+    query: `${query}&records=saving`,
+    async open(page) {
+      await previewFixture(page, 'imports/bible-memory.csv');
+      await pressButton(page, 'Import');
+    },
+  },
+];

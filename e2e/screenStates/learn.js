@@ -1,3 +1,4 @@
+const {readWebPassage} = require('../../test/factories/readWebPassage');
 const {openTab, pressButton} = require('../fixtures');
 const {
   pressButtons,
@@ -19,11 +20,21 @@ async function passStep(page, step) {
   await typeFirstLetters(page, 'giorasavphit');
 }
 
+async function typeWholeWords(page, text) {
+  await page.getByRole('radio', {name: 'Whole words'}).click();
+  await page.getByLabel('The verse from memory').fill(text);
+}
+
 async function answerReference(page, reference) {
-  await passStep(page, 5);
   await pressButton(page, 'Continue');
   await page.getByLabel('Book, chapter and verse').fill(reference);
   await pressButton(page, 'Check');
+}
+
+async function finishLearning(page, reference) {
+  await answerReference(page, reference);
+  await page.getByText('You know it by heart').waitFor();
+  await page.getByTestId('celebration').waitFor({state: 'detached'});
 }
 
 async function openVerseWithoutWords(page) {
@@ -98,8 +109,17 @@ module.exports = [
     query,
     async open(page) {
       await openStep(page, 5);
-      await page.getByRole('radio', {name: 'Whole words'}).click();
-      await page.getByLabel('The verse from memory').fill('God is our refuge');
+      await typeWholeWords(page, 'God is our refuge');
+    },
+  },
+  {
+    name: 'learn.discardPrompt',
+    query,
+    async open(page) {
+      await openStep(page, 5);
+      await typeWholeWords(page, 'God is our refuge');
+      await page.getByTestId('learnPage').getByLabel('Close').click();
+      await page.getByRole('alertdialog').waitFor();
     },
   },
   {
@@ -113,7 +133,10 @@ module.exports = [
   {
     name: 'learn.wrongReference',
     query,
-    open: page => answerReference(page, 'Psalm 45:1'),
+    async open(page) {
+      await passStep(page, 5);
+      await answerReference(page, 'Psalm 45:1');
+    },
   },
   {
     name: 'learn.revealedReference',
@@ -127,9 +150,20 @@ module.exports = [
     name: 'learn.memorized',
     query,
     async open(page) {
-      await answerReference(page, 'Psalm 46:1');
-      await page.getByText('You know it by heart').waitFor();
-      await page.getByTestId('celebration').waitFor({state: 'detached'});
+      await passStep(page, 5);
+      await finishLearning(page, 'Psalm 46:1');
+    },
+  },
+  {
+    name: 'learn.memorizedPassage',
+    query,
+    async open(page) {
+      const reference = '1 Thessalonians 5:1-28';
+      await startLearning(page, reference);
+      await pressButton(page, 'The whole passage');
+      await typeWholeWords(page, readWebPassage(reference).text);
+      await pressButton(page, 'Check');
+      await finishLearning(page, reference);
     },
   },
 ];

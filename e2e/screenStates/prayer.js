@@ -1,4 +1,5 @@
-const {pressButton} = require('../fixtures');
+const {openTab, pressButton} = require('../fixtures');
+const {searchRecords} = require('../journalSteps');
 const {
   createSegmentState,
   createTabState,
@@ -115,6 +116,22 @@ module.exports = [
     /A clear scan/,
     'Reopen request',
   ),
+  createSegmentState(
+    'prayer.deleteAnswer',
+    ONE_REQUEST,
+    'Answered',
+    /A clear scan/,
+    'Delete answered prayer',
+  ),
+  {
+    name: 'prayer.answeredPrayerLoading',
+    query: `${ONE_YEAR}&loadingTypes=prayerActivity`,
+    async open(page) {
+      await searchRecords(page, 'Clear results from the scan');
+      await pressButton(page, /\. Answered /);
+      await page.getByTestId('answeredPrayerPage').waitFor();
+    },
+  },
   {
     name: 'prayer.noRequests',
     query: EMPTY,
@@ -124,6 +141,19 @@ module.exports = [
     name: 'prayer.paused',
     query: EMPTY,
     open: page => addPerson(page, 'Mom', REQUEST, 'Paused'),
+  },
+  {
+    name: 'prayer.nobodyScheduled',
+    query: EMPTY,
+    async open(page) {
+      await addPerson(page, 'Mom', REQUEST, 'Paused');
+      await openTab(page, 'Today');
+      await page.getByRole('alert').waitFor({state: 'detached'});
+      await page
+        .getByTestId('todayPage')
+        .getByText('Nobody on today’s list')
+        .scrollIntoViewIfNeeded();
+    },
   },
   createTabState('prayer.request', ONE_YEAR, REQUEST),
   createTabState(
@@ -151,6 +181,7 @@ module.exports = [
   {
     name: 'prayer.carousel',
     query: ONE_YEAR,
+    hasTabletCapture: true,
     open: page =>
       page.getByTestId('todayPage.prayerCarousel').scrollIntoViewIfNeeded(),
   },

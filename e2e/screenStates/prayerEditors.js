@@ -105,4 +105,11 @@ module.exports = [
     'Blessings',
     /A long walk/,
   ),
+  createSegmentState(
+    'prayer.deleteBlessing',
+    ONE_REQUEST,
+    'Blessings',
+    /A long walk/,
+    'Delete blessing',
+  ),
 ];

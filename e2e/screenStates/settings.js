@@ -26,6 +26,7 @@ async function openLockPage(page, result) {
 
 module.exports = [
   {name: 'launch.unreadable', query: 'records=unreadable'},
+  {name: 'launch.newerFormat', query: 'records=newer'},
   {name: 'onboarding.theme'},
   {name: 'onboarding.reminder', open: openReminderStep},
   {
@@ -46,6 +47,17 @@ module.exports = [
       await openTab(page, 'Settings');
       await toggleSwitch(page, 'Daily reminder');
       await pressButton(page, /^Time/);
+    },
+  },
+  {
+    name: 'settings.reminderFailed',
+    query: `${query}&reminders=failing`,
+    async open(page) {
+      await openTab(page, 'Settings');
+      await toggleSwitch(page, 'Daily reminder');
+      await page
+        .getByRole('button', {name: 'Try Again'})
+        .scrollIntoViewIfNeeded();
     },
   },
   {

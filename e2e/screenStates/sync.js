@@ -1,5 +1,5 @@
 const {openTab, pressButton} = require('../fixtures');
-const {openRecentlyDeleted} = require('../syncSteps');
+const {openRecentlyDeleted, triggerSync} = require('../syncSteps');
 
 async function openSyncPage(page) {
   await openTab(page, 'Settings');
@@ -40,9 +40,18 @@ async function openSyncPageAfterEdit(page) {
   await openSyncPage(page);
 }
 
+async function openResolvedConflict(page) {
+  await openSyncPage(page);
+  await pressButton(page, /^Blessing, /);
+  await triggerSync(page);
+  await page.getByRole('button', {name: 'Done'}).waitFor();
+}
+
 module.exports = [
   createState('upToDate', 'signed-in', openSyncPage, 'Sync now'),
   createState('waiting', 'signed-in', openSyncPageAfterEdit),
+  createState('checking', 'checking', openSyncPage),
+  createState('downloading', 'downloading', openSyncPage),
   createState('syncing', 'slow', openSyncPage),
   createState('signedOut', 'signed-out', openSyncPage),
   createState('failed', 'failing', openSyncPage),
@@ -81,6 +90,7 @@ module.exports = [
     openSyncPage,
     /^Answer to prayer, /,
   ),
+  createState('conflictResolved', 'changing', openResolvedConflict),
   {
     name: 'sync.deletedLoading',
     query: 'sample=empty&records=loading',
@@ -94,6 +104,13 @@ module.exports = [
     'deleted',
     openRecentlyDeleted,
     'Delete all for good',
+  ),
+  createState(
+    'deletedItemPurgePrompt',
+    'deleted',
+    openRecentlyDeleted,
+    /^Person, /,
+    'Delete for good',
   ),
   createState('eraseOffline', 'offline', openErasePage),
   createState('erasePrompt', 'signed-in', openErasePage, 'Erase everything'),

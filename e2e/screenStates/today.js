@@ -44,6 +44,11 @@ module.exports = [
     },
   },
   {
+    name: 'today.journalLoading',
+    query: 'sample=empty&loadingTypes=journalEntry',
+    open: scrollToLastCard,
+  },
+  {
     name: 'today.error',
     query: 'sample=empty&bible=offline',
     open: waitForVerse,

@@ -68,6 +68,14 @@ module.exports = [
     open: page => waitForSuggestions(page, 'Isaiah 41:10'),
   },
   {
+    name: 'topics.suggestionsLoading',
+    query: `${query}&ai=loading`,
+    async open(page) {
+      await searchTopic(page, 'beekeeping');
+      await page.getByRole('progressbar', {name: 'Loading'}).first().waitFor();
+    },
+  },
+  {
     name: 'topics.suggestionsFailed',
     query: `${query}&ai=failing`,
     open: page => waitForSuggestions(page, 'No suggestions this time'),
