@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import Chip from '../../components/buttons/Chip';
 import {translate} from '../../logic/localization/translate';
+import {useColumnPadding} from '../../styles/layoutHooks';
 import {SPACING} from '../../styles/spacing';
 
 // Names in topics.json, which stays unloaded until Topic Search opens.
@@ -18,13 +19,17 @@ const FEATURED_TOPICS = [
 
 export default function TopicChips() {
   const navigation = useNavigation();
+  const columnPadding = useColumnPadding();
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}>
+      style={{marginHorizontal: -columnPadding}}
+      contentContainerStyle={[
+        styles.content,
+        {paddingHorizontal: columnPadding},
+      ]}>
       <Chip
         isHighlighted
         icon="explore"
@@ -49,6 +54,5 @@ export default function TopicChips() {
 }
 
 const styles = StyleSheet.create({
-  row: {marginHorizontal: -SPACING.xl},
-  content: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
+  content: {gap: SPACING.sm},
 });
