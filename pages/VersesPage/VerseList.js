@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import CardSegment from '../../components/cards/CardSegment';
 import GroupHeading from '../../components/layout/GroupHeading';
-import PageList from '../../components/layout/PageList';
+import RemovableRowList from '../../components/layout/RemovableRowList';
 import {translate} from '../../logic/localization/translate';
 import {
   filterVersesByStatus,
@@ -100,7 +100,7 @@ export default function VerseList({header, memoryVerses, statusFilter}) {
   }
 
   return (
-    <PageList
+    <RemovableRowList
       ref={listRef}
       testID="versesPage.list"
       data={savedItems.concat(dailyItems)}
