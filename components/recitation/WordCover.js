@@ -2,9 +2,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {useThemedStyles} from '../../styles/ThemeContext';
 
-// After a one-letter word at the end of a line, this still fits the card's padding.
-const CURSOR_WIDTH = 24;
-
 /** The shape over a hidden Word. `state` is `'blank'`, `'current'` or `'hidden'`. */
 export default function WordCover({state, hasWordWidth}) {
   const styles = useThemedStyles(createStyles);
@@ -31,7 +28,7 @@ function createStyles({colors}) {
       top: 6,
     },
     wordWidth: {right: 0},
-    cursorWidth: {width: CURSOR_WIDTH},
+    cursorWidth: {width: 4},
     blank: {borderColor: colors.accentSoft},
     current: {borderColor: colors.accent},
     hidden: {opacity: 0},
