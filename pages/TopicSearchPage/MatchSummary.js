@@ -1,6 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import Button from '../../components/buttons/Button';
+import ListToolbar from '../../components/layout/ListToolbar';
 import AppText from '../../components/text/AppText';
 import {useAnnouncement} from '../../components/text/useAnnouncement';
 import {translate} from '../../logic/localization/translate';
@@ -15,34 +15,23 @@ export default function MatchSummary({matchCount, searchedSource}) {
   });
   useAnnouncement(summary);
 
+  const switchButtonProps = otherSource && {
+    icon: 'swap-horiz',
+    label: translate('topicSearchPage.words.switchTranslation', {
+      translation: otherSource.translation.id,
+    }),
+    onPress: switchSource,
+  };
+
   return (
-    <View style={styles.row}>
+    <ListToolbar buttonProps={switchButtonProps} style={styles.toolbar}>
       <AppText variant="caption" color="textMuted">
         {summary}
       </AppText>
-      {otherSource && (
-        <Button
-          isCompact
-          variant="text"
-          icon="swap-horiz"
-          label={translate('topicSearchPage.words.switchTranslation', {
-            translation: otherSource.translation.id,
-          })}
-          onPress={switchSource}
-          style={styles.button}
-        />
-      )}
-    </View>
+    </ListToolbar>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    marginVertical: -SPACING.sm,
-  },
-  button: {gap: SPACING.xs, maxWidth: '100%', paddingHorizontal: 0},
+  toolbar: {marginVertical: -SPACING.sm},
 });

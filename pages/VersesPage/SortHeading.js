@@ -1,7 +1,7 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import Button from '../../components/buttons/Button';
 import GroupHeading from '../../components/layout/GroupHeading';
+import ListToolbar from '../../components/layout/ListToolbar';
 import {usePopups} from '../../components/popups/PopupContext';
 import {translate} from '../../logic/localization/translate';
 import {SORT_ORDERS} from '../../logic/verses/verseLists';
@@ -27,31 +27,22 @@ export default function SortHeading() {
     });
   }
 
+  const sortButtonProps = {
+    icon: 'swap-vert',
+    label: getSortOrderName(sortOrder),
+    'aria-label': translate('versesPage.sortLabel', {
+      sortOrder: getSortOrderName(sortOrder),
+    }),
+    onPress: openSortMenu,
+  };
+
   return (
-    <View style={styles.row}>
+    <ListToolbar buttonProps={sortButtonProps} style={styles.toolbar}>
       <GroupHeading title={translate('versesPage.savedVerses')} />
-      <Button
-        isCompact
-        variant="text"
-        icon="swap-vert"
-        label={getSortOrderName(sortOrder)}
-        aria-label={translate('versesPage.sortLabel', {
-          sortOrder: getSortOrderName(sortOrder),
-        })}
-        onPress={openSortMenu}
-        style={styles.button}
-      />
-    </View>
+    </ListToolbar>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingTop: SPACING.xs,
-  },
-  button: {gap: SPACING.xs, paddingHorizontal: 0},
+  toolbar: {paddingTop: SPACING.xs},
 });
