@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import CardSegment from '../../components/cards/CardSegment';
-import PageList from '../../components/layout/PageList';
+import RemovableRowList from '../../components/layout/RemovableRowList';
 import {usePopups} from '../../components/popups/PopupContext';
 import {useAction} from '../../components/popups/useAction';
 import {useStores} from '../../data/AppContext';
@@ -48,7 +48,7 @@ export default function CollectionVerseList({collection}) {
   }
 
   return (
-    <PageList
+    <RemovableRowList
       data={verses}
       keyExtractor={verse => verse.id}
       renderItem={renderVerse}

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import CardSegment from '../../components/cards/CardSegment';
 import GroupHeading from '../../components/layout/GroupHeading';
-import PageList from '../../components/layout/PageList';
+import RemovableRowList from '../../components/layout/RemovableRowList';
 import {translate} from '../../logic/localization/translate';
 import {SPACING} from '../../styles/spacing';
 import AnsweredCard from './AnsweredCard';
@@ -49,7 +49,7 @@ export default function PrayerRowList({rows, header, footer}) {
   useScrollToTop(listRef);
 
   return (
-    <PageList
+    <RemovableRowList
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
