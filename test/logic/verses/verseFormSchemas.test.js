@@ -40,7 +40,7 @@ it.each([
     'John 3:16; Luke 2:1',
     'Enter one verse, or one run of verses in a chapter.',
   ],
-  ['translation', ' ', 'Name the translation, such as NIV.'],
+  ['translation', ' ', 'Add a name, such as NIV.'],
   ['text', '…', 'Type or paste the words of the verse.'],
 ])('rejects the %s %j', (fieldName, value, expectedMessage) => {
   expect(validateOwnText({[fieldName]: value}).errors).toEqual({
