@@ -26,6 +26,7 @@ export default function FirstLetterExercise({
       {progressBar}
       <ExerciseLayout
         fitsContent
+        scrollsChildToFocus={false}
         ref={cursorScroll.scrollViewRef}
         onLayout={cursorScroll.onViewportLayout}
         actions={<AttemptControls onReveal={onReveal} />}>

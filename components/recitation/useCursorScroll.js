@@ -24,16 +24,20 @@ export function useCursorScroll() {
       }
     }
 
-    function setLayout(name, layout) {
-      const previous = layouts.current[name];
-      layouts.current[name] = layout;
-      if (layout.y !== previous?.y || layout.height !== previous?.height) {
-        scrollToCursor();
-      }
+    function createLayoutHandler(name) {
+      return ({nativeEvent: {layout}}) => {
+        const previous = layouts.current[name];
+        layouts.current[name] = layout;
+        if (layout.y !== previous?.y || layout.height !== previous?.height) {
+          scrollToCursor();
+        }
+      };
     }
 
-    function createLayoutHandler(name) {
-      return ({nativeEvent}) => setLayout(name, nativeEvent.layout);
+    // Also scrolls within a line, because a key can scroll to the invisible input.
+    function handleCursorMove(layout) {
+      layouts.current.cursor = layout;
+      scrollToCursor();
     }
 
     return {
@@ -41,8 +45,7 @@ export function useCursorScroll() {
       onViewportLayout: createLayoutHandler('viewport'),
       onCardLayout: createLayoutHandler('card'),
       onCursorLayout: createLayoutHandler('cursor'),
-      // For a cursor that moves between views, which sends no layout event.
-      onCursorMove: layout => setLayout('cursor', layout),
+      onCursorMove: handleCursorMove,
     };
   }, []);
 }
