@@ -12,21 +12,29 @@ export const SHEET_INPUT_STYLE = {maxHeight: 192};
  */
 export function useFocusedInputScroll() {
   const scrollViewRef = useRef(null);
+  const viewportHeight = useRef(Infinity);
   const {input} = useReanimatedFocusedInput();
 
   function scrollToInput() {
     const inputLayout = input.get()?.layout;
     if (inputLayout) {
+      const {contentY, height} = inputLayout;
       scrollViewRef.current?.scrollTo({
-        y: inputLayout.contentY - LABEL_HEIGHT,
+        // If the label and the last line do not both fit, the last line shows.
+        y: contentY + Math.max(-LABEL_HEIGHT, height - viewportHeight.current),
         animated: false,
       });
     }
   }
 
+  function handleLayout({nativeEvent}) {
+    viewportHeight.current = nativeEvent.layout.height;
+    scrollToInput();
+  }
+
   return {
     ref: scrollViewRef,
     onContentSizeChange: scrollToInput,
-    onLayout: scrollToInput,
+    onLayout: handleLayout,
   };
 }
