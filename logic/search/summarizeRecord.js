@@ -23,13 +23,18 @@ export function summarizeRecord(record, {personMap, requestMap}) {
     case 'prayerRequest':
       return {
         title: getPersonName(personMap.get(record.personId)),
-        text: joinLines(record.text, record.notes),
+        text: joinLines(record.text, record.notes, record.passage?.reference),
       };
     case 'prayerAnswer': {
       const request = requestMap.get(record.id);
       return {
         title: getPersonName(personMap.get(request.personId)),
-        text: joinLines(request.text, record.answerText, request.notes),
+        text: joinLines(
+          request.text,
+          record.answerText,
+          request.notes,
+          request.passage?.reference,
+        ),
       };
     }
     default:

@@ -75,6 +75,15 @@ it('finds a request by its person and its notes together', () => {
   expect(findKeys([PERSON, request], 'ana knee')).toEqual(['prayerRequest:r1']);
 });
 
+it('finds a request by the reference of its verse', () => {
+  const request = createRequest('r1', {
+    text: 'Peace',
+    passage: {reference: 'Philippians 4:6'},
+  });
+
+  expect(findKeys([PERSON, request], 'phil 4')).toEqual(['prayerRequest:r1']);
+});
+
 it('leaves out a deleted request', () => {
   const request = createRequest('r1', {
     text: 'Healing',
