@@ -1,5 +1,6 @@
 // European notation writes John 3:16, 18 as `John 3,16.18`. In English notation
 // the same comma separates two chapters, as in `Psalm 23, 91`.
+import {getChapterCount} from './books';
 import {findReferenceMatches} from './findReferenceMatches';
 import {
   CHAPTER_AND_VERSE_PATTERN,
@@ -40,17 +41,33 @@ function isValid({errors}) {
   return errors.length === 0;
 }
 
+function isInOneChapterBook({references}) {
+  return references.some(({book}) => getChapterCount(book) === 1);
+}
+
+// Consecutive numbers, as in `Psalm 1,2`, are as likely to be chapters.
+function hasAmbiguousComma(text) {
+  const [, firstNumber, secondNumber] = /(\d+) ?, ?(\d+)/
+    .exec(text)
+    .map(Number);
+  return AMBIGUOUS_COMMA_PATTERN.test(text) || secondNumber === firstNumber + 1;
+}
+
 function parseBookReferences(text, translationId) {
   const chapterResult = parseReferenceLine(text, translationId);
   if (!FIRST_COMMA_PATTERN.test(text) || CHAPTER_AND_VERSE_PATTERN.test(text)) {
     return chapterResult;
+  }
+  // The parser would read the 1 of `Jude 1,2` as the whole chapter.
+  if (isInOneChapterBook(chapterResult)) {
+    return parseReferenceLine(text.replace(/\d+ ?,/, '1:$&'), translationId);
   }
   const verseResult = parseReferenceLine(
     convertToColonNotation(text),
     translationId,
   );
   const validResults = [verseResult, chapterResult].filter(isValid);
-  if (validResults.length > 1 && AMBIGUOUS_COMMA_PATTERN.test(text)) {
+  if (validResults.length > 1 && hasAmbiguousComma(text)) {
     return {references: [], errors: [{code: 'ambiguousComma', text}]};
   }
   return validResults[0] ?? verseResult;

@@ -52,6 +52,7 @@ it.each([
   ['1. Cor 13,4', '1 Corinthians 13:4'],
   ['Rom 8, 28', 'Romans 8:28'],
   ['Jude 20,21', 'Jude 1:20–21'],
+  ['Jude 1,2', 'Jude 1:1–2'],
   ['John 3 v16,17', 'John 3:16–17'],
   ['1-John 1:9', '1 John 1:9'],
   ['Luke 2:42 when he is 12', 'Luke 2:42'],

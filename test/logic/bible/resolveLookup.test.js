@@ -66,7 +66,8 @@ it.each([
   ['Hezekiah 4:12', 'unrecognized'],
   ['3:16', 'unrecognized'],
   ['John 3:16,99', 'verseOutOfRange'],
-  ['Psalm 1,2,3', 'ambiguousComma'],
+  ['Psalm 1,3,5', 'ambiguousComma'],
+  ['Psalm 1,2', 'ambiguousComma'],
 ])('reports %j as %s', (text, code) => {
   expect(resolveLookup(text, 'WEB')).toMatchObject({
     step: 'error',
