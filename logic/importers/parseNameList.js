@@ -9,7 +9,7 @@ import {createSkippedRow} from './importResult';
 import {cleanText, hasLetter, splitListLines} from './textLines';
 
 // A colon before a digit is part of a time or a reference.
-const REQUEST_SEPARATOR = /\t|:(?!\d)|\s[-–]|[-–]\s|—/;
+const REQUEST_SEPARATOR = /\t|:(?!\d)|\s[-–]+>?|[-–]+>?\s|—/;
 const TITLE = /^(names?|people|person|(my |our )?prayer (list|requests))$/i;
 
 /** A single line with no request lists its names between commas or semicolons. */

@@ -2,8 +2,9 @@
 // The zero-width joiners stay, because emoji and some scripts need them.
 const INVISIBLE_CHARACTERS = /(?!\u200c|\u200d)\p{Cf}/gu;
 const BULLET = /^[-–—*•◦▪·☐☑✓>]\s*/;
-// As in `1. John`, `1)John`, `1-John` and `2.1 John`.
-const LIST_NUMBER = /^(\d+)(?:[.)]\s+|\t|[.)-](?=\p{Lu})|[.)](?=\d ?\p{Lu}))/u;
+// As in `1. John`, `1)John`, `1-John` and `2.1 John`, but not `4-H club`.
+const LIST_NUMBER =
+  /^\d+(?:[.)]\s+|\t|[.)](?=(?:\d ?)?\p{Lu})|-(?=\p{Lu}\p{L}))/u;
 const CHECKBOX = /^\[[ x]?\]\s*/i;
 
 export function normalizeLineBreaks(text) {
@@ -25,7 +26,7 @@ export function hasLetter(text) {
 
 function splitListMarker(line) {
   return {
-    listNumber: LIST_NUMBER.exec(line)?.[1],
+    numberPrefix: LIST_NUMBER.exec(line)?.[0],
     text: line
       .replace(LIST_NUMBER, '')
       .replace(BULLET, '')
@@ -34,7 +35,7 @@ function splitListMarker(line) {
 }
 
 /**
- * Returns the non-empty lines as `{rowNumber, listNumber, text}`. `text` has no
+ * Returns the non-empty lines as `{rowNumber, numberPrefix, text}`. `text` has no
  * bullet, numbering or bold marks.
  */
 export function splitListLines(text) {

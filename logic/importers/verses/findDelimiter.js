@@ -13,6 +13,7 @@ const PUNCTUATION_DELIMITERS = [';', ','];
 // As in `John 11:35,4,Jesus wept.` and `John 11:35,35 Jesus wept.`
 const NUMBER_CELL = /[,;]\d+[,;][^\s\d]/;
 const REPEATED_VERSE_NUMBER = /:(\d+)(?:[-–]\d+)?[,;]\1\b/;
+const DATE_CELL = /[,;] ?\d+([-/.])\d+\1\d+/;
 
 function isOtherText(cell) {
   return hasLetter(cell) && !hasReference(cell) && !isTranslationName(cell);
@@ -35,6 +36,7 @@ function isPartOfReference(delimiter, line) {
   if (
     !PUNCTUATION_DELIMITERS.includes(delimiter) ||
     NUMBER_CELL.test(line) ||
+    DATE_CELL.test(line) ||
     REPEATED_VERSE_NUMBER.test(line)
   ) {
     return false;

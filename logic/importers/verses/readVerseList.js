@@ -1,3 +1,4 @@
+import {hasCommaAfterChapter} from '../../bible/commaNotation';
 import {findReferenceMatches} from '../../bible/findReferenceMatches';
 import {ImportError} from '../ImportError';
 import {cleanText, splitListLines} from '../textLines';
@@ -14,21 +15,35 @@ import {isSentence, isVerseText} from './verseText';
 const LINK_LINE = /^https?:\/\/\S+$/;
 const SEPARATOR_BEFORE_BOOK = /[,;] ?(?=\d? ?\p{L})/u;
 
-function restoreBookNumber(line) {
-  const text = `${line.listNumber} ${line.text}`;
-  const [match] = findReferenceMatches(text);
-  return match?.startIndex === 0 ? {...line, text} : line;
+function isNumberedGospelLine({numberPrefix, text}) {
+  return (
+    findReferenceMatches(text)[0]?.start.book === 'John' &&
+    !numberPrefix.endsWith('-') &&
+    !hasCommaAfterChapter(text)
+  );
 }
 
-/** `1. John 1:9` is 1 John, unless the reference before or after it is numbered too. */
+/**
+ * The number belongs to the list in `1. John 3:16`, but to the book in
+ * `1. Peter 5:7`, `1-John 1:9` and the European `1. John 1,9`.
+ */
+function restoreBookNumber(line) {
+  const text = `${parseInt(line.numberPrefix, 10)} ${line.text}`;
+  const isBookNumber =
+    findReferenceMatches(text)[0]?.startIndex === 0 &&
+    !isNumberedGospelLine(line);
+  return isBookNumber ? {...line, text} : line;
+}
+
+/** Leaves the number of a reference whose neighbor is numbered too. */
 function restoreBookNumbers(lines) {
   const isolatedLines = lines
     .filter(line => hasReference(line.text))
     .filter(
       (line, index, referenceLines) =>
-        line.listNumber &&
-        !referenceLines[index - 1]?.listNumber &&
-        !referenceLines[index + 1]?.listNumber,
+        line.numberPrefix &&
+        !referenceLines[index - 1]?.numberPrefix &&
+        !referenceLines[index + 1]?.numberPrefix,
     );
   return lines.map(line =>
     isolatedLines.includes(line) ? restoreBookNumber(line) : line,

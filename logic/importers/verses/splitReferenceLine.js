@@ -14,13 +14,16 @@ const TRAILING_SEPARATOR = /[-–—\s|([]*$/;
 const REFERENCE_CONJUNCTION = /^\W*(and|to|thru|through)?\W*$/i;
 // The parser's match can include a translation, or stop short of an odd dash.
 const REFERENCE_END = /^(?:[^\p{L}\s]*\d)?(?:[a-c]\b|ff?\b| ?[-–] ?end\b)?/u;
-// The parser reads `Week 1 John 3:16` as 1 John, and the date `Mar 3` as Mark 3.
-const NUMBERED_LABEL =
-  /(?:^#|^\d+\/|^(?:week|day|lesson) |\bmar\.? )\d+\b(?![:.,]\d)/gi;
+// The parser reads `Week 1 John 3:16` as 1 John.
+const NUMBERED_LABEL = /^(?:#|\d+\/|(?:week|day|lesson) )\d+\b(?![:.,]\d)/i;
+// `Mar 3` is a date, not Mark 3, if no number or another book's reference follows.
+const MARCH_DATE =
+  /\bmar\.? \d+\b(?=\D*$|\W+(?:\d ?)?(?!v)[a-z]{2,}[a-z .]*\d)/gi;
 
 /** Keeps the length of `line`, so that an index in the result is one in `line`. */
 function maskNumberedLabels(line) {
-  return line.replace(NUMBERED_LABEL, label => '#'.repeat(label.length));
+  const maskLabel = label => '#'.repeat(label.length);
+  return line.replace(NUMBERED_LABEL, maskLabel).replace(MARCH_DATE, maskLabel);
 }
 
 /** Joins matches such as `John 3:16, 18` into `{startIndex, endIndex}` spans. */

@@ -4,9 +4,12 @@ const MIN_VERSE_WORD_COUNT = 5;
 const VERSE_NUMBER = /(?<=^|[ “"])\[?(\p{N}{1,3})\]? ?(?=[\p{L}“‘"'(])/gu;
 // As in `loved[a]`, `[b]only` and `world(A)`. A supplied word has spaces around it.
 const FOOTNOTE_MARK = /(?<=\S)(\[[a-z]\]|\([A-Z]{1,2}\))|\[[a-z]\](?=\S)/g;
+// A quotation's changed first letter, as in `[a]nd we know`.
+const BRACKETED_INITIAL = /^[“‘"']?\[[a-z]\](?=[a-z])/;
 
 export function removeFootnoteMarks(text) {
-  return text.replace(FOOTNOTE_MARK, '');
+  const [initial = ''] = BRACKETED_INITIAL.exec(text) ?? [];
+  return initial + text.slice(initial.length).replace(FOOTNOTE_MARK, '');
 }
 
 function countWords(text) {

@@ -17,7 +17,7 @@ it.each([
   ]);
 });
 
-it.each([': ', ':', ' - ', '- ', '—', '\t'])(
+it.each([': ', ':', ' - ', '- ', ' -- ', ' -> ', '—', '\t'])(
   'reads a request after %j',
   separator => {
     expect(
@@ -39,4 +39,8 @@ it('reports a heading, which could be a person with requests below', () => {
   expect(parseNameList('Mom:\nSurgery').skippedRows).toMatchObject([
     {label: 'Mom:', reason: expect.stringContaining('heading')},
   ]);
+});
+
+it('keeps a number that is part of a name', () => {
+  expect(parseNameList('4-H club').people).toMatchObject([{name: '4-H club'}]);
 });

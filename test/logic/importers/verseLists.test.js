@@ -9,6 +9,7 @@ it.each([
   ['numbering and no space', '1.John 3:16\n2.1 John 1:9'],
   ['a comma before the verse', 'John 3,16\n1. John 1,9'],
   ['a hyphen after the book number', 'John 3:16\n1-John 1:9'],
+  ['one numbered line', '1. John 3:16\n1 John 1:9'],
   ['a topic', 'Salvation: John 3:16; 1 John 1:9'],
   ['numbered labels', 'Week 1 John 3:16\nWeek 2 1 John 1:9'],
   ['numeric dates', '3/1 John 3:16\n3/8 1 John 1:9'],
@@ -37,6 +38,14 @@ it.each([
   expect(parseVerseText(text).memoryVerses).toMatchObject([
     {reference: 'John 3:35–36', text: '', translation: 'KJV'},
   ]);
+});
+
+it.each([
+  ['1. Peter 5:7', '1 Peter 5:7'],
+  ['Mar 10 45', 'Mark 10:45'],
+  ['Mar 10 v45', 'Mark 10:45'],
+])('reads the line %j as %s', (text, reference) => {
+  expect(parseVerseText(text).memoryVerses).toMatchObject([{reference}]);
 });
 
 it('does not take a comma between verse numbers for the start of the text', () => {
@@ -95,6 +104,7 @@ it.each([
 it.each([
   ['Jesus[a] wept.(AB)', 'Jesus wept.'],
   ['Jesus [b]wept.', 'Jesus wept.'],
+  ['[a]nd Jesus wept.', '[a]nd Jesus wept.'],
   ['Jesus, [a] man, wept.', 'Jesus, [a] man, wept.'],
 ])('removes only the footnote marks of %j', (text, expectedText) => {
   const {memoryVerses} = parseVerseText(`John 11:35\n${text}`);

@@ -118,6 +118,10 @@ it.each([
   ['spaces and no header', 'John 11:35, "Jesus, then, wept." , KJV'],
   ['a comma before the verse', 'John 11,35;Jesus, then, wept.;KJV'],
   ['a comma in a quoted reference', '"John 11,35","Jesus, then, wept.",KJV'],
+  [
+    'a date after the reference',
+    'John 11:35,2024-01-05,"Jesus, then, wept.",KJV',
+  ],
   ['dates in March', 'Mar 3,John 11:35,"Jesus, then, wept.",KJV'],
   ['a number after the reference', 'John 11:35,40,"Jesus, then, wept.",KJV'],
   [
