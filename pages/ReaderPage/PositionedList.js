@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 // The verse being read starts this far down, below the end of the one before it.
 const READING_LINE_OFFSET = 120;
+const DRAW_DISTANCE = 250;
 
 // A number past the last verse opens the end, where the footer explains it.
 function findVerseIndex(verses, verseNumber) {
@@ -57,6 +58,8 @@ export default function PositionedList({
         {...listProps}
         ref={listRef}
         data={verses}
+        // scrollToIndex renders five positions on its way, which need no buffer rows.
+        drawDistance={isPositioned ? DRAW_DISTANCE : 0}
         keyExtractor={verse => String(verse.n)}
         onLoad={needsScroll ? scrollToInitialVerse : undefined}
         onScroll={trackReadingVerse}
