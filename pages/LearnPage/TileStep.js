@@ -47,17 +47,26 @@ export default function TileStep({lesson, header, progressProps, onFinish}) {
   const actions = isComplete ? (
     <Button label={translate('actions.continue')} onPress={onFinish} />
   ) : (
-    <View testID="learnPage.tiles" style={styles.tiles}>
-      {getTiles(words, position, seed).map(tile => (
-        <WordTile
-          key={tile.index}
-          text={tile.text}
-          isUsed={usedTiles.includes(tile)}
-          isWrong={tile === wrongTile}
-          onPress={() => selectTile(tile)}
-        />
-      ))}
-    </View>
+    <>
+      <AppText
+        align="center"
+        variant="caption"
+        color={wrongTile ? 'danger' : 'textMuted'}>
+        {errorMessage ??
+          translate('recitation.wordCount', {position, count: words.length})}
+      </AppText>
+      <View testID="learnPage.tiles" style={styles.tiles}>
+        {getTiles(words, position, seed).map(tile => (
+          <WordTile
+            key={tile.index}
+            text={tile.text}
+            isUsed={usedTiles.includes(tile)}
+            isWrong={tile === wrongTile}
+            onPress={() => selectTile(tile)}
+          />
+        ))}
+      </View>
+    </>
   );
 
   return (
@@ -76,10 +85,6 @@ export default function TileStep({lesson, header, progressProps, onFinish}) {
             onCursorMove={cursorScroll.onCursorMove}
           />
         </ExerciseCard>
-        <AppText variant="caption" color={wrongTile ? 'danger' : 'textMuted'}>
-          {errorMessage ??
-            translate('recitation.wordCount', {position, count: words.length})}
-        </AppText>
       </ExerciseLayout>
     </>
   );
