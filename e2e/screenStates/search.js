@@ -18,7 +18,7 @@ module.exports = [
     query: EMPTY,
     async open(page) {
       await searchRecords(page, 'shepherd');
-      await page.getByText('Nothing found.').waitFor();
+      await page.getByText('Nothing found').waitFor();
     },
   },
   {

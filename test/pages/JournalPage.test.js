@@ -203,6 +203,6 @@ describe('Search', () => {
   it('says when nothing matches', async () => {
     await searchJournal([YESTERDAY_ENTRY], 'thunder');
 
-    expect(await screen.findByText('Nothing found.')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
   });
 });
