@@ -1,40 +1,15 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
-import {
-  createCollectionRecords,
-  createMemorizationRecord,
-  createVerseRecord,
-} from '../factories/verseRecords';
+import {createCollectionRecords} from '../factories/verseRecords';
 import {renderRoute} from '../renderRoute';
-
-const learningVerse = createVerseRecord('John 11:35', {
-  createdAt: '2027-01-05T12:00:00.000Z',
-});
-const dueVerse = createVerseRecord('Psalm 46:1');
-const schedule = createImportedSchedule({
-  intervalDays: 3,
-  dueDate: '2027-01-08',
-});
-const SAVED_RECORDS = [
-  learningVerse,
+import {
   dueVerse,
-  createMemorizationRecord(dueVerse, schedule),
-];
-const LEARNING_LABEL = 'John 11:35, Learning';
-
-function renderVerseDetail({id: verseId}) {
-  return renderRoute(
-    {name: 'VerseDetail', params: {verseId}},
-    {records: SAVED_RECORDS},
-  );
-}
-
-function getRowLabels(testID = 'versesPage.savedVerse') {
-  return screen
-    .queryAllByTestId(testID)
-    .map(row => row.props.accessibilityLabel);
-}
+  getRowLabels,
+  LEARNING_LABEL,
+  learningVerse,
+  renderVerseDetail,
+  SAVED_RECORDS,
+} from '../savedVerses';
 
 describe('collections', () => {
   function renderCollection() {

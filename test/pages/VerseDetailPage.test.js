@@ -1,45 +1,15 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {deleteMemoryVerse} from '../../data/stores/verseActions';
-import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
 import {
-  createMemorizationRecord,
-  createVerseRecord,
-} from '../factories/verseRecords';
-import {renderRoute} from '../renderRoute';
-
-const learningVerse = createVerseRecord('John 11:35', {
-  createdAt: '2027-01-05T12:00:00.000Z',
-});
-const dueVerse = createVerseRecord('Psalm 46:1');
-const schedule = createImportedSchedule({
-  intervalDays: 3,
-  dueDate: '2027-01-08',
-});
-const SAVED_RECORDS = [
-  learningVerse,
+  DUE_LABEL,
   dueVerse,
-  createMemorizationRecord(dueVerse, schedule),
-];
-const LEARNING_LABEL = 'John 11:35, Learning';
-const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
-
-function renderVersesTab(records = SAVED_RECORDS) {
-  return renderRoute({name: 'VersesHome'}, {records});
-}
-
-function renderVerseDetail({id: verseId}) {
-  return renderRoute(
-    {name: 'VerseDetail', params: {verseId}},
-    {records: SAVED_RECORDS},
-  );
-}
-
-function getRowLabels(testID = 'versesPage.savedVerse') {
-  return screen
-    .queryAllByTestId(testID)
-    .map(row => row.props.accessibilityLabel);
-}
+  getRowLabels,
+  LEARNING_LABEL,
+  learningVerse,
+  renderVerseDetail,
+  renderVersesTab,
+} from '../savedVerses';
 
 describe('the verse detail screen', () => {
   it('celebrates a verse that is marked memorized', async () => {

@@ -1,38 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addDays} from '../../logic/dates/localDates';
-import {createImportedSchedule} from '../../logic/memorization/reviewSchedule';
-import {
-  createDailyVerseRecord,
-  createMemorizationRecord,
-  createVerseRecord,
-} from '../factories/verseRecords';
+import {createDailyVerseRecord} from '../factories/verseRecords';
 import {renderRoute} from '../renderRoute';
-
-const learningVerse = createVerseRecord('John 11:35', {
-  createdAt: '2027-01-05T12:00:00.000Z',
-});
-const dueVerse = createVerseRecord('Psalm 46:1');
-const schedule = createImportedSchedule({
-  intervalDays: 3,
-  dueDate: '2027-01-08',
-});
-const SAVED_RECORDS = [
-  learningVerse,
-  dueVerse,
-  createMemorizationRecord(dueVerse, schedule),
-];
-const LEARNING_LABEL = 'John 11:35, Learning';
-const DUE_LABEL = 'Psalm 46:1, memorized, Due today';
-
-function renderVersesTab(records = SAVED_RECORDS) {
-  return renderRoute({name: 'VersesHome'}, {records});
-}
-
-function getRowLabels(testID = 'versesPage.savedVerse') {
-  return screen
-    .queryAllByTestId(testID)
-    .map(row => row.props.accessibilityLabel);
-}
+import {
+  DUE_LABEL,
+  getRowLabels,
+  LEARNING_LABEL,
+  renderVersesTab,
+  SAVED_RECORDS,
+} from '../savedVerses';
 
 describe('the list', () => {
   it('counts the verses that are due', async () => {
