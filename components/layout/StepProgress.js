@@ -11,7 +11,12 @@ const AnimatedBar = memo(ProgressBar);
 const StaticBar = memo(StaticProgressBar);
 
 /** A bar for each step. `step` starts at 1, and `progress` runs from 0 to 1 within it. */
-function StepProgress({step, stepCount, progress, isAnimated = true}) {
+export default function StepProgress({
+  step,
+  stepCount,
+  progress,
+  isAnimated = true,
+}) {
   const Bar = isAnimated ? AnimatedBar : StaticBar;
 
   function getBarProgress(index) {
@@ -35,8 +40,6 @@ function StepProgress({step, stepCount, progress, isAnimated = true}) {
     </Column>
   );
 }
-
-export default memo(StepProgress);
 
 const styles = StyleSheet.create({
   bars: {flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.sm},
