@@ -104,6 +104,7 @@ const FIELDS_BY_TYPE = {
   },
 };
 
+// A loose object, so that `value` reaches the check in SETTING_SCHEMA.
 const METADATA_SCHEMA = v.looseObject(METADATA_FIELDS);
 const PURGED_SCHEMA = v.object({...METADATA_FIELDS, deletedAt: timestamp});
 
